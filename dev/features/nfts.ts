@@ -1,0 +1,3 @@
+import type { DevFeature } from './dev-feature';
+
+export const nftsDev: DevFeature = {};

@@ -1,0 +1,27 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import type { Env } from '../../server/src/runtime/settings';
+
+export interface ServerProcess {
+  url: string;
+  /** SIGKILL, as in a crash. */
+  kill(): Promise<void>;
+}
+
+/** Runs a module that sends its address to the parent once it listens. */
+export async function spawnServer(
+  env: Env,
+  module = new URL('child-server.ts', import.meta.url),
+): Promise<ServerProcess> {
+  const child = fork(module, { env: { ...process.env, ...env }, execArgv: ['--import', 'tsx'] });
+  const exited = once(child, 'exit');
+  const [url] = await Promise.race([once(child, 'message'), exited]);
+  if (typeof url !== 'string') throw new Error('The server process ended before it listened');
+  return {
+    url,
+    async kill() {
+      child.kill('SIGKILL');
+      await exited;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { EvmChain } from './chain';
+
+export const evmChains: readonly EvmChain[] = [];

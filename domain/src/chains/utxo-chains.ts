@@ -1,0 +1,3 @@
+import type { UtxoChain } from './chain';
+
+export const utxoChains: readonly UtxoChain[] = [];

@@ -1,0 +1,3 @@
+import type { Feature } from '../runtime/feature';
+
+export const chainsFeature: Feature = { name: 'chains' };

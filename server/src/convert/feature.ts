@@ -1,0 +1,3 @@
+import type { Feature } from '../runtime/feature';
+
+export const convertFeature: Feature = { name: 'convert' };

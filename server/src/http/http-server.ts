@@ -1,0 +1,76 @@
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { requestError } from '@sycee/domain/api/request-errors';
+import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { mountSocket } from '../realtime/mount-socket';
+import type { Context } from '../runtime/context';
+import { serverSettings } from '../runtime/server-settings';
+import { metricsOf } from './metrics';
+import { mountRoute } from './mount-route';
+import { toRefusal } from './to-refusal';
+
+const DEFAULT_BODY_LIMIT = 64 * 1024;
+
+export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
+  const { ROLE, TRUSTED_PROXIES, PUBLIC_URL } = serverSettings(ctx.env);
+  const refuse = (error: unknown, reply: FastifyReply) => {
+    const { status, refusal } = toRefusal(ctx, error);
+    if (status === 429) reply.header('retry-after', refusal.details.seconds ?? 1);
+    return reply.status(status).type('application/json').send(refusal);
+  };
+  const http = Fastify({
+    bodyLimit: DEFAULT_BODY_LIMIT,
+    requestTimeout: 120_000,
+    trustProxy: TRUSTED_PROXIES.length > 0 && TRUSTED_PROXIES,
+    routerOptions: { maxParamLength: 300 },
+    frameworkErrors: (error, _request, reply) => refuse(error, reply),
+  });
+  http.decorateRequest('caller', null);
+  http.setValidatorCompiler(validatorCompiler);
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler((error, _request, reply) => refuse(error, reply));
+  http.setNotFoundHandler((_request, reply) => refuse(requestError('not_found'), reply));
+  http.addContentTypeParser(
+    'application/octet-stream',
+    { parseAs: 'buffer' },
+    (_request, body, next) => next(null, body),
+  );
+  http.addHook('onSend', (_request, reply, _payload, next) => {
+    // Countdowns in the app follow this clock, whatever the phone's says.
+    reply.header('x-server-time', ctx.clock.now().getTime());
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    next();
+  });
+  http.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, next) => {
+    // The route's pattern, never its address or body, which hold users' data.
+    const labels = { method, route: routeOptions.url ?? 'unknown', status: statusCode };
+    metricsOf(ctx).requestSeconds.observe(labels, elapsedTime / 1000);
+    ctx.log.debug({ ...labels, ms: elapsedTime }, 'request');
+    next();
+  });
+  http.addHook('onListen', async () =>
+    ctx.log.info({ url: http.listeningOrigin, role: ROLE }, 'listening'),
+  );
+  await http.register(helmet);
+  await http.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Sycee API', version: '1' },
+      servers: [{ url: PUBLIC_URL }],
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+
+  const served = ctx.features.filter(({ name }) => ROLE !== 'worker' || name === 'platform');
+  for (const { name, routes = [] } of served) {
+    for (const route of routes) mountRoute(http, ctx, route, name);
+  }
+  if (ROLE !== 'worker') await http.register((scope) => mountSocket(scope, ctx));
+  return http;
+}

@@ -1,0 +1,3 @@
+import type { Feature } from '../runtime/feature';
+
+export const merchantFeature: Feature = { name: 'merchant' };

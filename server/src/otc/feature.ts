@@ -1,0 +1,3 @@
+import type { Feature } from '../runtime/feature';
+
+export const otcFeature: Feature = { name: 'otc' };

@@ -1,0 +1,3 @@
+import type { RateSource } from './rate-source';
+
+export const liveRates = (): RateSource => ({ read: async () => [] });

@@ -1,0 +1,63 @@
+import { requestError } from '@sycee/domain/api/request-errors';
+import { type Frame, frameSchema } from '@sycee/domain/api/socket';
+import type { WebSocket } from 'ws';
+import { z } from 'zod';
+import { authorize } from '../auth/caller';
+import { toRefusal } from '../http/to-refusal';
+import { type Context, perServer } from '../runtime/context';
+import type { SocketRequest } from './socket-handler';
+
+const MAX_UNANSWERED = 256;
+
+const handlersOf = perServer(
+  ({ features }) =>
+    new Map(
+      features
+        .flatMap((feature) => feature.socketHandlers ?? [])
+        .map((handler) => [handler.command.type, handler]),
+    ),
+);
+
+function readValid<Value>(read: () => Value): Value {
+  try {
+    return read();
+  } catch (error) {
+    const reason = error instanceof z.ZodError ? z.prettifyError(error) : 'a frame must be JSON';
+    throw requestError('invalid_request', { reason: reason.slice(0, 300) });
+  }
+}
+
+/** Answers a socket's commands. Each is authorised afresh, as an HTTP request would be. */
+export function answerFrames(
+  ctx: Context,
+  socket: WebSocket,
+  token: string,
+  follow: SocketRequest<unknown>['follow'],
+): void {
+  let unanswered = 0;
+  const send = (frame: Frame) => socket.send(JSON.stringify(frame));
+
+  async function run(frame: Frame): Promise<unknown> {
+    if (unanswered > MAX_UNANSWERED) throw requestError('rate_limited', { seconds: 1 });
+    const handler = handlersOf(ctx).get(frame.type);
+    if (!handler) throw requestError('not_found');
+    const caller = await authorize(ctx, token, handler.command.access);
+    const data = readValid(() => handler.command.data.parse(frame.data));
+    return handler.handle(ctx, { ...caller, data, follow });
+  }
+
+  socket.on('message', async (raw) => {
+    let id: number | undefined;
+    unanswered += 1;
+    try {
+      const frame = readValid(() => frameSchema.parse(JSON.parse(raw.toString())));
+      id = frame.id;
+      send({ type: 'reply', id, data: await run(frame) });
+    } catch (error) {
+      const { status, refusal } = toRefusal(ctx, error);
+      send({ type: 'refusal', id, status, data: refusal });
+    } finally {
+      unanswered -= 1;
+    }
+  });
+}

@@ -1,0 +1,16 @@
+import { HOUR } from '@sycee/domain/time';
+import { idempotencyMigration } from '../http/idempotency';
+import { forgetEndedWindows, rateLimitMigration } from '../http/rate-limit';
+import { statusRoutes } from '../http/status-routes';
+import { mailJob } from '../mail/queue-mail';
+import type { Feature } from './feature';
+import { serverSettings } from './server-settings';
+
+export const platformFeature: Feature = {
+  name: 'platform',
+  migrations: { '0001_idempotency': idempotencyMigration, '0002_rate_limits': rateLimitMigration },
+  settings: [serverSettings],
+  routes: statusRoutes,
+  jobs: [mailJob],
+  loops: () => [{ name: 'rate-limits.forget', everyMs: HOUR, run: forgetEndedWindows }],
+};
