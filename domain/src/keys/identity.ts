@@ -1,0 +1,40 @@
+import { ed25519, x25519 } from '@noble/curves/ed25519.js';
+import { hkdf } from '@noble/hashes/hkdf.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { identityChallenge } from '../api/auth';
+import type { KeySource } from './secret';
+
+/** Ed25519 proves sign-ins and X25519 encrypts chat. Public keys are hex, as the API has them. */
+export interface Identity {
+  signingPrivateKey: Uint8Array;
+  signingPublicKey: string;
+  chatPrivateKey: Uint8Array;
+  chatPublicKey: string;
+}
+
+/** A 256-bit key for one purpose, which tells nothing about its parent. */
+export const subkey = (parent: Uint8Array, purpose: string) =>
+  hkdf(sha256, parent, undefined, utf8ToBytes(`sycee/${purpose}`), 32);
+
+/** It cannot spend, so it may stay in memory while the app is unlocked. */
+export const identityRootOf = (source: KeySource) => subkey(source.bytes, 'identity/1');
+
+export function deriveIdentity(identityRoot: Uint8Array, userId: string): Identity {
+  const signingPrivateKey = subkey(identityRoot, `signing/1:${userId}`);
+  const chatPrivateKey = subkey(identityRoot, `chat/1:${userId}`);
+  return {
+    signingPrivateKey,
+    signingPublicKey: bytesToHex(ed25519.getPublicKey(signingPrivateKey)),
+    chatPrivateKey,
+    chatPublicKey: bytesToHex(x25519.getPublicKey(chatPrivateKey)),
+  };
+}
+
+/** The body of `proveIdentity`. */
+export function identityProof(identity: Identity, sessionId: string) {
+  const { signingPrivateKey, signingPublicKey, chatPublicKey } = identity;
+  const challenge = utf8ToBytes(identityChallenge(sessionId, chatPublicKey));
+  const signature = bytesToHex(ed25519.sign(challenge, signingPrivateKey));
+  return { signingPublicKey, chatPublicKey, signature };
+}
