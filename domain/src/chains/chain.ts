@@ -24,10 +24,16 @@ export interface UtxoChain extends ChainBase {
   network: { bech32: string; pubKeyHash: number; scriptHash: number; wif: number };
   /** Core's `-dustrelayfee`, in base units per virtual byte. */
   dustRelayFee: number;
+  genesisHash: string;
+  /** No transaction is signed above either: base units per virtual byte, and in all. */
+  feeCeiling: { rate: number; total: number };
+  /** A past height of this chain, set as each transaction's lock time. */
+  lockHeight: number;
 }
 
 export interface TronChain extends ChainBase {
   family: 'tron';
+  genesisHash: string;
 }
 
 export type Chain = EvmChain | UtxoChain | TronChain;
