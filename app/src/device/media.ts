@@ -30,7 +30,7 @@ export interface PhotoOptions {
 
 export type DocumentKind = 'pdf' | 'any';
 
-/** Each gives undefined when the user cancels, and throws one of `deviceErrors` otherwise. */
+/** Each gives undefined when the user cancels, and throws a `deviceError` when it fails. */
 export interface Pickers {
   photo(options: PhotoOptions & { source: 'library' | 'camera' }): Promise<Photo | undefined>;
   video(options: { maxBytes: number }): Promise<Video | undefined>;
