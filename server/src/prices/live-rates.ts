@@ -1,3 +1,6 @@
 import type { RateSource } from './rate-source';
 
-export const liveRates = (): RateSource => ({ read: async () => [] });
+export const liveRates = (): RateSource => ({
+  read: async () => [],
+  supplies: async () => new Map(),
+});

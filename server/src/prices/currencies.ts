@@ -1,0 +1,20 @@
+import { priceError } from '@sycee/domain/api/prices';
+import { type Currency, currencyCode, currencyOf } from '@sycee/domain/money/currency';
+import { z } from 'zod';
+import { definePolicy } from '../operator/policy';
+import type { Context } from '../runtime/context';
+
+export const currencyPolicy = definePolicy(
+  'currencies',
+  z.object({ enabled: z.array(currencyCode).default(['USD', 'EUR']) }),
+);
+
+/** The currencies that the operator has turned on for cash. */
+export const enabledCurrencies = async (ctx: Context): Promise<Currency[]> =>
+  (await currencyPolicy.read(ctx)).enabled.map(currencyOf);
+
+export async function requireEnabledCurrency(ctx: Context, code: string): Promise<Currency> {
+  const { enabled } = await currencyPolicy.read(ctx);
+  if (!enabled.includes(code)) throw priceError('currency_off', { code });
+  return currencyOf(code);
+}

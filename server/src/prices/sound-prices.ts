@@ -1,0 +1,49 @@
+import { priceError } from '@sycee/domain/api/prices';
+import { crossRate, RATE_ONE } from '@sycee/domain/convert/rates';
+import type { Denomination } from '@sycee/domain/money/asset';
+import { atRate } from '@sycee/domain/money/units';
+import type { Money } from '../ledger/activity';
+import type { Context } from '../runtime/context';
+import { sharedCache } from '../runtime/shared-cache';
+import { judge, type SoundPrice } from './judge';
+
+export const USD_DECIMALS = 2;
+const DOLLAR: SoundPrice = { low: RATE_ONE, mid: RATE_ONE, high: RATE_ONE };
+
+export function groupById<Row extends { id: string }>(rows: Row[]): Map<string, Row[]> {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(row.id);
+    if (group) group.push(row);
+    else groups.set(row.id, [row]);
+  }
+  return groups;
+}
+
+export const observationCache = sharedCache('prices', async ({ db }) =>
+  groupById(await db.selectFrom('priceObservations').selectAll().execute()),
+);
+
+/** `id` is an asset's id or a currency's code. */
+export async function soundUsdPrice(ctx: Context, id: string): Promise<SoundPrice | undefined> {
+  if (id === 'USD') return DOLLAR;
+  return judge((await observationCache.get(ctx)).get(id) ?? [], ctx.clock.now()).price;
+}
+
+export async function requireUsdPrice(ctx: Context, { id, symbol }: Denomination) {
+  const price = await soundUsdPrice(ctx, id);
+  if (!price) throw priceError('price_unavailable', { symbol });
+  return price;
+}
+
+/** One whole `base` in `quote`, at `RATE_DECIMALS`. Either may be an asset or a currency. */
+export async function soundPrice(ctx: Context, base: string, quote: string) {
+  const [baseUsd, quoteUsd] = [await soundUsdPrice(ctx, base), await soundUsdPrice(ctx, quote)];
+  return baseUsd && quoteUsd && crossRate(baseUsd.mid, quoteUsd.mid);
+}
+
+/** In US cents, rounded up, as limits count it. Undefined without a sound price. */
+export async function usdValue(ctx: Context, { asset, amount }: Money) {
+  const price = await soundUsdPrice(ctx, asset.id);
+  return price && atRate(amount, asset.decimals, price.mid, USD_DECIMALS, 'up');
+}
