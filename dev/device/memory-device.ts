@@ -21,6 +21,9 @@ const Blank = () => null;
 export function createMemoryDevice(parts: Partial<Device> = {}): Device & { sensor: Storage } {
   const sensor = memoryStorage();
   let copied = '';
+  const copy = async (text: string) => {
+    copied = text;
+  };
 
   return {
     name: 'Test phone',
@@ -38,12 +41,7 @@ export function createMemoryDevice(parts: Partial<Device> = {}): Device & { sens
     },
     openSocket: () => ({ send() {}, close() {} }),
     locale: { language: () => 'en', currency: () => 'USD' },
-    clipboard: {
-      async write(text) {
-        copied = text;
-      },
-      read: async () => copied,
-    },
+    clipboard: { write: copy, writeSecret: copy, read: async () => copied },
     share: { text: nothing, file: nothing },
     camera: {
       requestPermission: async () => false,

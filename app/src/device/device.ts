@@ -29,7 +29,7 @@ export interface Device {
   /** Opens this app's page in the phone's settings, where a refused permission can be given. */
   openSettings(): Promise<void>;
   hideSplash(): Promise<void>;
-  /** Ignores changes to the phone's date. Only differences within one run of the app mean anything. */
+  /** Runs while the phone sleeps and ignores its date. Compare readings within one run only. */
   monotonicMs(): number;
   /** Fills its parent. */
   WebView: ComponentType<{ url: string }>;

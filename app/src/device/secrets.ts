@@ -30,7 +30,7 @@ export interface Biometrics {
   forget(): Promise<void>;
 }
 
-/** The app switcher never shows the app's contents, whether or not a screen is protected. */
+/** The native projects cover the app in the app switcher, whatever the screen. */
 export interface ScreenGuard {
   /** Blanks screenshots and recordings until every caller has called the function returned to it. */
   protect(): () => void;

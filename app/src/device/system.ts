@@ -12,8 +12,12 @@ export interface Locale {
   currency(): string;
 }
 
+export const copiedSecretSeconds = 60;
+
 export interface Clipboard {
   write(text: string): Promise<void>;
+  /** Kept out of previews and other devices, and removed after `copiedSecretSeconds`. */
+  writeSecret(text: string): Promise<void>;
   read(): Promise<string>;
 }
 

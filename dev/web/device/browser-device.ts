@@ -2,7 +2,7 @@ import type { Device } from '../../../app/src/device/device';
 import { deviceError } from '../../../app/src/device/errors';
 import type { DeviceFile } from '../../../app/src/device/media';
 import { countedScreenGuard } from '../../../app/src/device/screen-guard';
-import type { Position } from '../../../app/src/device/system';
+import { copiedSecretSeconds, type Position } from '../../../app/src/device/system';
 import { fingerprintSensor } from '../../device/fingerprint-sensor';
 import { scriptCrypto } from '../../device/script-crypto';
 import { camera } from './camera';
@@ -30,6 +30,7 @@ export function createBrowserDevice(profile: string): Device {
     locale: { language: () => (chinese ? 'zh' : 'en'), currency: () => (chinese ? 'CNY' : 'USD') },
     clipboard: {
       write: (text) => navigator.clipboard.writeText(text),
+      writeSecret,
       read: () => navigator.clipboard.readText(),
     },
     share: { text: (message) => navigator.clipboard.writeText(message), file: download },
@@ -45,6 +46,15 @@ export function createBrowserDevice(profile: string): Device {
     WebView,
     DatePicker,
   };
+}
+
+async function writeSecret(text: string) {
+  await navigator.clipboard.writeText(text);
+  const clear = () => void navigator.clipboard.writeText('');
+  // A page may touch the clipboard only while it has the focus.
+  const clearWhenFocused = () =>
+    document.hasFocus() ? clear() : window.addEventListener('focus', clear, { once: true });
+  setTimeout(clearWhenFocused, copiedSecretSeconds * 1000);
 }
 
 async function download(file: DeviceFile) {
