@@ -14,6 +14,13 @@ interface ChainBase {
 export interface EvmChain extends ChainBase {
   family: 'evm';
   chainId: number;
+  feeModel: 'eip1559' | 'legacy';
+  /** `op` and `scroll` charge an L1 data fee on top of gas; `arbitrum` counts it as gas. */
+  rollup: 'op' | 'scroll' | 'arbitrum' | null;
+  /** With `finalized`, a block needs the node's tag of that name as well as its confirmations. */
+  finality: 'depth' | 'finalized';
+  /** In the chain's coin. Nothing that could cost more is signed, whatever the server says. */
+  feeCeiling: string;
 }
 
 export interface UtxoChain extends ChainBase {

@@ -22,6 +22,12 @@ export interface ChainTransaction {
   consumes: string[];
   /** Only what took effect. On UTXO chains these are the outputs, with `vout` as the position. */
   transfers: ChainTransfer[];
+  /** The address called, on account chains. */
+  target?: string;
+  /** In a block: it reverted, so it moved nothing but its fee. */
+  failed?: boolean;
+  /** In a block, on account chains: all that the sender paid, in the chain's coin. */
+  fee?: bigint;
 }
 
 export interface ChainBlock {
@@ -30,6 +36,8 @@ export interface ChainBlock {
   parentHash: string;
   time: Date;
   transactions: ChainTransaction[];
+  /** The node could not trace this block, so coin sent from inside a contract is missing. */
+  untraced?: boolean;
 }
 
 export interface ChainReceipt {
@@ -43,6 +51,12 @@ export interface TokenFacts {
   symbol: string;
   name: string;
   decimals: number;
+}
+
+/** A null contract is the chain's coin. */
+export interface Holding {
+  address: string;
+  contract: string | null;
 }
 
 /** What every family's adapter does. */
@@ -67,8 +81,8 @@ export interface BaseNode<OfChain extends Chain> {
 
 /** Chains that keep a balance per address: EVM and TRON. */
 export interface AccountNode<OfChain extends Chain> extends BaseNode<OfChain> {
-  /** A null contract is the chain's coin. A token that cannot be read gives null. */
-  balances(holdings: { address: string; contract: string | null }[]): Promise<(bigint | null)[]>;
+  /** A token that cannot be read gives null. */
+  balances(holdings: Holding[]): Promise<(bigint | null)[]>;
   /** Null if the address holds no token contract. */
   tokenFacts(contract: string): Promise<TokenFacts | null>;
 }
