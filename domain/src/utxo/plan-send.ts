@@ -1,0 +1,41 @@
+import { parseAddress } from '../addresses/parse-address';
+import { type AccountCoin, accountProofs, type UtxoAccount } from './account-proofs';
+import { type FeeRates, TARGET_BLOCKS, type UtxoFacts } from './facts';
+import { type FundedPayment, fundPayment } from './fund-payment';
+
+export interface UtxoSend extends UtxoAccount {
+  to: string;
+  amount: bigint | 'max';
+  speed: keyof FeeRates;
+}
+
+export interface UtxoPlan extends FundedPayment<AccountCoin> {
+  family: 'utxo';
+  /** How long the first confirmation should take at most. */
+  seconds: number;
+}
+
+export const claimedCoins = (coins: UtxoFacts['coins']): AccountCoin[] =>
+  coins.map((coin) => ({ ...coin, value: BigInt(coin.value) }));
+
+export const asPlan = (payment: FundedPayment<AccountCoin>, speed: keyof FeeRates): UtxoPlan => ({
+  ...payment,
+  family: 'utxo',
+  seconds: TARGET_BLOCKS[speed] * payment.chain.blockSeconds,
+});
+
+/** The amount and fee that it returns are exactly what the signed transaction will pay. */
+export function planUtxoSend(send: UtxoSend): UtxoPlan {
+  const { chain, facts, amount, speed } = send;
+  const proofs = accountProofs(send);
+  const payment = fundPayment({
+    chain,
+    coins: claimedCoins(facts.coins),
+    to: parseAddress(send.to, chain),
+    amount,
+    changeTo: proofs.changeAddress(),
+    feeRate: facts.feeRates[speed],
+  });
+  proofs.checkValues(payment.inputs);
+  return asPlan(payment, speed);
+}

@@ -1,0 +1,40 @@
+import { secp256k1 } from '@noble/curves/secp256k1.js';
+import { Transaction } from '@scure/btc-signer';
+import { coinPaymentOf } from '../addresses/from-public-key';
+import type { PrivateKeyAt } from '../keys/account-keys';
+import type { Coin, FundedPayment } from './fund-payment';
+import type { UtxoPlan } from './plan-send';
+
+/** Signals replace-by-fee and keeps the lock time in force. */
+const REPLACEABLE = 0xffff_fffd;
+
+export function signPayment<Spendable extends Coin>(
+  { chain, inputs, outputs }: Pick<FundedPayment<Spendable>, 'chain' | 'inputs' | 'outputs'>,
+  privateKeyOf: (coin: Spendable) => Uint8Array,
+): { hash: string; signed: string } {
+  // Values were proved when the payment was planned, so legacy inputs need no second proof.
+  const transaction = new Transaction({ lockTime: chain.lockHeight, allowLegacyWitnessUtxo: true });
+  const privateKeys = inputs.map((coin) => {
+    const privateKey = privateKeyOf(coin);
+    const payment = coinPaymentOf(secp256k1.getPublicKey(privateKey), coin.script, chain);
+    transaction.addInput({
+      ...payment,
+      txid: coin.hash,
+      index: coin.vout,
+      sequence: REPLACEABLE,
+      witnessUtxo: { script: payment.script, amount: coin.value },
+    });
+    return privateKey;
+  });
+  for (const { address, value } of outputs) {
+    transaction.addOutputAddress(address, value, chain.network);
+  }
+  for (const [at, privateKey] of privateKeys.entries()) transaction.signIdx(privateKey, at);
+  transaction.finalize();
+  return { hash: transaction.id, signed: transaction.hex };
+}
+
+export const signUtxo = (plan: UtxoPlan, privateKeyAt: PrivateKeyAt) =>
+  signPayment(plan, ({ script, change, index }) =>
+    privateKeyAt({ family: 'utxo', chain: plan.chain.key, script, change, index }),
+  );
