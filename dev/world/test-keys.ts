@@ -3,6 +3,7 @@ import { proveIdentity } from '@sycee/domain/api/auth';
 import { keyTree, type Slot } from '@sycee/domain/keys/derive';
 import { deriveIdentity, identityProof, identityRootOf } from '@sycee/domain/keys/identity';
 import type { KeySource } from '@sycee/domain/keys/secret';
+import { scriptCrypto } from '../device/script-crypto';
 import type { TestUser } from './test-user';
 
 type Owner = Pick<TestUser, 'phrase'>;
@@ -19,11 +20,11 @@ export const privateKeysOf = (user: Owner, slot?: Slot) =>
   keyTree(sourceOf(user)).privateKeys(slot);
 
 export const identityOf = (user: Pick<TestUser, 'phrase' | 'id'>) =>
-  deriveIdentity(identityRootOf(sourceOf(user)), user.id);
+  deriveIdentity(scriptCrypto, identityRootOf(sourceOf(user)), user.id);
 
 /** Does what the app does after its first sign-in. */
 export async function registerIdentity(user: TestUser) {
   const identity = identityOf(user);
-  await user.call(proveIdentity, { body: identityProof(identity, user.sessionId) });
+  await user.call(proveIdentity, { body: identityProof(scriptCrypto, identity, user.sessionId) });
   return identity;
 }

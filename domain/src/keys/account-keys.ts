@@ -1,3 +1,5 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 
 /** BIP-84, 49, 44 and 86. */
@@ -19,6 +21,10 @@ export const accountKeysSchema = z.object({
   coins: z.array(coinKeySchema).max(16),
 });
 export type AccountKeys = z.infer<typeof accountKeysSchema>;
+
+/** The same on every phone, so that a restored account finds its history. */
+export const accountIdOf = ({ evm, tron }: Pick<AccountKeys, 'evm' | 'tron'>) =>
+  bytesToHex(sha256(utf8ToBytes(evm + tron)).slice(0, 16));
 
 /** Which of an account's keys is wanted. An imported key answers every path with itself. */
 export type KeyPath =

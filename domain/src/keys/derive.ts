@@ -1,10 +1,8 @@
 import { secp256k1 } from '@noble/curves/secp256k1.js';
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
-import { createBase58check } from '@scure/base';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { HDKey } from '@scure/bip32';
-import { computeAddress } from 'ethers';
 import { z } from 'zod';
+import { evmAddressOf, tronAddressOf } from '../addresses/from-public-key';
 import { chainError } from '../chains/chains';
 import { utxoChains } from '../chains/utxo-chains';
 import {
@@ -54,7 +52,7 @@ interface KeyNode {
 }
 
 /** Each step costs a curve multiplication, so paths share their parents. */
-function seedTree(seed: Uint8Array): (path: string) => KeyNode {
+export function seedTree(seed: Uint8Array): (path: string) => KeyNode {
   const nodes = new Map([['m', HDKey.fromMasterSeed(seed)]]);
   function nodeAt(path: string): HDKey {
     const cut = path.lastIndexOf('/');
@@ -69,9 +67,9 @@ function seedTree(seed: Uint8Array): (path: string) => KeyNode {
   };
 }
 
-function singleKey(privateKey: Uint8Array): () => KeyNode {
-  const publicKey = secp256k1.getPublicKey(privateKey);
-  return () => ({ privateKey, publicKey, watchKey: bytesToHex(publicKey) });
+function singleKey({ bytes, uncompressed }: KeySource): () => KeyNode {
+  const publicKey = secp256k1.getPublicKey(bytes, !uncompressed);
+  return () => ({ privateKey: bytes.slice(), publicKey, watchKey: bytesToHex(publicKey) });
 }
 
 export interface KeyTree {
@@ -80,20 +78,20 @@ export interface KeyTree {
   privateKeys(slot?: Slot): PrivateKeyAt;
 }
 
-export function keyTree({ kind, bytes }: KeySource): KeyTree {
-  const nodeAt = kind === 'phrase' ? seedTree(bytes) : singleKey(bytes);
-  const hexAddress = (family: 'evm' | 'tron', slot: Slot) =>
-    computeAddress(`0x${bytesToHex(nodeAt(addressPath(family, slot)).publicKey)}`);
+export function keyTree(source: KeySource): KeyTree {
+  const nodeAt = source.kind === 'phrase' ? seedTree(source.bytes) : singleKey(source);
+  // SegWit forbids long public keys.
+  const scripts: ScriptType[] = source.uncompressed ? ['pkh'] : scriptTypeSchema.options;
   const addresses = (slot = FIRST_SLOT) => ({
-    evm: hexAddress('evm', slot),
-    tron: createBase58check(sha256).encode(hexToBytes(`41${hexAddress('tron', slot).slice(2)}`)),
+    evm: evmAddressOf(nodeAt(addressPath('evm', slot)).publicKey),
+    tron: tronAddressOf(nodeAt(addressPath('tron', slot)).publicKey),
   });
   return {
     addresses,
     accountKeys: (slot = FIRST_SLOT) => ({
       ...addresses(slot),
       coins: utxoChains.flatMap(({ key: chain }) =>
-        scriptTypeSchema.options.map((script) => ({
+        scripts.map((script) => ({
           chain,
           script,
           key: nodeAt(coinAccountPath(chain, script, slot)).watchKey,

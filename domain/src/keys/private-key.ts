@@ -20,10 +20,6 @@ export const keyError = defineErrors({
     en: 'This key is for a test network or a coin that Sycee does not hold.',
     zh: '该私钥属于测试网或元宝不支持的币种。',
   },
-  key_uncompressed: {
-    en: 'Sycee cannot spend from this old, uncompressed key. Send its coins from the wallet that made it.',
-    zh: '元宝无法使用这种旧式非压缩私钥，请从原钱包转出其中的币。',
-  },
 });
 
 const KEY_BYTES = 32;
@@ -37,30 +33,38 @@ function decodeBase58(text: string): Uint8Array {
   }
 }
 
-function fromWif(text: string): Uint8Array {
+function fromWif(text: string) {
   const bytes = decodeBase58(text);
   if (!utxoChains.some(({ network }) => network.wif === bytes[0])) {
     throw keyError('key_other_network');
   }
-  if (bytes.length === 1 + KEY_BYTES) throw keyError('key_uncompressed');
-  if (bytes.length !== 2 + KEY_BYTES || bytes[1 + KEY_BYTES] !== 1) throw keyError('key_invalid');
-  return bytes.slice(1, -1);
+  const flag = bytesToHex(bytes.slice(1 + KEY_BYTES));
+  if (flag !== '' && flag !== '01') throw keyError('key_invalid');
+  return { bytes: bytes.slice(1, 1 + KEY_BYTES), uncompressed: flag === '', text };
 }
 
-function fromHex(text: string): Uint8Array {
-  const digits = text.replace(/^0x/i, '');
-  if (!/^[0-9a-f]+$/i.test(digits)) throw keyError('key_invalid');
+function fromHex(text: string) {
+  const digits = text.toLowerCase().replace(/^0x/, '');
+  if (!/^[0-9a-f]+$/.test(digits)) throw keyError('key_invalid');
   if (digits.length !== 2 * KEY_BYTES) throw keyError('key_length', { count: digits.length });
-  return hexToBytes(digits);
+  return { bytes: hexToBytes(digits), uncompressed: false, text: `0x${digits}` };
 }
 
-/** Reads a key in hex or WIF (also as Electrum exports it), into 64 lower-case hex digits. */
-export function parsePrivateKey(text: string): string {
+interface PrivateKey {
+  bytes: Uint8Array;
+  /** An old WIF key, whose coins are on the address of its long public key. */
+  uncompressed: boolean;
+  /** Tidied, but in the format that it came in. */
+  text: string;
+}
+
+/** Reads a key in hex or WIF, also as Electrum exports it. */
+export function parsePrivateKey(text: string): PrivateKey {
   const tidy = toHalfWidth(text)
     .replace(/[\s\u200b"'“”]/g, '')
     .replace(/^p2(pkh|wpkh|wpkh-p2sh):/, '');
   if (tidy === '') throw keyError('key_empty');
   const key = WIF.test(tidy) ? fromWif(tidy) : fromHex(tidy);
-  if (!secp256k1.utils.isValidSecretKey(key)) throw keyError('key_invalid');
-  return bytesToHex(key);
+  if (!secp256k1.utils.isValidSecretKey(key.bytes)) throw keyError('key_invalid');
+  return key;
 }

@@ -1,5 +1,6 @@
-import { hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
+import { parsePrivateKey } from './private-key';
 
 /** What a user backs up, as `parsePhrase` or `parsePrivateKey` gave it. */
 export const secretSchema = z.discriminatedUnion('kind', [
@@ -12,6 +13,7 @@ export type Secret = z.infer<typeof secretSchema>;
 export interface KeySource {
   kind: Secret['kind'];
   bytes: Uint8Array;
+  uncompressed?: boolean;
 }
 
 type Pbkdf2Sha512 = (
@@ -23,7 +25,10 @@ type Pbkdf2Sha512 = (
 
 /** PBKDF2 is handed in because a phone needs its native one. */
 export async function keySourceOf(secret: Secret, pbkdf2: Pbkdf2Sha512): Promise<KeySource> {
-  if (secret.kind === 'key') return { kind: 'key', bytes: hexToBytes(secret.key) };
+  if (secret.kind === 'key') {
+    const { bytes, uncompressed } = parsePrivateKey(secret.key);
+    return { kind: 'key', bytes, uncompressed };
+  }
   const encode = (text: string) => utf8ToBytes(text.normalize('NFKD'));
   const salt = encode(`mnemonic${secret.passphrase}`);
   return { kind: 'phrase', bytes: await pbkdf2(encode(secret.phrase), salt, 2048, 64) };

@@ -1,0 +1,49 @@
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { accountIdOf } from '@sycee/domain/keys/account-keys';
+import { keyTree, type Slot } from '@sycee/domain/keys/derive';
+import { identityRootOf, subkey } from '@sycee/domain/keys/identity';
+import { type KeySource, keySourceOf, type Secret } from '@sycee/domain/keys/secret';
+import type { DeviceCrypto } from '@/device/crypto';
+import type { StoredAccount, StoredWallet } from './format';
+import { seal } from './sealing';
+
+export interface NewAccount {
+  name: string;
+  slot: Slot;
+}
+
+export interface NewWallet {
+  secret: Secret;
+  imported: boolean;
+  accounts: NewAccount[];
+}
+
+export const secretLabel = (walletId: string) => `secret/1:${walletId}`;
+export const identityLabel = (walletId: string) => `identity/1:${walletId}`;
+
+export function deriveAccounts(source: KeySource, accounts: NewAccount[]): StoredAccount[] {
+  const tree = keyTree(source);
+  return accounts.map(({ name, slot }) => {
+    const keys = tree.accountKeys(slot);
+    return { id: accountIdOf(keys), name, slot, keys };
+  });
+}
+
+export async function sealWallet(
+  crypto: DeviceCrypto,
+  vaultKey: Uint8Array,
+  { secret, imported, accounts }: NewWallet,
+): Promise<{ wallet: StoredWallet; source: KeySource }> {
+  const source = await keySourceOf(secret, crypto.pbkdf2Sha512);
+  // The same secret gets the same id, so a second import finds the first.
+  const id = bytesToHex(subkey(source.bytes, 'wallet-id/1').slice(0, 16));
+  const wallet = {
+    id,
+    kind: secret.kind,
+    imported,
+    sealedSecret: seal(crypto, vaultKey, secretLabel(id), utf8ToBytes(JSON.stringify(secret))),
+    sealedIdentityRoot: seal(crypto, vaultKey, identityLabel(id), identityRootOf(source)),
+    accounts: deriveAccounts(source, accounts),
+  };
+  return { wallet, source };
+}
