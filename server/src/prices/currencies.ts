@@ -1,6 +1,7 @@
 import { priceError } from '@sycee/domain/api/prices';
 import { type Currency, currencyCode, currencyOf } from '@sycee/domain/money/currency';
 import { z } from 'zod';
+import { transact } from '../db/transact';
 import { definePolicy } from '../operator/policy';
 import type { Context } from '../runtime/context';
 
@@ -18,3 +19,9 @@ export async function requireEnabledCurrency(ctx: Context, code: string): Promis
   if (!enabled.includes(code)) throw priceError('currency_off', { code });
   return currencyOf(code);
 }
+
+export const switchCurrency = (ctx: Context, operatorId: string, code: string, on: boolean) =>
+  transact(ctx, async (tx) => {
+    const others = (await currencyPolicy.read(tx)).enabled.filter((other) => other !== code);
+    await currencyPolicy.write(tx, operatorId, { enabled: on ? [...others, code] : others });
+  });
