@@ -1,4 +1,7 @@
-import type { Context } from '../runtime/context';
+import { MINUTE } from '@sycee/domain/time';
+import { type Context, fromNow } from '../runtime/context';
+
+const ONE_VIEWING_MS = 10 * MINUTE;
 
 export interface AuditEntry {
   /** Null for the command line and for what the server does by itself. */
@@ -17,4 +20,17 @@ export async function audit(ctx: Context, { details = {}, ...entry }: AuditEntry
     .insertInto('auditLog')
     .values({ ...entry, details: JSON.stringify(details), createdAt: ctx.clock.now() })
     .execute();
+}
+
+/** For a look at private data. The many requests of one sitting make one entry. */
+export async function auditViewing(ctx: Context, entry: AuditEntry & { operatorId: string }) {
+  const recent = await ctx.db
+    .selectFrom('auditLog')
+    .select('id')
+    .where('subject', '=', entry.subject)
+    .where('action', '=', entry.action)
+    .where('operatorId', '=', entry.operatorId)
+    .where('createdAt', '>', fromNow(ctx, -ONE_VIEWING_MS))
+    .executeTakeFirst();
+  if (!recent) await audit(ctx, entry);
 }

@@ -32,5 +32,9 @@ export const operatorMigrations = {
     );
     create trigger append_only before update or delete or truncate on audit_log
       execute function refuse_change();
+    create index on audit_log using hash (subject);
+    create index on users (email collate "C");
+    create index on users ((lower(display_name)) collate "C");
+    create index on users (public_id) where frozen;
     create table policies (name text primary key, value jsonb not null)`,
 };
