@@ -1,5 +1,9 @@
+import { chainByKey } from '@sycee/domain/chains/chains';
+import { startEvmChain } from './evm/local-evm-chain';
 import type { LocalChain, LocalChainOptions } from './local-chain';
 
-export async function startChain(key: string, _options: LocalChainOptions): Promise<LocalChain> {
-  throw new Error(`No local node for ${key}`);
+export function startChain(key: string, options: LocalChainOptions): Promise<LocalChain> {
+  const chain = chainByKey(key);
+  if (chain.family !== 'evm') throw new Error(`No local node for ${key}`);
+  return startEvmChain(chain, options);
 }

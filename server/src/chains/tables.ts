@@ -2,6 +2,7 @@ import type { ScanPosition } from './watcher';
 
 export interface ScanState extends ScanPosition {
   chain: string;
+  hash: string;
   /** When the scanner last had every block that the node had. */
   caughtUpAt: Date;
   /** Its last turn ended in an error. */
@@ -20,6 +21,7 @@ export const chainMigrations = {
     create table chain_scans (
       chain text primary key,
       height bigint not null,
+      hash text not null,
       time timestamptz not null,
       final_height bigint not null,
       caught_up_at timestamptz not null,
