@@ -4,12 +4,12 @@ import type { Storage } from '../../app/src/device/system';
 import { fingerprintSensor } from './fingerprint-sensor';
 import { scriptCrypto } from './script-crypto';
 
-export function memoryStorage(): Storage {
-  const values = new Map<string, string>();
+export function memoryStorage<Value = string>() {
+  const values = new Map<string, Value>();
   return {
-    get: async (key) => values.get(key) ?? null,
-    set: async (key, value) => void values.set(key, value),
-    remove: async (key) => void values.delete(key),
+    get: async (key: string) => values.get(key) ?? null,
+    set: async (key: string, value: Value): Promise<void> => void values.set(key, value),
+    remove: async (key: string): Promise<void> => void values.delete(key),
     keys: async () => [...values.keys()],
   };
 }
@@ -20,6 +20,7 @@ const Blank = () => null;
 /** A phone for tests outside a browser. Its user cancels every picker and refuses every permission. */
 export function createMemoryDevice(parts: Partial<Device> = {}): Device & { sensor: Storage } {
   const sensor = memoryStorage();
+  const files = memoryStorage<Uint8Array>();
   let copied = '';
   const copy = async (text: string) => {
     copied = text;
@@ -29,6 +30,7 @@ export function createMemoryDevice(parts: Partial<Device> = {}): Device & { sens
     name: 'Test phone',
     sensor,
     storage: memoryStorage(),
+    files: { read: files.get, write: files.set, remove: files.remove, names: files.keys },
     keychain: memoryStorage(),
     biometrics: fingerprintSensor(sensor),
     crypto: scriptCrypto,

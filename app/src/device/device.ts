@@ -4,13 +4,14 @@ import type { DeviceCrypto } from './crypto';
 import type { DeviceFile, Media, Pickers, Voice } from './media';
 import type { Network, OpenSocket } from './network';
 import type { Biometrics, Keychain, ScreenGuard } from './secrets';
-import type { Clipboard, DatePickerProps, Locale, Location, Storage } from './system';
+import type { Clipboard, DatePickerProps, Files, Locale, Location, Storage } from './system';
 
 /** All that the app needs from the phone. An entry point builds one and hands it to `App`. */
 export interface Device {
   /** Shown in the list of sign-ins, such as "iPhone" or "Google Pixel 9". */
   name: string;
   storage: Storage;
+  files: Files;
   keychain: Keychain;
   biometrics: Biometrics;
   crypto: DeviceCrypto;

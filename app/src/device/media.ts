@@ -21,6 +21,8 @@ export interface Video extends DeviceFile {
 
 export interface VoiceClip extends DeviceFile {
   durationMs: number;
+  /** Loudness from 0 to 1, about ten readings a second. */
+  levels: number[];
 }
 
 export interface PhotoOptions {

@@ -5,11 +5,11 @@ export interface Pixels extends Image {
 }
 
 /** The longer side that a picture is scaled to before it is searched. */
-export const qrSearchSide = { frame: 960, photo: 2048 };
+export const qrSearchSide = { frame: 720, photo: 2048 };
 
 const effortFor = { frame: {}, photo: { effort: Number.POSITIVE_INFINITY, timeLimit: 2_000 } };
 const restBetweenFramesMs = 150;
-const missesBeforeRepeat = 10;
+const absenceBeforeRepeatMs = 2_000;
 
 export function findQr(pixels: Pixels, source: 'frame' | 'photo'): string | null {
   try {
@@ -20,11 +20,20 @@ export function findQr(pixels: Pixels, source: 'frame' | 'photo'): string | null
   }
 }
 
-/** Searches frames until stopped. A code held in view is reported once. */
+/** A camera reads a code many times a second. This passes it on once for as long as it is in view. */
+export function oncePerSighting(onCode: (text: string) => void) {
+  let last = { code: '', seenAt: 0 };
+  return (code: string) => {
+    const stillInView = code === last.code && Date.now() - last.seenAt < absenceBeforeRepeatMs;
+    last = { code, seenAt: Date.now() };
+    if (!stillInView) onCode(code);
+  };
+}
+
+/** Searches one frame after another. Returns the way to stop. */
 export function scanFrames(grabFrame: () => Promise<Pixels>, onCode: (text: string) => void) {
+  const report = oncePerSighting(onCode);
   let stopped = false;
-  let lastCode: string | null = null;
-  let misses = 0;
   let timer = setTimeout(scan, restBetweenFramesMs);
 
   async function scan() {
@@ -33,11 +42,7 @@ export function scanFrames(grabFrame: () => Promise<Pixels>, onCode: (text: stri
     if (stopped) return;
     const code = frame && findQr(frame, 'frame');
     timer = setTimeout(scan, restBetweenFramesMs);
-    misses = code ? 0 : misses + 1;
-    if (misses >= missesBeforeRepeat) lastCode = null;
-    if (!code || code === lastCode) return;
-    lastCode = code;
-    onCode(code);
+    if (code) report(code);
   }
 
   return () => {

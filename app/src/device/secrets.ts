@@ -30,7 +30,7 @@ export interface Biometrics {
   forget(): Promise<void>;
 }
 
-/** The native projects cover the app in the app switcher, whatever the screen. */
+/** The cover in the app switcher needs no call: the native projects put it up. */
 export interface ScreenGuard {
   /** Blanks screenshots and recordings until every caller has called the function returned to it. */
   protect(): () => void;

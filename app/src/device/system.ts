@@ -6,6 +6,14 @@ export interface Storage {
   keys(): Promise<string[]>;
 }
 
+/** For what is too large for `Storage`. Kept across restarts, not encrypted. Names match `[a-z0-9.-]+`. */
+export interface Files {
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  read(name: string): Promise<Uint8Array | null>;
+  remove(name: string): Promise<void>;
+  names(): Promise<string[]>;
+}
+
 export interface Locale {
   language(): 'en' | 'zh';
   /** The ISO 4217 code of the phone's region, in capitals. */

@@ -8,6 +8,7 @@ import { scriptCrypto } from '../../device/script-crypto';
 import { camera } from './camera';
 import { media, pickers } from './files';
 import { network, openSocket } from './network';
+import { profileFiles } from './profile-files';
 import { profileStorage } from './profile-storage';
 import { DatePicker, WebView } from './views';
 import { createVoice } from './voice';
@@ -19,6 +20,7 @@ export function createBrowserDevice(profile: string): Device {
   return {
     name: 'Browser',
     storage: profileStorage(profile, 'storage'),
+    files: profileFiles(profile),
     keychain: profileStorage(profile, 'keychain'),
     biometrics: fingerprintSensor(profileStorage(profile, 'sensor')),
     crypto: scriptCrypto,

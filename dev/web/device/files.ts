@@ -1,5 +1,6 @@
 import { checkFileSize, refuseUnreadable } from '../../../app/src/device/errors';
 import type { DeviceFile, Media, Pickers } from '../../../app/src/device/media';
+import { eraseVideoTags } from '../../../app/src/device/video-tags';
 import { bytesOf, photoOf } from './canvas';
 import { VideoView } from './views';
 
@@ -51,10 +52,9 @@ export const pickers: Pickers = {
   async video({ maxBytes }) {
     const file = await chooseFile('video/*');
     if (!file) return undefined;
-    return {
-      ...(await read(file, maxBytes)),
-      ...(await measureVideo(file).catch(refuseUnreadable)),
-    };
+    const video = await read(file, maxBytes);
+    eraseVideoTags(video.bytes);
+    return { ...video, ...(await measureVideo(file).catch(refuseUnreadable)) };
   },
   async document({ kind, maxBytes }) {
     const file = await chooseFile(kind === 'pdf' ? 'application/pdf' : '');

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#3ccfb9</color>
+</resources>

@@ -1,0 +1,82 @@
+import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker';
+import {
+  type ImagePickerResponse,
+  launchCamera,
+  launchImageLibrary,
+} from 'react-native-image-picker';
+import { VisionCamera } from 'react-native-vision-camera';
+import { checkFileSize, deviceError, refuseUnreadable } from '../errors';
+import type { DocumentKind, Pickers } from '../media';
+import { eraseVideoTags } from '../video-tags';
+import { codeOf } from './error-code';
+import { consumeCopy, readBytes } from './files';
+import { loadUpright, photoOf } from './images';
+
+function assetOf({ didCancel, errorCode, assets }: ImagePickerResponse) {
+  if (didCancel) return undefined;
+  if (errorCode === 'camera_unavailable') throw deviceError('camera_unavailable');
+  const asset = assets?.[0];
+  return asset?.uri ? { ...asset, uri: asset.uri } : refuseUnreadable();
+}
+
+export async function pickImage(source: 'library' | 'camera', maxSide: number) {
+  if (source === 'camera' && !(await VisionCamera.requestCameraPermission())) {
+    throw deviceError('camera_denied');
+  }
+  const launch = source === 'camera' ? launchCamera : launchImageLibrary;
+  const asset = assetOf(
+    await launch({ mediaType: 'photo', maxWidth: maxSide, maxHeight: maxSide }),
+  );
+  return asset && consumeCopy(asset.uri, loadUpright).catch(refuseUnreadable);
+}
+
+async function pickDocument(kind: DocumentKind) {
+  try {
+    const [document] = await pick({ type: kind === 'pdf' ? types.pdf : types.allFiles });
+    return document;
+  } catch (error) {
+    return codeOf(error) === errorCodes.OPERATION_CANCELED ? undefined : refuseUnreadable();
+  }
+}
+
+export const pickers: Pickers = {
+  async photo({ source, maxSide }) {
+    const image = await pickImage(source, maxSide);
+    return image && photoOf(image, 'photo', maxSide);
+  },
+
+  async video({ maxBytes }) {
+    // "Compatible" asks an iPhone for H.264, which every phone plays, in place of HEVC.
+    const asset = assetOf(
+      await launchImageLibrary({ mediaType: 'video', assetRepresentationMode: 'compatible' }),
+    );
+    if (!asset) return undefined;
+    const {
+      uri,
+      fileName = 'video.mp4',
+      type = 'video/mp4',
+      width = 0,
+      height = 0,
+      duration = 0,
+    } = asset;
+    const bytes = await consumeCopy(uri, (path) => readBytes(path, maxBytes));
+    eraseVideoTags(bytes);
+    return { name: fileName, type, bytes, width, height, durationMs: Math.round(duration * 1000) };
+  },
+
+  async document({ kind, maxBytes }) {
+    const document = await pickDocument(kind);
+    if (!document) return undefined;
+    checkFileSize(document.size ?? 0, maxBytes);
+    const [copy] = await keepLocalCopy({
+      files: [{ uri: document.uri, fileName: 'document' }],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status !== 'success') refuseUnreadable();
+    return {
+      name: document.name ?? 'document',
+      type: document.type ?? 'application/octet-stream',
+      bytes: await consumeCopy(copy.localUri, (path) => readBytes(path, maxBytes)),
+    };
+  },
+};
