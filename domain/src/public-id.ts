@@ -37,3 +37,10 @@ export function parsePublicId(text: string): string {
 }
 
 export const groupPublicId = (id: string) => `${id.slice(0, 4)} ${id.slice(4, 8)} ${id.slice(8)}`;
+
+const USER_LINK = 'sycee://user/';
+
+/** What a user's QR code holds. */
+export const userLink = (id: string) => USER_LINK + id;
+export const publicIdOfLink = (text: string) =>
+  text.toLowerCase().startsWith(USER_LINK) ? text.slice(USER_LINK.length) : undefined;

@@ -22,6 +22,8 @@ export const idempotencyMigration = `
 export interface Claim {
   key: string;
   fingerprint: string;
+  /** Set once the answer turns out to be an earlier request's. */
+  replayed?: boolean;
 }
 
 interface Answer extends Claim {
@@ -41,6 +43,7 @@ const answerTo = (claim: Claim, outcome: unknown): Answer =>
 
 function replay<Reply>(claim: Claim, answer: Answer | undefined): Reply | SyceeError {
   if (answer?.fingerprint !== claim.fingerprint) return requestError('idempotency_key_reused');
+  claim.replayed = answer.replayed;
   return answer.status === 200
     ? (answer.body as Reply)
     : new SyceeError(answer.body as Refusal, answer.status);
@@ -48,7 +51,7 @@ function replay<Reply>(claim: Claim, answer: Answer | undefined): Reply | SyceeE
 
 async function readAnswers(ctx: Context, claims: Claim[]): Promise<Map<string, Answer>> {
   const { rows } = await sql<Answer>`
-    select key, fingerprint, status, body from idempotency_keys
+    select key, fingerprint, status, body, true as replayed from idempotency_keys
     where key = any(${claims.map(({ key }) => key)})`.execute(ctx.db);
   return new Map(rows.map((row) => [row.key, row]));
 }

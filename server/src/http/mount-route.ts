@@ -48,7 +48,7 @@ export function mountRoute(http: FastifyInstance, ctx: Context, route: Route, ta
       if (!bearer) throw requestError('unauthorized');
       if (access !== 'apiKey') request.caller = await authorize(ctx, bearer, access);
     },
-    handler(request, reply) {
+    async handler(request, reply) {
       const { caller, params, query, body, ip } = request;
       if (route.endpoint.body === bytes && !(body instanceof Uint8Array)) {
         throw requestError('invalid_request', { reason: 'send it as application/octet-stream' });
@@ -56,7 +56,18 @@ export function mountRoute(http: FastifyInstance, ctx: Context, route: Route, ta
       const key = String(request.headers['idempotency-key']);
       const claim = idempotent && caller && claimOf(caller.user.id, key, [path, params, body]);
       const bearer = access === 'apiKey' && bearerOf(request);
-      return route.handle(ctx, { ...caller, params, query, body, ip, reply, claim, bearer });
+      const answer = await route.handle(ctx, {
+        ...caller,
+        params,
+        query,
+        body,
+        ip,
+        reply,
+        claim,
+        bearer,
+      });
+      if (claim?.replayed) reply.header('idempotent-replayed', 'true');
+      return answer;
     },
   });
 }

@@ -1,0 +1,41 @@
+import Copy from 'lucide-react-native/icons/copy';
+import { View } from 'react-native';
+import { useWords } from '@/locales/use-words';
+import { IconButton } from './Button';
+import { CARD } from './Card';
+import { Text } from './Text';
+import { useCopy } from './Toasts';
+
+/** `shown` is the value as it is easiest to read, such as in groups. */
+export function CopyCard({
+  label,
+  value,
+  shown = value,
+}: {
+  label: string;
+  value: string;
+  shown?: string;
+}) {
+  const t = useWords();
+  const copy = useCopy();
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      className={`${CARD} flex-row items-center py-3 pr-1.5 pl-4`}
+    >
+      <View className="min-w-0 flex-1">
+        <Text size="label" tone="muted">
+          {label}
+        </Text>
+        <Text weight="semibold">{shown}</Text>
+      </View>
+      <IconButton
+        icon={Copy}
+        tone="accent"
+        label={t('copyThis', { what: label })}
+        onPress={() => copy(value)}
+      />
+    </View>
+  );
+}

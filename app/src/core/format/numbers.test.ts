@@ -1,0 +1,42 @@
+import { expect, test } from 'vitest';
+import {
+  formatAmount,
+  formatChange,
+  formatCompactFiat,
+  formatExact,
+  formatFiat,
+  formatPrice,
+} from './numbers';
+
+test('a list amount is cut, never rounded up, and dust is not shown as zero', () => {
+  expect(
+    ['1.999999999999999999', '2400', '1234567.891', '0.0921', '0.000000001', '0'].map(formatAmount),
+  ).toEqual(['1.999999', '2,400', '1,234,567.89', '0.0921', '<0.00000001', '0']);
+  expect(formatExact('1234.999999999999999999')).toBe('1,234.999999999999999999');
+});
+
+test('cash has its own minor units and sign', () => {
+  expect([
+    formatFiat('457.7', 'EUR'),
+    formatFiat('1512', 'JPY'),
+    formatFiat('1.5', 'KWD'),
+    formatFiat(-3.494, 'USD'),
+    formatFiat(-0.001, 'CNY'),
+  ]).toEqual(['€457.70', 'JP¥1,512', 'KWD\u00a01.500', '−$3.49', 'CN¥0.00']);
+});
+
+test('a price keeps its significant digits', () => {
+  expect([0.00001234, 0.92, 1, 9.42, 64213].map((price) => formatPrice(price, 'USD'))).toEqual([
+    '$0.00001234',
+    '$0.9200',
+    '$1.00',
+    '$9.42',
+    '$64,213.00',
+  ]);
+});
+
+test('changes carry their sign, and large sums their language’s magnitude', () => {
+  expect([2.414, -1.2, -0.001].map(formatChange)).toEqual(['+2.41%', '−1.20%', '0.00%']);
+  expect(formatCompactFiat(1.2712e12, 'USD', 'en')).toBe('$1.27T');
+  expect(formatCompactFiat(3.14e7, 'USD', 'zh')).toBe('$3140万');
+});

@@ -1,0 +1,3 @@
+import type { AppFeature } from './app-feature';
+
+export const cashoutFeature: AppFeature = {};
