@@ -36,7 +36,10 @@ function splitNames(text: string): string[] {
   const names = text.split(/ ?[;；] ?/).filter((name) => !/^(-*|n\/a)$/i.test(name));
   // Question marks and U+FFFD are what is left of letters that an earlier save could not encode.
   const isName = (name: string) =>
-    name.length <= MAX_NAME_LENGTH && /\p{L}/u.test(name) && !/^#|\?\p{L}|\ufffd/u.test(name);
+    name.length <= MAX_NAME_LENGTH &&
+    /\p{L}/u.test(name) &&
+    !/^#|\?\p{L}|\ufffd/u.test(name) &&
+    !(ADDRESS.test(name) && /\d/.test(name));
   if (!names.every(isName)) throw amlError('listed_name_invalid');
   return names;
 }

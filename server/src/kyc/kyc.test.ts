@@ -12,6 +12,7 @@ import {
   samplePhoto,
   submitSampleKyc,
 } from '../../../dev/kyc/sample-identity';
+import { outcomeOf } from '../../../dev/world/outcome';
 import type { TestUser } from '../../../dev/world/test-user';
 import { testWorld } from '../../../dev/world/test-world';
 import { legalNamesOf, screenUser } from './verified';
@@ -22,11 +23,6 @@ beforeAll(async () => {
   operator = await world.signUp({ role: 'operator' });
 });
 
-const refusal = (call) =>
-  call.then(
-    () => 'accepted',
-    (error) => error.code,
-  );
 const statusOf = async (user) => (await user.call(getMe)).kycStatus;
 const decide = (id, decision, note = '', by = operator) =>
   by.call(api.decideKyc, { params: { id }, body: { decision, note } });
@@ -63,7 +59,7 @@ describe('a submission', () => {
       hits: [],
     });
 
-    expect(await refusal(decide(first.id, 'reject'))).toBe('note_required');
+    expect(await outcomeOf(decide(first.id, 'reject'))).toBe('note_required');
     await decide(first.id, 'reject', 'The back is blurred.');
     expect(await user.call(api.getMyKyc)).toMatchObject({
       status: 'rejected',
@@ -90,7 +86,7 @@ describe('a submission', () => {
   test('needs all three photos and an adult, and keeps the photos meanwhile', async () => {
     const user = await world.signUp();
     const submit = (changes) =>
-      refusal(user.call(api.submitKyc, { body: { ...sampleDetails('Maple Desk'), ...changes } }));
+      outcomeOf(user.call(api.submitKyc, { body: { ...sampleDetails('Maple Desk'), ...changes } }));
     await uploadPhotos(user, ['front', 'back']);
     expect(await submit()).toBe('kyc_photos_missing');
     await uploadPhotos(user, ['selfie']);
@@ -120,9 +116,9 @@ describe('a submission', () => {
   test('is decided once, and never by the operator whom it is about', async () => {
     const colleague = await world.signUp({ role: 'operator' });
     const id = await submitSampleKyc(world, colleague, 'Night Desk');
-    expect(await refusal(decide(id, 'approve', '', colleague))).toBe('own_case');
+    expect(await outcomeOf(decide(id, 'approve', '', colleague))).toBe('own_case');
     const outcomes = await Promise.all(
-      [decide(id, 'approve'), decide(id, 'reject', 'No')].map(refusal),
+      [decide(id, 'approve'), decide(id, 'reject', 'No')].map(outcomeOf),
     );
     expect([...outcomes].sort()).toEqual(['accepted', 'already_decided']);
     expect(await statusOf(colleague)).toBe(outcomes[0] === 'accepted' ? 'approved' : 'rejected');
@@ -144,9 +140,9 @@ test('documents are encrypted at rest and open only to operators', async () => {
   const user = await world.signUp();
   const id = await submitSampleKyc(world, user, 'Quiet Bakery');
   const params = { id, kind: 'selfie' };
-  expect(await refusal(user.call(api.getKycPhoto, { params }))).toBe('forbidden');
-  expect(await refusal(user.call(api.getKycCase, { params }))).toBe('forbidden');
-  expect(await refusal(world.call(api.getKycPhoto, { params }))).toBe('unauthorized');
+  expect(await outcomeOf(user.call(api.getKycPhoto, { params }))).toBe('forbidden');
+  expect(await outcomeOf(user.call(api.getKycCase, { params }))).toBe('forbidden');
+  expect(await outcomeOf(world.call(api.getKycPhoto, { params }))).toBe('unauthorized');
 
   const photo = await operator.call(api.getKycPhoto, { params });
   const { idNumber } = await operator.call(api.getKycCase, { params });
@@ -175,7 +171,7 @@ describe('screening', () => {
     expect(await screenUser(world.ctx, user.id)).toEqual([
       { list: 'Watch', value: 'REEF, Blue', note: 'Fraud' },
     ]);
-    expect(await refusal(decide(id, 'approve'))).toBe('screening_note_required');
+    expect(await outcomeOf(decide(id, 'approve'))).toBe('screening_note_required');
 
     await decide(id, 'approve', 'Another date of birth');
     expect(await uploadList('Watch', 'name,note\n"REEF, Blue",Fraud')).toMatchObject({
@@ -202,8 +198,8 @@ test('photos that were never submitted are forgotten after a day', async () => {
   world.clock.advance(DAY + 1000);
   await world.runLoop('kyc.forget-unsent-photos');
   const late = user.call(api.submitKyc, { body: sampleDetails('Late Shop') });
-  expect(await refusal(late)).toBe('kyc_photos_missing');
-  expect(await refusal(operator.call(api.getKycPhoto, { params: { id, kind: 'front' } }))).toBe(
+  expect(await outcomeOf(late)).toBe('kyc_photos_missing');
+  expect(await outcomeOf(operator.call(api.getKycPhoto, { params: { id, kind: 'front' } }))).toBe(
     'accepted',
   );
 });

@@ -27,6 +27,12 @@ export async function legalNamesOf(ctx: Context, userIds: string[]): Promise<Map
   return new Map(submissions.map(({ userId, legalName }) => [userId, legalName]));
 }
 
+export async function requireLegalName(ctx: Context, userId: string): Promise<string> {
+  const name = (await legalNamesOf(ctx, [userId])).get(userId);
+  if (!name) throw kycError('kyc_required');
+  return name;
+}
+
 /** Adds to each submission the matches on the lists that no operator has cleared. */
 export async function withOpenHits<Row extends Pick<Submission, 'legalName' | 'clearedNames'>>(
   ctx: Context,
