@@ -1,3 +1,4 @@
+import { seedHistory } from '../prices/sample-history';
 import type { DevFeature } from './dev-feature';
 
-export const pricesDev: DevFeature = {};
+export const pricesDev: DevFeature = { seed: ({ ctx }) => seedHistory(ctx) };

@@ -30,6 +30,10 @@ export const sampleCoins: Record<string, [usd: string, supply: number]> = {
   '1inch': ['0.2815', 1.5e9],
   yfi: ['5184', 36_666],
   bal: ['2.067', 66e6],
+  ldo: ['1.214', 1e9],
+  cake: ['1.873', 386e6],
+  wbtc: ['64180', 153e3],
+  cbbtc: ['64205', 4.2e3],
   grt: ['0.1683', 10.8e9],
 };
 

@@ -51,6 +51,7 @@ export const getCurrencies = endpoint({
   ),
 });
 
+export const supplyOriginSchema = z.enum(['chain', 'operator']);
 export const venueSchema = z.enum(['exchange', 'convert']);
 
 export const marketSchema = z.object({
@@ -61,7 +62,7 @@ export const marketSchema = z.object({
   quote: quoteSchema.nullable(),
   /** Hourly prices over the last day, oldest first. */
   sparkline: z.array(z.number()),
-  marketCap: z.object({ value: z.number(), supplyFrom: z.enum(['chain', 'operator']) }).nullable(),
+  marketCap: z.object({ value: z.number(), supplyFrom: supplyOriginSchema }).nullable(),
   /** Over 24 hours, on the venues named. */
   volume: z.object({ value: z.number(), covers: z.array(venueSchema) }).nullable(),
 });

@@ -48,6 +48,18 @@ export async function readPoints(
   );
 }
 
+export async function lastRecordedPrice(ctx: Context, id: string): Promise<number | undefined> {
+  const point = await ctx.db
+    .selectFrom('pricePoints')
+    .select('usd')
+    .where('stepMinutes', '=', RANGES['30d'].stepMinutes)
+    .where('id', '=', id)
+    .orderBy('at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return point?.usd;
+}
+
 /** The coarsest step is kept for good. */
 export async function forgetFinePoints(ctx: Context): Promise<void> {
   for (const { stepMinutes, spanMs } of [RANGES['24h'], RANGES['7d']]) {

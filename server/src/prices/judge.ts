@@ -1,3 +1,4 @@
+import type { SourceStatus } from '@sycee/domain/api/rates';
 import { isWithin, median } from '@sycee/domain/convert/rates';
 import { greatest, least } from '@sycee/domain/money/units';
 import type { Observation } from './rate-source';
@@ -5,7 +6,7 @@ import type { Observation } from './rate-source';
 /** How far a source may lie from the median. Two sources may thus be about 2% apart. */
 const AGREEMENT_BASIS_POINTS = 100n;
 
-export type Verdict = 'used' | 'stale' | 'thin' | 'unreadable' | 'disagrees';
+type Verdict = SourceStatus['verdict'];
 
 /** In US dollars at `RATE_DECIMALS`: the lowest, the median and the highest of the sound sources. */
 export interface SoundPrice {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { transact } from '../db/transact';
-import type { Context } from '../runtime/context';
+import type { Context, Tx } from '../runtime/context';
 import { recordPrices } from './history';
 import { shownPrices } from './shown-prices';
 import { observationCache } from './sound-prices';
@@ -9,6 +9,9 @@ export function announcePrices(ctx: Context): void {
   observationCache.invalidate(ctx);
   shownPrices.invalidate(ctx);
 }
+
+export const lockObservations = (tx: Tx) =>
+  sql`select pg_advisory_xact_lock(hashtextextended('prices.store', 0))`.execute(tx.db);
 
 export async function lastReadAt(ctx: Context): Promise<Date | undefined> {
   const row = await ctx.db
@@ -25,7 +28,7 @@ export async function refreshPrices(ctx: Context): Promise<void> {
   const readAt = ctx.clock.now();
   const observations = await ctx.rates.read(ctx);
   await transact(ctx, async (tx) => {
-    await sql`select pg_advisory_xact_lock(hashtextextended('prices.store', 0))`.execute(tx.db);
+    await lockObservations(tx);
     // A slow run must not replace what a later one has stored.
     if (((await lastReadAt(tx)) ?? readAt) > readAt) return;
     await tx.db.deleteFrom('priceObservations').where('kind', '<>', 'operator').execute();

@@ -7,6 +7,7 @@ import { type Context, fromNow } from '../runtime/context';
 import { sharedCache } from '../runtime/shared-cache';
 import { type PricePoint, RANGES } from './history';
 import { judge } from './judge';
+import { SHOWN_AS } from './market-coins';
 import { observationCache } from './sound-prices';
 import { readDayOfTrading, type Trading } from './trading';
 
@@ -62,13 +63,17 @@ export async function readQuotes(ctx: Context, fiat: string): Promise<Quote[]> {
   const { latest, dayAgo, staleBefore } = await shownPrices.get(ctx);
   const [unit, unitBefore] = [latest.get(fiat), dayAgo.get(fiat)];
   if (!unit) return [];
-  return [...latest.values()].map(({ id, usd, at }) => {
+  const copies = [...SHOWN_AS].flatMap(([copy, original]) => {
+    const point = latest.get(original);
+    return point && !latest.has(copy) ? [[copy, point] as const] : [];
+  });
+  return [...latest, ...copies].map(([tokenId, { id, usd, at }]) => {
     const price = usd / unit.usd;
     const before = dayAgo.get(id);
     const growth = before && unitBefore && price / (before.usd / unitBefore.usd);
     const fetchedAt = min([at, unit.at]);
     return {
-      tokenId: id,
+      tokenId,
       fiat,
       price: tidy(price),
       change24h: growth ? Number(((growth - 1) * 100).toFixed(4)) : null,

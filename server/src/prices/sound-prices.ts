@@ -6,6 +6,7 @@ import type { Money } from '../ledger/activity';
 import type { Context } from '../runtime/context';
 import { sharedCache } from '../runtime/shared-cache';
 import { judge, type SoundPrice } from './judge';
+import { WRAPPED } from './market-coins';
 
 export const USD_DECIMALS = 2;
 const DOLLAR: SoundPrice = { low: RATE_ONE, mid: RATE_ONE, high: RATE_ONE };
@@ -27,7 +28,8 @@ export const observationCache = sharedCache('prices', async ({ db }) =>
 /** `id` is an asset's id or a currency's code. */
 export async function soundUsdPrice(ctx: Context, id: string): Promise<SoundPrice | undefined> {
   if (id === 'USD') return DOLLAR;
-  return judge((await observationCache.get(ctx)).get(id) ?? [], ctx.clock.now()).price;
+  const sources = (await observationCache.get(ctx)).get(WRAPPED.get(id) ?? id);
+  return judge(sources ?? [], ctx.clock.now()).price;
 }
 
 export async function requireUsdPrice(ctx: Context, { id, symbol }: Denomination) {

@@ -1,10 +1,17 @@
 import type { Observation } from './rate-source';
 
+export interface Supply {
+  id: string;
+  origin: 'chain' | 'operator';
+  /** In whole coins. */
+  supply: number;
+}
+
 declare module '../db/tables' {
   interface Tables {
     priceObservations: Required<Observation> & { readAt: Date };
     pricePoints: { stepMinutes: number; id: string; at: Date; usd: number };
-    coinSupplies: { id: string; origin: 'chain' | 'operator'; supply: number };
+    coinSupplies: Supply;
   }
 }
 

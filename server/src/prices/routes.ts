@@ -1,0 +1,41 @@
+import * as api from '@sycee/domain/api/prices';
+import * as operatorApi from '@sycee/domain/api/rates';
+import { currencies } from '@sycee/domain/money/currency';
+import { route } from '../http/route';
+import { currencyPolicy } from './currencies';
+import { readChart, readMarkets } from './markets';
+import { readRateStatuses, removeRate, setRates } from './operator-rates';
+import { findPriceable, priceablesOf } from './priceables';
+import { readRateFile } from './rate-file';
+import { readQuotes, shownPrices } from './shown-prices';
+import { setSupply } from './supplies';
+
+export const priceRoutes = [
+  route(api.getQuotes, (ctx, { query }) => readQuotes(ctx, query.fiat)),
+  route(api.getMarkets, (ctx, { query }) => readMarkets(ctx, query.fiat)),
+  route(api.getChart, (ctx, { params, query }) => readChart(ctx, params.id, query.fiat, query.range)),
+  route(api.getCurrencies, async (ctx) => {
+    const { enabled } = await currencyPolicy.read(ctx);
+    const { latest } = await shownPrices.get(ctx);
+    return currencies
+      .map(({ id, name, decimals }) => ({ code: id, name, decimals, enabled: enabled.includes(id) }))
+      .filter((currency) => currency.enabled || latest.has(currency.code));
+  }),
+
+  route(operatorApi.getRates, readRateStatuses),
+  route(operatorApi.readRateFile, async (ctx, { body }) =>
+    readRateFile(body, await priceablesOf(ctx), ctx.clock.now()),
+  ),
+  route(operatorApi.setRates, async (ctx, { user, body }) => {
+    await setRates(ctx, user.id, body);
+    return {};
+  }),
+  route(operatorApi.removeRate, async (ctx, { user, params }) => {
+    await removeRate(ctx, user.id, findPriceable(await priceablesOf(ctx), params.id));
+    return {};
+  }),
+  route(operatorApi.setSupply, async (ctx, { user, params, body }) => {
+    await setSupply(ctx, user.id, findPriceable(await priceablesOf(ctx), params.id), body.supply);
+    return {};
+  }),
+];
