@@ -4,10 +4,10 @@ import { RATE_DECIMALS, rescale } from '@sycee/domain/money/units';
 import { toHalfWidth } from '@sycee/domain/text';
 import { isValid, parse } from 'date-fns';
 
-// Room for all that a spreadsheet writes of a computed cell, under any exponent of two digits.
-const READ_DECIMALS = 100;
+// Room for all that a spreadsheet writes of a computed cell.
+const READ_DECIMALS = 40;
 const EITHER_WAY = /^([1-9]\d{0,2})([.,])(\d{3})$/;
-const EXPONENT = /^(\d(?:[.,]\d+)?)e([+-]?\d{1,2})$/i;
+const EXPONENT = /^(\d(?:[.,]\d+)?)e([+-]?[0-2]?\d)$/i;
 
 const bare = (text: string) =>
   toHalfWidth(text)
