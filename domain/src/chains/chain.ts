@@ -29,6 +29,8 @@ export interface UtxoChain extends ChainBase {
   coinType: number;
   uriScheme: string;
   network: { bech32: string; pubKeyHash: number; scriptHash: number; wif: number };
+  /** The version bytes under which its node reads an extended public key. */
+  xpubVersion: number;
   /** Core's `-dustrelayfee`, in base units per virtual byte. */
   dustRelayFee: number;
   genesisHash: string;

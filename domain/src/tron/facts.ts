@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { baseUnits } from '../evm/facts';
 
 const count = z.number().int().min(0);
-const baseUnits = z.string().regex(/^\d{1,78}$/);
 
 /** What the server says about one intended send. */
 export const tronFactsSchema = z.object({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { baseUnits, type Speed, speeds } from '../evm/facts';
 import { scriptTypeSchema } from '../keys/account-keys';
 
 /** In one transaction. It keeps a send under the relay size limit and quick to sign on a phone. */
@@ -6,17 +7,16 @@ export const MAX_COINS = 100;
 const HARDENED = 0x8000_0000;
 
 const hash = z.string().regex(/^[0-9a-f]{64}$/);
-const baseUnits = z.string().regex(/^\d{1,19}$/);
 const transactionHex = z.string().max(2_000_000);
 const count = z.number().int().min(0);
 const keyPlace = { script: scriptTypeSchema, change: z.boolean(), index: count.lt(HARDENED) };
 
 /** In base units per 1,000 virtual bytes, as Core gives them. */
-const feeRatesSchema = z.object({ slow: count, normal: count, fast: count });
+const feeRatesSchema = z.record(z.enum(speeds), count);
 export type FeeRates = z.infer<typeof feeRatesSchema>;
 
 /** Within how many blocks each speed aims to confirm. */
-export const TARGET_BLOCKS: Record<keyof FeeRates, number> = { slow: 24, normal: 6, fast: 2 };
+export const TARGET_BLOCKS: Record<Speed, number> = { slow: 24, normal: 6, fast: 2 };
 
 /** What the server says. Nothing in it is signed for until it has been checked. */
 export const utxoFactsSchema = z.object({

@@ -1,7 +1,7 @@
 import { addressOfScript } from '../addresses/coin-script';
 import { hasCode } from '../errors';
+import type { Speed } from '../evm/facts';
 import { type AccountCoin, accountProofs, type UtxoAccount } from './account-proofs';
-import type { FeeRates } from './facts';
 import { fundPayment } from './fund-payment';
 import { asPlan, claimedCoins, type UtxoPlan } from './plan-send';
 import { outpointsOf, readTransaction } from './raw-transaction';
@@ -10,7 +10,7 @@ import { isInputSigned } from './verify-input';
 
 export interface UtxoReplacement extends UtxoAccount {
   action: 'speedUp' | 'cancel';
-  speed: keyof FeeRates;
+  speed: Speed;
   /** Lets a send of Max, which left nothing to pay more with, take the fee from its amount. */
   mayReduceAmount?: boolean;
 }

@@ -1,12 +1,13 @@
 import { parseAddress } from '../addresses/parse-address';
+import type { Speed } from '../evm/facts';
 import { type AccountCoin, accountProofs, type UtxoAccount } from './account-proofs';
-import { type FeeRates, TARGET_BLOCKS, type UtxoFacts } from './facts';
+import { TARGET_BLOCKS, type UtxoFacts } from './facts';
 import { type FundedPayment, fundPayment } from './fund-payment';
 
 export interface UtxoSend extends UtxoAccount {
   to: string;
   amount: bigint | 'max';
-  speed: keyof FeeRates;
+  speed: Speed;
 }
 
 export interface UtxoPlan extends FundedPayment<AccountCoin> {
@@ -18,7 +19,7 @@ export interface UtxoPlan extends FundedPayment<AccountCoin> {
 export const claimedCoins = (coins: UtxoFacts['coins']): AccountCoin[] =>
   coins.map((coin) => ({ ...coin, value: BigInt(coin.value) }));
 
-export const asPlan = (payment: FundedPayment<AccountCoin>, speed: keyof FeeRates): UtxoPlan => ({
+export const asPlan = (payment: FundedPayment<AccountCoin>, speed: Speed): UtxoPlan => ({
   ...payment,
   family: 'utxo',
   seconds: TARGET_BLOCKS[speed] * payment.chain.blockSeconds,

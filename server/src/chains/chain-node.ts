@@ -28,6 +28,10 @@ export interface ChainTransaction {
   failed?: boolean;
   /** In a block, on account chains: all that the sender paid, in the chain's coin. */
   fee?: bigint;
+  /** On UTXO chains: its bytes in hex, which prove its outputs to a signer. */
+  raw?: string;
+  /** On UTXO chains: the confirmations before its outputs can be spent, as for a miner's reward. */
+  maturity?: number;
 }
 
 export interface ChainBlock {

@@ -1,9 +1,10 @@
-import type { Chain, Family, TronChain, UtxoChain } from '@sycee/domain/chains/chain';
+import type { Chain, Family } from '@sycee/domain/chains/chain';
 import { chainByKey, chainError } from '@sycee/domain/chains/chains';
-import type { AccountNode, BaseNode } from './chain-node';
 import type { EvmNode } from './evm/evm-node';
+import type { TronNode } from './tron/tron-node';
+import type { UtxoNode } from './utxo/utxo-node';
 
-export type ChainNode = EvmNode | BaseNode<UtxoChain> | AccountNode<TronChain>;
+export type ChainNode = EvmNode | UtxoNode | TronNode;
 export type NodeOf<OfFamily extends Family> = Extract<ChainNode, { family: OfFamily }>;
 
 export interface ChainNodes {

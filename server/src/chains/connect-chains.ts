@@ -5,12 +5,14 @@ import { defineSettings, type Env } from '../runtime/settings';
 import type { ChainNode, ChainNodes } from './chain-nodes';
 import { createEvmNode } from './evm/evm-node';
 import { chainSettings, nodeSetting } from './settings';
+import { createTronNode } from './tron/tron-node';
+import { createUtxoNode } from './utxo/utxo-node';
 
 const nodeUrl = z.url({ protocol: /^https?$/, error: 'expected http://… or https://…' }).optional();
 
 function connect(chain: Chain, url: string): ChainNode {
-  if (chain.family !== 'evm') throw new Error(`No adapter for ${chain.name}`);
-  return createEvmNode(chain, url);
+  if (chain.family === 'utxo') return createUtxoNode(chain, url);
+  return chain.family === 'tron' ? createTronNode(chain, url) : createEvmNode(chain, url);
 }
 
 /** A chain is offered when its `NODE_<KEY>` setting is given. */
