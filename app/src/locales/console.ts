@@ -1,0 +1,53 @@
+import { defineWords } from './words';
+
+export const consoleWords = defineWords('console', {
+  console: ['Operator console', '运营控制台'],
+  operatorsOnly: ['The console is for operators.', '控制台仅限运营人员使用。'],
+  allClear: ['Nothing is waiting for you.', '暂无待处理事项。'],
+  waiting_one: ['{{count}} case is waiting.', '有 {{count}} 项待处理。'],
+  waiting_other: ['{{count}} cases are waiting.', '有 {{count}} 项待处理。'],
+  operations: ['Queues and settings', '队列与设置'],
+  oversight: ['Oversight', '监管'],
+
+  approve: ['Approve', '通过'],
+  reject: ['Reject', '驳回'],
+  note: ['Note', '备注'],
+  userReadsRejection: ['The user reads the note of a rejection.', '驳回时，用户会看到该备注。'],
+  decisionSaved: ['Decision saved', '处理结果已保存'],
+
+  accounts: ['Accounts', '账户查询'],
+  account: ['Account', '账户'],
+  findAccount: ['Sycee ID, email or name', '元宝 ID、邮箱或昵称'],
+  frozenAccounts: ['Frozen accounts', '已冻结的账户'],
+  noneFrozen: ['No account is frozen. Search to find one.', '暂无冻结账户，可通过搜索查找账户。'],
+  frozen: ['Frozen', '已冻结'],
+  active: ['Active', '正常'],
+  syceeId: ['Sycee ID', '元宝 ID'],
+  role: ['Role', '角色'],
+  user: ['User', '用户'],
+  operator: ['Operator', '运营人员'],
+  joined: ['Joined', '注册日期'],
+  identity: ['Identity', '身份认证'],
+  submissions: ['Identity submissions', '认证记录'],
+  balances: ['Custodial balances', '托管余额'],
+  noBalances: ['Nothing held', '暂无资产'],
+  freeze: ['Freeze account', '冻结账户'],
+  unfreeze: ['Unfreeze account', '解除冻结'],
+  freezeText: [
+    'A frozen account can sign in and receive, but cannot send, trade, convert or cash out custodial money. Its self-custody wallets keep working.',
+    '冻结后，该账户仍可登录和收款，但不能转出、交易、兑换或提现托管资产。自托管钱包不受影响。',
+  ],
+  unfreezeText: [
+    'The account can move its custodial money again at once.',
+    '解除后，该账户可立即使用托管资产。',
+  ],
+  noteForLog: ['Kept in the audit log. The user does not see it.', '仅记入审计日志，用户不可见。'],
+
+  auditLog: ['Audit log', '审计日志'],
+  searchLog: ['Sycee ID, reference or note', '元宝 ID、参考号或备注'],
+  logEmpty: ['What operators do will appear here.', '运营人员的操作会显示在这里。'],
+  system: ['System', '系统'],
+  subject: ['Subject', '对象'],
+  doneBy: ['By', '操作人'],
+  when: ['When', '时间'],
+});
