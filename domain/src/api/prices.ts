@@ -47,7 +47,13 @@ export const getCurrencies = endpoint({
   summary: 'Currencies that prices can be shown in; `enabled` ones can also be held as cash',
   access: 'public',
   reply: z.array(
-    z.object({ code: z.string(), name: z.string(), decimals: z.number(), enabled: z.boolean() }),
+    z.object({
+      code: z.string(),
+      name: z.string(),
+      nameZh: z.string(),
+      decimals: z.number(),
+      enabled: z.boolean(),
+    }),
   ),
 });
 

@@ -1,26 +1,21 @@
 import * as api from '@sycee/domain/api/prices';
 import * as operatorApi from '@sycee/domain/api/rates';
-import { currencies } from '@sycee/domain/money/currency';
 import { route } from '../http/route';
-import { currencyPolicy } from './currencies';
+import { readCurrencies } from './currencies';
 import { readChart, readMarkets } from './markets';
 import { readRateStatuses, removeRate, setRates } from './operator-rates';
 import { findPriceable, priceablesOf } from './priceables';
 import { readRateFile } from './rate-file';
-import { readQuotes, shownPrices } from './shown-prices';
+import { readQuotes } from './shown-prices';
 import { setSupply } from './supplies';
 
 export const priceRoutes = [
   route(api.getQuotes, (ctx, { query }) => readQuotes(ctx, query.fiat)),
   route(api.getMarkets, (ctx, { query }) => readMarkets(ctx, query.fiat)),
-  route(api.getChart, (ctx, { params, query }) => readChart(ctx, params.id, query.fiat, query.range)),
-  route(api.getCurrencies, async (ctx) => {
-    const { enabled } = await currencyPolicy.read(ctx);
-    const { latest } = await shownPrices.get(ctx);
-    return currencies
-      .map(({ id, name, decimals }) => ({ code: id, name, decimals, enabled: enabled.includes(id) }))
-      .filter((currency) => currency.enabled || latest.has(currency.code));
-  }),
+  route(api.getChart, (ctx, { params, query }) =>
+    readChart(ctx, params.id, query.fiat, query.range),
+  ),
+  route(api.getCurrencies, readCurrencies),
 
   route(operatorApi.getRates, readRateStatuses),
   route(operatorApi.readRateFile, async (ctx, { body }) =>
