@@ -9,6 +9,12 @@ export const secretSchema = z.discriminatedUnion('kind', [
 ]);
 export type Secret = z.infer<typeof secretSchema>;
 
+export const phraseSecret = (phrase: string, passphrase = ''): Secret => ({
+  kind: 'phrase',
+  phrase,
+  passphrase,
+});
+
 /** What keys derive from: a phrase's BIP-39 seed, or an imported key itself. */
 export interface KeySource {
   kind: Secret['kind'];

@@ -33,6 +33,10 @@ export const vaultError = defineErrors({
     en: 'A phone holds up to {{max}} accounts. Remove one first.',
     zh: '每台手机最多 {{max}} 个账户，请先移除一个。',
   },
+  backup_differs: {
+    en: 'That does not match this wallet, so nothing was removed. Check your backup.',
+    zh: '输入内容与该钱包不符，未移除任何内容。请核对你的备份。',
+  },
   last_account: {
     en: 'Add another wallet before you remove the only one.',
     zh: '请先添加其他钱包，再移除唯一的钱包。',

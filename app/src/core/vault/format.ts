@@ -14,6 +14,7 @@ export type StoredAccount = z.infer<typeof accountSchema>;
 const walletSchema = z.object({
   id: z.string(),
   kind: z.enum(['phrase', 'key']),
+  hasPassphrase: z.boolean(),
   imported: z.boolean(),
   sealedSecret: z.string(),
   sealedIdentityRoot: z.string(),

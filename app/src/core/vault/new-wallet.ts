@@ -40,6 +40,7 @@ export async function sealWallet(
   const wallet = {
     id,
     kind: secret.kind,
+    hasPassphrase: secret.kind === 'phrase' && secret.passphrase !== '',
     imported,
     sealedSecret: seal(crypto, vaultKey, secretLabel(id), utf8ToBytes(JSON.stringify(secret))),
     sealedIdentityRoot: seal(crypto, vaultKey, identityLabel(id), identityRootOf(source)),

@@ -78,7 +78,11 @@ export function openVault(
   return {
     secretOf,
 
-    unlockApp: () => startSession(sessionKeys()),
+    unlockApp(): SessionKeys {
+      const keys = sessionKeys();
+      startSession(keys);
+      return keys;
+    },
 
     async privateKeys(accountId: string): Promise<PrivateKeyAt> {
       const { wallet, account } = findAccount(file.current(), accountId);

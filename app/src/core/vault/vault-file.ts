@@ -11,9 +11,10 @@ export type Wallet = ReturnType<typeof publicSide>['wallets'][number];
 const publicSide = ({ wallets, preferences, biometricWrap }: VaultRecord) => ({
   ...preferences,
   biometrics: biometricWrap !== null,
-  wallets: wallets.map(({ id, kind, imported, accounts }) => ({
+  wallets: wallets.map(({ id, kind, hasPassphrase, imported, accounts }) => ({
     id,
     kind,
+    hasPassphrase,
     accounts: accounts.map((account) => ({ ...account, imported, walletId: id })),
   })),
 });

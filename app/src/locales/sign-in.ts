@@ -1,0 +1,31 @@
+import { defineWords } from './words';
+
+export const signInWords = defineWords('sign-in', {
+  signInTitle: ['Sign in', '登录'],
+  signInLead: [
+    'We email you a code. A new address opens a new account.',
+    '我们会向你的邮箱发送验证码，新邮箱将自动开户。',
+  ],
+  email: ['Email', '邮箱'],
+  emailInvalid: [
+    'Enter an email address, like name@example.com.',
+    '请输入邮箱地址，例如 name@example.com。',
+  ],
+  sendCode: ['Send code', '发送验证码'],
+  codeTitle: ['Check your email', '请查收邮件'],
+  codeLead: [
+    'Enter the six-digit code sent to {{email}}.',
+    '请输入发送至 {{email}} 的 6 位验证码。',
+  ],
+  code: ['Code', '验证码'],
+  resend: ['Send a new code', '重新发送验证码'],
+  resendIn: ['Send a new code in {{time}}', '{{time}} 后可重新发送'],
+  resent: ['A new code is on its way', '新的验证码已发送'],
+  changeEmailTitle: ['Change email', '更改邮箱'],
+  changeEmailLead: [
+    'You sign in as {{email}}. Enter the address to use instead.',
+    '当前登录邮箱为 {{email}}，请输入新的邮箱。',
+  ],
+  changeEmailSummary: ['Change your email to {{email}}', '将邮箱更改为 {{email}}'],
+  emailChanged: ['Email changed', '邮箱已更改'],
+});
