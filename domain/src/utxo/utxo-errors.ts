@@ -27,6 +27,7 @@ export const utxoError = defineErrors({
     zh: '这笔交易已无法加速或取消。',
   },
   coins_unreadable: { en: 'This is not a valid transaction.', zh: '这不是有效的交易。' },
+  coins_key_invalid: { en: 'This is not a valid public key.', zh: '这不是有效的公钥。' },
   coins_spent: {
     status: 409,
     en: 'Another transaction already uses these coins.',
