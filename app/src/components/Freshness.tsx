@@ -1,3 +1,4 @@
+import { STALE_AFTER_MS } from '@sycee/domain/api/prices';
 import { MINUTE } from '@sycee/domain/time';
 import Clock from 'lucide-react-native/icons/clock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -5,7 +6,6 @@ import { useOnline, useServerNow } from '@/core/api/hooks';
 import { useDates, useWords } from '@/locales/use-words';
 import { Notice } from './Notice';
 
-export const STALE_AFTER_MS = 10 * MINUTE;
 const LATE_AFTER_MS = 2 * MINUTE;
 
 /** Says that the app is offline, and how old the prices on screen are once refreshes have failed. */

@@ -10,7 +10,7 @@ import { Text } from './Text';
 interface ChoiceProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Segmented<Value extends string | number>({
@@ -97,12 +97,27 @@ interface ChipProps {
   label: string;
   onPress(): unknown;
   selected?: boolean;
+  /** Filled with the accent, as a selected chip is. */
+  strong?: boolean;
+  /** Only its text, for a filter in a heading. */
+  quiet?: boolean;
   leading?: ReactNode;
   /** Makes it open a picker. Names what is picked, for screen readers: "Chain". */
   picks?: string;
 }
 
-export function Chip({ label, onPress, selected, leading, picks }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  selected,
+  strong = selected,
+  quiet,
+  leading,
+  picks,
+}: ChipProps) {
+  const tone = strong ? 'on-accent' : quiet ? 'muted' : 'ink';
+  const shape = leading ? 'min-h-10 pr-3 pl-1.5' : 'min-h-[34px] px-3.5';
+  const pill = quiet ? '' : `rounded-full ${shape} ${strong ? 'bg-accent' : 'bg-well'}`;
   return (
     <Tap
       role={selected === undefined ? 'button' : 'radio'}
@@ -111,20 +126,18 @@ export function Chip({ label, onPress, selected, leading, picks }: ChipProps) {
       onPress={() => onPress()}
       className="min-h-11 shrink justify-center"
     >
-      <View
-        className={`flex-row items-center gap-1.5 rounded-full ${leading ? 'min-h-10 pr-3 pl-1.5' : 'min-h-[34px] px-3.5'} ${selected ? 'bg-accent' : 'bg-well'}`}
-      >
+      <View className={`flex-row items-center gap-1.5 ${pill}`}>
         {leading}
         <Text
           size={leading ? 'body' : 'label'}
           weight={leading ? 'semibold' : 'medium'}
-          tone={selected ? 'on-accent' : 'ink'}
+          tone={tone}
           numberOfLines={1}
           className="shrink"
         >
           {label}
         </Text>
-        {picks ? <Icon of={ChevronDown} size={16} tone={selected ? 'on-accent' : 'ink'} /> : null}
+        {picks ? <Icon of={ChevronDown} size={16} tone={tone} /> : null}
       </View>
     </Tap>
   );

@@ -20,6 +20,8 @@ export interface AppFeature {
   tab?: Tab;
   screens?: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
   sheets?: { [Name in RouteName]?: ComponentType<SheetProps<Name>> };
+  /** A tile beside Send and Receive. */
+  homeAction?: { title: Words; icon: LucideIcon; opens: Destination };
   /** Mounted for as long as the app is unlocked and signed in. */
   Background?: ComponentType;
   /** At the top of the Wallet tab. It draws nothing when it has nothing to say. */

@@ -3,6 +3,13 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from '@/device/device';
 
 const FORMAT_VERSION = 1;
+const resetsOf = new WeakMap<Device['storage'], (() => unknown)[]>();
+
+/** Empties ordinary storage, and the stores that were read from it. */
+export async function eraseStorage({ storage }: Device): Promise<void> {
+  await Promise.all(resetsOf.get(storage)?.map((reset) => reset()) ?? []);
+  await Promise.all((await storage.keys()).map((key) => storage.remove(key)));
+}
 
 /** A store kept in the phone's ordinary storage, so never for secrets. Await `loaded` to write. */
 export function persistedStore<State extends object>(
@@ -22,5 +29,6 @@ export function persistedStore<State extends object>(
       })),
     }),
   );
+  resetsOf.set(storage, [...(resetsOf.get(storage) ?? []), () => store.setState(initial, true)]);
   return Object.assign(store, { loaded: Promise.resolve(store.persist.rehydrate()) });
 }

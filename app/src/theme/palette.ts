@@ -22,6 +22,8 @@ const light = {
   up: '#15753F',
   down: '#C22B2B',
   warn: '#8A5A00',
+  /** The user's own chat messages. */
+  bubble: '#D3EEE9',
   ...constant,
 };
 
@@ -41,6 +43,7 @@ const dark: Record<Tone, string> = {
   up: '#4ED18A',
   down: '#FF8078',
   warn: '#F0B94A',
+  bubble: '#105A53',
   ...constant,
 };
 

@@ -91,7 +91,10 @@ export const listTransactions = endpoint({
   path: '/transactions',
   summary: 'Custodial activity, newest first',
   access: 'user',
-  query: pageQuery.extend({ tokenId: z.string().max(200).optional() }),
+  query: pageQuery.extend({
+    tokenId: z.string().max(200).optional(),
+    chain: z.string().max(40).optional(),
+  }),
   reply: pageOf(transactionSchema),
 });
 
@@ -102,6 +105,14 @@ export const getTransaction = endpoint({
   access: 'user',
   params: idParams,
   reply: transactionSchema,
+});
+
+export const listPaidRecipients = endpoint({
+  method: 'GET',
+  path: '/recipients',
+  summary: 'The Sycee IDs and addresses of your latest custodial sends, newest first',
+  access: 'user',
+  reply: z.array(z.object({ recipient: z.string(), name: z.string().nullable() })),
 });
 
 /** Custodial balances or activity changed. */

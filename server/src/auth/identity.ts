@@ -2,10 +2,18 @@ import { ed25519 } from '@noble/curves/ed25519.js';
 import { authError, identityChallenge, type proveIdentity } from '@sycee/domain/api/auth';
 import type { ParsedInputOf } from '@sycee/domain/api/endpoint';
 import { requestError } from '@sycee/domain/api/request-errors';
-import type { Context } from '../runtime/context';
+import { transact } from '../db/transact';
+import type { Context, Tx } from '../runtime/context';
 import type { Caller } from './caller';
+import type { Party } from './parties';
 import { trustSession } from './sessions';
 import { getUser, updateUser } from './users';
+
+declare module '../runtime/feature' {
+  interface Feature {
+    identityReplaced?(tx: Tx, user: Party): Promise<void>;
+  }
+}
 
 type Proof = ParsedInputOf<typeof proveIdentity>['body'];
 
@@ -32,7 +40,11 @@ export async function acceptIdentityProof(
   if (session.waitsUntil) {
     if (replace) throw requestError('session_waiting');
   } else if (!registered || replace) {
-    await updateUser(ctx, id, { signingPublicKey, chatPublicKey });
+    await transact(ctx, async (tx) => {
+      await updateUser(tx, id, { signingPublicKey, chatPublicKey });
+      if (!registered) return;
+      for (const feature of tx.features) await feature.identityReplaced?.(tx, caller.user);
+    });
   }
   return session;
 }

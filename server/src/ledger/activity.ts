@@ -70,7 +70,7 @@ export async function recordActivity(ctx: Context, activities: Activity[]): Prom
 export async function updateActivity(
   ctx: Context,
   ids: string[],
-  changes: Partial<Details>,
+  changes: Partial<Details & Pick<Transaction, 'amount' | 'fee'>>,
 ): Promise<void> {
   const rows = await ctx.db
     .updateTable('transactions')

@@ -4,7 +4,7 @@ import { denominationsOf } from '../assets/listed-assets';
 import { route } from '../http/route';
 import type { Feature } from '../runtime/feature';
 import { readUserBalances } from './balances';
-import { readHistory, readTransaction } from './history';
+import { readHistory, readPaidRecipients, readTransaction } from './history';
 import { checkEntries, reconcileCommand } from './reconcile';
 import { ledgerMigrations } from './tables';
 import { transfer } from './transfers';
@@ -19,6 +19,7 @@ const routes = [
   }),
   route(api.sendTransfer, (ctx, { user, claim, body }) => transfer(ctx, user, claim, body)),
   route(api.listTransactions, (ctx, { user, query }) => readHistory(ctx, user.id, query)),
+  route(api.listPaidRecipients, (ctx, { user }) => readPaidRecipients(ctx, user.id)),
   route(api.getTransaction, (ctx, { user, params }) => readTransaction(ctx, user.id, params.id)),
 ];
 

@@ -1,7 +1,7 @@
 import BottomSheet, { type BottomSheetBackdropProps, useBottomSheet } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent, useReducer } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -96,6 +96,9 @@ export function Sheet(props: SheetLayout) {
   useEffect(() => {
     if (!inPlace) Keyboard.dismiss();
   }, [inPlace]);
+  // Locking the app undoes a portal's effects, and only a new render puts it back.
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => redraw(), []);
   const panel = <Panel {...props} />;
   return inPlace ? panel : <Portal>{panel}</Portal>;
 }

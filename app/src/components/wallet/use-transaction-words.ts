@@ -1,0 +1,44 @@
+import { useContacts } from '@/core/contacts/use-contacts';
+import { shortAddress } from '@/core/format/addresses';
+import { formatAmount, formatMoney } from '@/core/format/numbers';
+import { type AnyTransaction, isOnChain } from '@/core/wallet/use-activity';
+import { activityWords } from '@/locales/activity';
+import { useWords } from '@/locales/use-words';
+
+const STATUS_TONES = { pending: 'warn', confirmed: 'up', failed: 'down' } as const;
+
+function titleKey(transaction: AnyTransaction) {
+  const plain = transaction.direction === 'in' ? 'received' : 'sent';
+  if (isOnChain(transaction) && transaction.kind === 'call') return 'call';
+  const { type } = transaction;
+  if (type !== 'send' && type !== 'receive' && type !== 'internal') return type;
+  if (type === 'internal' || isOnChain(transaction)) return plain;
+  return type === 'send' ? 'withdrawal' : 'deposit';
+}
+
+/** How a transaction reads, in a list and on its receipt. */
+export function useTransactionWords(transaction: AnyTransaction, format = formatAmount) {
+  const t = useWords(activityWords);
+  const { amount, direction, status, toRef, partyName, symbol } = transaction;
+  const own = isOnChain(transaction) ? transaction : undefined;
+  const moved = own?.itemId
+    ? `${symbol} #${shortAddress(own.itemId)}`
+    : formatMoney(amount, transaction, format);
+  const sign = amount === '0' ? '' : direction === 'in' ? '+' : '−';
+  const cancelled =
+    own?.failure === 'cancelled' ? 'cancelled' : own?.pending?.cancelling && 'cancelling';
+  const contactName = useContacts().find(({ recipient }) => recipient === toRef)?.name;
+  return {
+    title: t(titleKey(transaction)),
+    figure: sign + moved,
+    status: t(cancelled || status),
+    statusTone: STATUS_TONES[status],
+    isContact: contactName !== undefined,
+    party: contactName ?? partyName,
+    logo: {
+      asset: own ? own.token.asset : transaction.tokenId,
+      symbol,
+      chain: transaction.chain ?? undefined,
+    },
+  };
+}

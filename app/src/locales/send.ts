@@ -1,0 +1,63 @@
+import { defineWords } from './words';
+
+export const sendWords = defineWords('send', {
+  send: ['Send', '发送'],
+  sendToken: ['Send {{symbol}}', '发送 {{symbol}}'],
+  chain: ['Chain', '链'],
+  to: ['To', '收款方'],
+  from: ['From', '付款账户'],
+  address: ['{{chain}} address', '{{chain}} 地址'],
+  addressOrId: ['Sycee ID or address', '元宝 ID 或地址'],
+  contacts: ['Contacts and recent', '联系人和最近'],
+  recent: ['Recent', '最近'],
+  noRecipients: [
+    'People that you pay or save will be listed here.',
+    '你付过款或保存过的收款人会显示在这里。',
+  ],
+  myCustodial: ['My custodial account', '我的托管账户'],
+  mySelfCustody: ['My self-custody wallet', '我的自托管钱包'],
+  myAccount: ['My account', '我的账户'],
+  available: ['Available {{amount}}', '可用 {{amount}}'],
+  typeIn: ['Type in {{unit}}', '按 {{unit}} 输入'],
+  networkFee: ['Network fee', '网络费'],
+  feeAtMost: ['At most', '最多'],
+  bandwidth: ['Of which bandwidth', '其中带宽'],
+  energy: ['Of which energy', '其中能量'],
+  activation: ['Of which activation', '其中激活费'],
+  arrivesIn: ['Arrives in', '预计到账'],
+  about: ['about {{time}}', '约 {{time}}'],
+  instantly: ['an instant', '即时'],
+  balanceAfter: ['Balance after', '转账后余额'],
+  slow: ['Slow', '慢'],
+  normal: ['Normal', '标准'],
+  fast: ['Fast', '快'],
+  reviewAndConfirm: ['Review and confirm', '核对并确认'],
+  summary: ['Send {{amount}} to {{to}}', '向 {{to}} 发送 {{amount}}'],
+  switched: [
+    'Switched to {{chain}}, as this recipient asks.',
+    '已按收款方的要求切换到 {{chain}}。',
+  ],
+  useCustodial: ['Send from custodial', '改用托管账户'],
+  firstTime: ['You have not sent to this address before.', '你还没有向该地址转过账。'],
+  ownAddress: [
+    'This is your own address. You would only pay the fee.',
+    '这是你自己的地址，转账只会白付网络费。',
+  ],
+  lookAlike: [
+    'This address only looks like one that you know. Scammers plant such addresses. The one you know is:\n{{known}}',
+    '该地址只是与你熟悉的地址相似，骗子常用这种手法。你熟悉的地址是：\n{{known}}',
+  ],
+  tokenContract: [
+    'This is the contract of {{symbol}}, not a wallet. What you send there is usually lost.',
+    '这是 {{symbol}} 的合约地址，不是钱包，转入的资产通常无法找回。',
+  ],
+  understood: ['I have checked this address', '我已核对该地址'],
+  feeMoved: [
+    'The network changed while you looked. Check the new figures, then confirm.',
+    '网络状况已变化，请核对新的金额和费用后再确认。',
+  ],
+  noAnswer: [
+    'No answer came, so this may have gone out. Retry finds out, and cannot pay twice.',
+    '未收到回应，这笔转账可能已发出。重试即可查明，不会重复付款。',
+  ],
+});
