@@ -35,6 +35,11 @@ export const custodyError = defineErrors({
     en: 'This address belongs to a token or to Sycee itself. Money sent there would be lost.',
     zh: '该地址属于代币合约或元宝平台，转入的资金将无法找回。',
   },
+  withdrawal_limit: {
+    status: 409,
+    en: 'This is above your limit of {{limit}} USD in 24 hours. {{left}} USD of it is left.',
+    zh: '超出 24 小时内 {{limit}} USD 的提现限额，当前剩余 {{left}} USD。',
+  },
   withdrawal_under_way: {
     status: 409,
     en: 'This withdrawal can no longer be cancelled.',

@@ -5,11 +5,17 @@ import type { Context } from '../runtime/context';
 import { sharedCache } from '../runtime/shared-cache';
 
 export const assetCache = sharedCache('assets', async ({ db }) => {
-  const assets = await db.selectFrom('assets').selectAll().orderBy('id').execute();
+  const rows = await db.selectFrom('assets').selectAll().orderBy('id').execute();
+  const tokens = await db.selectFrom('listedTokens').selectAll().execute();
+  const listings = rows.map(({ minDeposit, hotCap, flatFee, ...asset }) => ({
+    asset,
+    limits: { minDeposit, hotCap, flatFee },
+  }));
+  const assets = listings.map(({ asset }) => asset);
   const denominations = new Map<string, Denomination>(
     [...currencies, ...assets].map((denomination) => [denomination.id, denomination]),
   );
-  return { assets, denominations };
+  return { assets, denominations, listings, tokens };
 });
 
 export const listAssets = async (ctx: Context): Promise<Asset[]> =>

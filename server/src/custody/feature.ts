@@ -1,3 +1,43 @@
-import type { Feature } from '../runtime/feature';
+import { custodyChains } from '../assets/settings';
+import type { Command, Feature } from '../runtime/feature';
+import { serverSettings } from '../runtime/server-settings';
+import { registerEveryUser, registerHouseAddresses } from './addresses';
+import { depositReceivers } from './deposits/receivers';
+import { checkCustodySettings, custodyXpub } from './keys';
+import { custodyLoops } from './loops';
+import { custodyMigrations } from './migrations';
+import { claimDatabase, noticeRestore, startOf } from './origin';
+import { reconcileCustody } from './reconcile';
+import { custodyRoutes } from './routes';
+import { chainWatcher, watchMempool } from './watcher';
 
-export const custodyFeature: Feature = { name: 'custody' };
+const xpubCommand: Command = {
+  name: 'custody-xpub',
+  usage: '',
+  summary: 'Print the CUSTODY_XPUB that processes without the secret need',
+  async run(ctx, _args, print) {
+    print(custodyXpub(ctx));
+    return true;
+  },
+};
+
+export const custodyFeature: Feature = {
+  name: 'custody',
+  migrations: custodyMigrations,
+  settings: [checkCustodySettings],
+  async prepare(ctx) {
+    if (custodyChains(ctx).length === 0) return;
+    startOf(ctx);
+    await claimDatabase(ctx);
+    await noticeRestore(ctx);
+    await registerHouseAddresses(ctx);
+    if (serverSettings(ctx.env).ROLE !== 'api') await registerEveryUser(ctx);
+  },
+  routes: custodyRoutes,
+  loops: custodyLoops,
+  commands: [xpubCommand],
+  reconcile: reconcileCustody,
+  chainWatcher,
+  onMempool: watchMempool,
+  depositReceivers,
+};

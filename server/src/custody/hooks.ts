@@ -26,7 +26,7 @@ export interface Deposit extends AddressOwner {
   sender: string | null;
   /** The user who paid from their custodial account. */
   payer: Party | null;
-  /** When it first reached the mempool or a block, however late the scanner was. */
+  /** When the server first saw it, in the mempool or in a block. */
   seenAt: Date;
 }
 

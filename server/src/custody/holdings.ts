@@ -1,0 +1,83 @@
+import { greatest, least, sum } from '@sycee/domain/money/units';
+import { sql } from 'kysely';
+import type { Network } from '../assets/networks';
+import { scanStateOf } from '../chains/scan-state';
+import { outsideAccount } from '../ledger/accounts';
+import { readBalance } from '../ledger/balances';
+import { coldAddressesOf } from './addresses';
+import { openSends, sendsOn } from './sends/queries';
+import type { Treasury } from './treasury';
+
+export interface Holdings {
+  /** What the ledger says is on this chain. */
+  booked: bigint;
+  held: { hot: bigint; cold: bigint; unswept: bigint };
+  /** What is not there, and is not explained by a send on its way. */
+  missing: bigint;
+  /** The scanner had read every block that the node had. */
+  isCurrent: boolean;
+}
+
+/** Starts counting the sends that are unbooked at any time from now until the count is asked for. */
+async function watchSends({ ctx, chain }: Treasury, { asset, contract }: Network) {
+  const { last } = await ctx.db
+    .selectFrom('custodySends')
+    .select(({ fn }) => fn.max('seq').as('last'))
+    .executeTakeFirstOrThrow();
+  const open = (await openSends(ctx, chain.key).select('id').execute()).map(({ id }) => id);
+  return async (): Promise<bigint> => {
+    const sends = await sendsOn(ctx, chain.key)
+      .selectAll()
+      .where(sql<boolean>`(not settled or seq > ${last ?? 0} or id = any(${open}))`)
+      .execute();
+    return sum(
+      sends.flatMap((send) => [
+        send.asset === asset.id ? send.amount : 0n,
+        contract ? 0n : greatest(send.gasHeld, BigInt(send.effect?.fee ?? 0)),
+      ]),
+    );
+  };
+}
+
+/**
+ * Asks the node what custody holds of one asset. Only the `mostRead` fullest deposit addresses
+ * are read; for the dust on the others the books are believed.
+ */
+export async function measure(
+  treasury: Treasury,
+  network: Network,
+  mostRead = Number.POSITIVE_INFINITY,
+): Promise<Holdings> {
+  const { ctx, chain, node, rail, hot } = treasury;
+  const asset = network.asset.id;
+  const scan = await scanStateOf(ctx, chain.key);
+  const onItsWay = await watchSends(treasury, network);
+  const booked = -(await readBalance(ctx, outsideAccount(chain.key, asset)));
+  const colds = await coldAddressesOf(ctx, chain);
+  const pockets = await ctx.db
+    .selectFrom('custodyPockets')
+    .select(['address', 'amount'])
+    .where((where) => where.and({ chain: chain.key, asset }))
+    .where(sql<boolean>`amount > 0`)
+    .where('address', 'not in', [hot, ...colds])
+    .orderBy('amount', 'desc')
+    .execute();
+
+  const read = async (addresses: string[]) =>
+    (await rail.balances(network, addresses)).map((balance) => {
+      if (balance === null) throw new Error(`The ${asset} contract gives no balances`);
+      return balance;
+    });
+  // In the direction that money flows, so what moves meanwhile counts twice rather than not at all.
+  const found = await read(pockets.slice(0, mostRead).map(({ address }) => address));
+  const held = {
+    // A deposit that is not credited yet must not make up for what is missing elsewhere.
+    unswept: sum(pockets.map(({ amount }, index) => least(amount, found[index] ?? amount))),
+    hot: sum(await read([hot])),
+    cold: sum(await read(colds)),
+  };
+  const { height } = await node.head();
+  if (height < (scan?.finalHeight ?? 0)) throw new Error('The node is behind the scanner');
+  const missing = greatest(0n, booked - sum(Object.values(held)) - (await onItsWay()));
+  return { booked, held, missing, isCurrent: height <= (scan?.height ?? -1) };
+}

@@ -1,0 +1,55 @@
+import { itemOf } from '@sycee/domain/money/item-asset';
+import { sql } from 'kysely';
+import { denominationOf } from '../assets/networks';
+import { findUsers } from '../auth/users';
+import { newId } from '../db/ids';
+import { queueMail } from '../mail/queue-mail';
+import { audit } from '../operator/audit';
+import type { Context, Tx } from '../runtime/context';
+import { incidentLetter } from './letters';
+import type { IncidentRow } from './tables';
+
+type NewIncident = Pick<IncidentRow, 'key' | 'kind' | 'asset'> &
+  Partial<Pick<IncidentRow, 'chain' | 'amount' | 'txHash' | 'address' | 'userId'>>;
+
+export const openIncidents = ({ db }: Context) =>
+  db.selectFrom('custodyIncidents').where('closedAt', 'is', null);
+
+/** Tells whether an open incident stops an asset's withdrawals. Null asks for one that stops all. */
+export async function readHalts(ctx: Context): Promise<(asset: string | null) => boolean> {
+  const rows = await openIncidents(ctx).select('asset').distinct().execute();
+  const halted = new Set(rows.map(({ asset }) => asset));
+  return (asset) => halted.has(null) || halted.has(asset);
+}
+
+/** Stops the asset's withdrawals until an operator closes the incident. */
+export async function raiseIncident(tx: Tx, { amount = 0n, ...incident }: NewIncident) {
+  const { kind, asset, chain, txHash } = incident;
+  const wasHalted = (await readHalts(tx))(asset);
+  await tx.db
+    .insertInto('custodyIncidents')
+    .values({ ...incident, id: newId(), amount, createdAt: tx.clock.now() })
+    .onConflict((conflict) =>
+      conflict.column('key').where('closedAt', 'is', null).doUpdateSet({ amount }),
+    )
+    .execute();
+  // Anyone can make a collection that takes its items back, so those wake nobody.
+  if (wasHalted || (asset && itemOf(asset))) return;
+
+  const symbol = asset && (await denominationOf(tx, asset)).symbol;
+  const details = { kind, chain, txHash };
+  await audit(tx, { operatorId: null, action: 'custody.halt', subject: symbol ?? '*', details });
+  for (const operator of await findUsers(tx, 'role', ['operator'])) {
+    await queueMail(tx, operator, incidentLetter(kind, symbol));
+  }
+  tx.afterCommit(() => tx.log.warn({ ...details, asset }, 'withdrawals paused'));
+}
+
+/** The money is there after all. The incidents stay open, with nothing left to book. */
+export const clearIncidentAmounts = ({ db }: Context, by: 'key' | 'txHash', values: string[]) =>
+  db
+    .updateTable('custodyIncidents')
+    .set({ amount: 0n })
+    .where('closedAt', 'is', null)
+    .where(by, '=', sql<string>`any(${values})`)
+    .execute();

@@ -1,0 +1,73 @@
+import { custodyError } from '@sycee/domain/api/custody';
+import type { ReviewReason, WithdrawalLimits } from '@sycee/domain/api/custody-console';
+import { itemOf } from '@sycee/domain/money/item-asset';
+import { parseAmount } from '@sycee/domain/money/parse-amount';
+import { greatest, toDecimal } from '@sycee/domain/money/units';
+import { DAY } from '@sycee/domain/time';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { screenAddress } from '../aml/screen';
+import type { Caller } from '../auth/caller';
+import { screenUser } from '../kyc/verified';
+import type { Money } from '../ledger/activity';
+import { definePolicy } from '../operator/policy';
+import { USD_DECIMALS, usdValue } from '../prices/sound-prices';
+import { type Context, fromNow, type Tx } from '../runtime/context';
+
+export const withdrawalPolicy = definePolicy(
+  'withdrawals',
+  z.object({
+    reviewAbove: z.string().default('10000'),
+    unverifiedLimit: z.string().default('25000'),
+    verifiedLimit: z.string().default('1000000'),
+  }),
+);
+
+const cents = (text: string) => parseAmount(text, USD_DECIMALS);
+const dollars = (amount: bigint) => toDecimal(amount, USD_DECIMALS);
+
+export const changeWithdrawalLimits = (ctx: Context, operatorId: string, typed: WithdrawalLimits) =>
+  withdrawalPolicy.write(ctx, operatorId, {
+    reviewAbove: dollars(cents(typed.reviewAbove)),
+    unverifiedLimit: dollars(cents(typed.unverifiedLimit)),
+    verifiedLimit: dollars(cents(typed.verifiedLimit)),
+  });
+
+/** In US cents. One user's payouts take turns from here on, so none slips past a limit. */
+async function sentInLastDay(tx: Tx, userId: string): Promise<bigint> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${`payouts.${userId}`}, 0))`.execute(
+    tx.db,
+  );
+  const { total } = await tx.db
+    .selectFrom('custodyPayouts')
+    .select(sql<bigint>`coalesce(sum(usd_value), 0)`.as('total'))
+    .where('userId', '=', userId)
+    .where('createdAt', '>', fromNow(tx, -DAY))
+    .where('status', '<>', 'refunded')
+    .executeTakeFirstOrThrow();
+  return total;
+}
+
+export async function requireWithinDailyLimit(tx: Tx, user: Caller['user'], money: Money) {
+  const policy = await withdrawalPolicy.read(tx);
+  const limit = user.kycStatus === 'approved' ? policy.verifiedLimit : policy.unverifiedLimit;
+  const left = greatest(0n, cents(limit) - (await sentInLastDay(tx, user.id)));
+  if (((await usdValue(tx, money)) ?? 0n) > left) {
+    throw custodyError('withdrawal_limit', { limit, left: dollars(left) });
+  }
+}
+
+/** Whether a payout waits for an operator. Several small ones count as one large one. */
+export async function assess(tx: Tx, userId: string, money: Money, to: string) {
+  const hits = [...(await screenAddress(tx, to)), ...(await screenUser(tx, userId))];
+  const value = (await usdValue(tx, money)) ?? null;
+  const sent = await sentInLastDay(tx, userId);
+  const { reviewAbove } = await withdrawalPolicy.read(tx);
+  const causes: [ReviewReason, boolean][] = [
+    ['screening', hits.length > 0],
+    ['large', sent + (value ?? 0n) > cents(reviewAbove)],
+    ['unpriced', value === null && !itemOf(money.asset.id)],
+  ];
+  const reviewReason = causes.find(([, applies]) => applies)?.[0] ?? null;
+  return { hits: JSON.stringify(hits), usdValue: value, reviewReason };
+}
