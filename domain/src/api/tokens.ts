@@ -12,8 +12,8 @@ export const tokenError = defineErrors({
   },
   too_many_tokens: {
     status: 409,
-    en: 'You can add up to {{limit}} tokens. Hide one to make room.',
-    zh: '最多可添加 {{limit}} 个代币，请先隐藏一个。',
+    en: 'You can add up to {{limit}} tokens by address. Tokens that you receive still appear.',
+    zh: '最多可手动添加 {{limit}} 个代币，收到的代币仍会自动显示。',
   },
 });
 

@@ -4,6 +4,8 @@ import { baseUnits, evmFactsSchema } from '../evm/facts';
 import { accountKeysSchema } from '../keys/account-keys';
 import { decimalText } from '../money/units';
 import { tokenSchema } from '../tokens/token';
+import { tronFactsSchema } from '../tron/facts';
+import { utxoFactsSchema } from '../utxo/facts';
 import { chainKey } from './chains';
 import { done, endpoint, instant, pageOf, pageQuery } from './endpoint';
 import { transactionSchema } from './ledger';
@@ -183,7 +185,11 @@ export const getReceiveAddress = endpoint({
   reply: z.object({ address: z.string(), index: z.number().int().min(0) }),
 });
 
-const sendFactsSchema = z.discriminatedUnion('family', [evmFactsSchema]);
+const sendFactsSchema = z.discriminatedUnion('family', [
+  evmFactsSchema,
+  utxoFactsSchema,
+  tronFactsSchema,
+]);
 export type SendFacts = z.infer<typeof sendFactsSchema>;
 
 export const getSendFacts = endpoint({

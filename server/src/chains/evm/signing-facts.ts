@@ -101,7 +101,10 @@ export function signingFacts(chain: EvmChain, rpc: Rpc, reads: ContractReads) {
   async function callFacts(from: string, call: EvmCall, knownGas?: bigint): Promise<EvmFacts> {
     const [gas, nonce, balance, prices] = await Promise.all([
       knownGas ??
-        rpc<string>('eth_estimateGas', [asRequest(from, call)]).then(BigInt, refuseDryRun),
+        rpc<string>('eth_estimateGas', [asRequest(from, call), 'latest']).then(
+          BigInt,
+          refuseDryRun,
+        ),
       rpc<string>('eth_getTransactionCount', [from, 'pending']).then(Number),
       rpc<string>('eth_getBalance', [from, 'latest']).then(BigInt),
       gasPrices(chain, rpc),
