@@ -4,7 +4,7 @@ export const onboardingWords = defineWords('onboarding', {
   appName: ['Sycee', '元宝'],
   tagline: [
     'Hold, send and cash out crypto, with the people you talk to.',
-    '持有、转账、变现加密资产，边聊边付。',
+    '持有、转账、变现，边聊边付。',
   ],
   createWallet: ['Create wallet', '创建钱包'],
   importWallet: ['Import wallet', '导入钱包'],
@@ -16,10 +16,7 @@ export const onboardingWords = defineWords('onboarding', {
   phraseLead: ['Write these 12 words down, in order.', '请按顺序抄写这 12 个单词。'],
   written: ['I have written them down', '我已抄写完毕'],
   quizTitle: ['Check your backup', '验证备份'],
-  quizLead: [
-    'Type these three words from what you wrote down.',
-    '请根据你抄写的内容，输入以下三个单词。',
-  ],
+  quizLead: ['Type these three words from what you wrote down.', '请输入你抄写的以下三个单词。'],
 
   importLead: ['Your phrase or key stays on this phone.', '助记词和私钥只保存在本机。'],
   searchingTitle: ['Finding your accounts', '正在查找账户'],

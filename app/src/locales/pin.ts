@@ -12,10 +12,7 @@ export const pinWords = defineWords('pin', {
     'PIN 码错误次数过多，请在 {{time}} 后重试。',
   ],
   choosePin: ['Choose a PIN', '设置 PIN 码'],
-  choosePinHint: [
-    'Six digits, to unlock Sycee and confirm payments.',
-    '6 位数字，用于解锁元宝和确认付款。',
-  ],
+  choosePinHint: ['It unlocks Sycee and confirms payments.', '6 位数字，用于解锁元宝和确认付款。'],
   repeatPin: ['Repeat your PIN', '再次输入 PIN 码'],
   repeatPinHint: ['Enter the same six digits again.', '请再次输入相同的 6 位数字。'],
   easyPin: ['This PIN is easy to guess.', '这个 PIN 码很容易被猜到。'],

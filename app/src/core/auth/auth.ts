@@ -2,6 +2,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { utf8 } from '@scure/base';
 import { getMe, type Me, revokeSession, updateMe } from '@sycee/domain/api/auth';
 import { createStore } from 'zustand/vanilla';
+import { eraseStorage } from '@/stores/persisted-store';
 import { accountRegistryOf } from '../accounts/register-accounts';
 import { queryKeyOf } from '../api/hooks';
 import { perApp } from '../services';
@@ -15,7 +16,7 @@ const TOKEN_ITEM = 'session-token/1';
 
 export const authOf = perApp((services) => {
   const { api, device, session, settings, queryClient } = services;
-  const { keychain, storage, files, crypto } = device;
+  const { keychain, files, crypto } = device;
   const vault = vaultOf(services);
   const state = createStore(() => ({ signingIn: false }));
   session.subscribe(({ token }) => token === null && keychain.remove(TOKEN_ITEM));
@@ -72,7 +73,7 @@ export const authOf = perApp((services) => {
     /** Back to a fresh install. The vault goes last, so a half-done erase still asks for the PIN. */
     async erase(): Promise<void> {
       await signOut();
-      await Promise.all((await storage.keys()).map((key) => storage.remove(key)));
+      await eraseStorage(device);
       await Promise.all((await files.names()).map((name) => files.remove(name)));
       await vault.erase();
     },

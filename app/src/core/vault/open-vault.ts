@@ -85,7 +85,7 @@ export function openVault(
     },
 
     async privateKeys(accountId: string): Promise<PrivateKeyAt> {
-      const { wallet, account } = findAccount(file.current(), accountId);
+      const { wallet, account } = findAccount(file.current().wallets, accountId);
       const keyAt = keyTree(await sourceOf(wallet.id)).privateKeys(account.slot);
       return (path) => {
         vaultKey();
@@ -104,8 +104,8 @@ export function openVault(
       await update((before) => withWallet(before, wallet));
     },
 
-    async addAccount(walletId: string, account: NewAccount): Promise<void> {
-      const accounts = deriveAccounts(await sourceOf(walletId), [account]);
+    async addAccounts(walletId: string, added: NewAccount[]): Promise<void> {
+      const accounts = deriveAccounts(await sourceOf(walletId), added);
       await update((before) => withWallet(before, { ...findWallet(before, walletId), accounts }));
     },
 

@@ -5,7 +5,10 @@ export const MAX_ACCOUNTS = 50;
 
 const accountsIn = (wallets: StoredWallet[]) => wallets.flatMap(({ accounts }) => accounts);
 
-export function findAccount({ wallets }: VaultRecord, accountId: string) {
+export function findAccount<Holder extends Pick<StoredWallet, 'accounts'>>(
+  wallets: Holder[],
+  accountId: string,
+) {
   for (const wallet of wallets) {
     const account = wallet.accounts.find(({ id }) => id === accountId);
     if (account) return { wallet, account };
