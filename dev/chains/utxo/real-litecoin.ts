@@ -40,7 +40,7 @@ export async function startRealLitecoin() {
   const child = spawn(litecoindPath, flags, { stdio: 'ignore' });
   const exited = once(child, 'exit');
   const url = `http://test:test@127.0.0.1:${port}`;
-  const rpc = coreRpc(url);
+  const rpc = coreRpc(litecoinRegtest, url);
   const call = (method: string, ...params: unknown[]) =>
     rpc.call(z.coerce.string(), method, params, 2 * MINUTE);
   const mine = async (blocks: number) => void (await call('generatetodescriptor', blocks, NOBODY));

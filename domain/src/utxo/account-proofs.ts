@@ -50,7 +50,11 @@ export function accountProofs({ chain, keys, facts }: UtxoAccount) {
     return ownOutput(previous.outputs[coin.vout], coin);
   }
 
+  const uncompressed = mainCoinKey(keys, chain).key.startsWith('04');
+
   return {
+    uncompressed,
+    claimedCoins: facts.coins.map((coin) => ({ ...coin, value: BigInt(coin.value), uncompressed })),
     ownOutput,
     outputOf,
     changeAddress: () =>

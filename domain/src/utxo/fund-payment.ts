@@ -1,14 +1,12 @@
 import type { UtxoChain } from '../chains/chain';
-import type { ScriptType } from '../keys/account-keys';
 import { divide, greatest, sum, toDecimal } from '../money/units';
 import { MAX_COINS } from './facts';
 import { type Outpoint, outpointName, readTransaction, virtualSizeOf } from './raw-transaction';
-import { dustLimit, ENVELOPE_WEIGHT, INPUT_WEIGHT, outputWeight } from './sizes';
+import { dustLimit, ENVELOPE_WEIGHT, inputWeight, outputWeight, type Spending } from './sizes';
 import { utxoError } from './utxo-errors';
 
-export interface Coin extends Outpoint {
+export interface Coin extends Outpoint, Spending {
   value: bigint;
-  script: ScriptType;
 }
 
 export interface PaymentOrder<Spendable extends Coin> {
@@ -37,7 +35,7 @@ const REPLACEMENT_RATE = 1000n;
 
 const total = (parts: readonly { value: bigint }[]) => sum(parts.map(({ value }) => value));
 const weightOf = (coins: readonly Coin[]) =>
-  coins.reduce((weight, { script }) => weight + INPUT_WEIGHT[script], 0);
+  coins.reduce((weight, coin) => weight + inputWeight(coin), 0);
 const costOf = (weight: number, rate: bigint) =>
   divide(BigInt(Math.ceil(weight / 4)) * rate, 1000n, 'up');
 
@@ -57,7 +55,7 @@ function worthSpending<Spendable extends Coin>(order: PaymentOrder<Spendable>): 
   const distinct = new Map(order.coins.map((coin) => [outpointName(coin), coin]));
   for (const coin of order.replaces?.coins ?? []) distinct.delete(outpointName(coin));
   return [...distinct.values()]
-    .filter(({ value, script }) => value > costOf(INPUT_WEIGHT[script], BigInt(order.feeRate)))
+    .filter((coin) => coin.value > costOf(inputWeight(coin), BigInt(order.feeRate)))
     .sort((a, b) => Number(b.value - a.value));
 }
 

@@ -3,7 +3,7 @@ import { hasCode } from '../errors';
 import type { Speed } from '../evm/facts';
 import { type AccountCoin, accountProofs, type UtxoAccount } from './account-proofs';
 import { fundPayment } from './fund-payment';
-import { asPlan, claimedCoins, type UtxoPlan } from './plan-send';
+import { asPlan, type UtxoPlan } from './plan-send';
 import { outpointsOf, readTransaction } from './raw-transaction';
 import { utxoError } from './utxo-errors';
 import { isInputSigned } from './verify-input';
@@ -24,7 +24,12 @@ function provenOriginal({ facts }: UtxoAccount, proofs: ReturnType<typeof accoun
     const place = inputs[at];
     if (!place) throw utxoError('coins_unproved');
     const output = proofs.outputOf({ ...place, ...outpoint });
-    const coin: AccountCoin = { ...place, ...outpoint, value: output.amount };
+    const coin: AccountCoin = {
+      ...place,
+      ...outpoint,
+      value: output.amount,
+      uncompressed: proofs.uncompressed,
+    };
     return { output, coin };
   });
   const outputs = spent.map(({ output }) => output);
@@ -54,7 +59,7 @@ export function planUtxoReplacement(request: UtxoReplacement): UtxoPlan {
   if (!to || others.length > 0) throw utxoError('coins_not_replaceable');
 
   // Nodes refuse a replacement that brings in an unconfirmed coin.
-  const coins = claimedCoins(facts.coins.filter(({ confirmed }) => confirmed));
+  const coins = proofs.claimedCoins.filter(({ confirmed }) => confirmed);
   try {
     const funded = fundPayment({ ...order, coins, to, amount: payment.amount });
     proofs.checkValues(funded.inputs.slice(original.coins.length));

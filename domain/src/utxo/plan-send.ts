@@ -1,7 +1,7 @@
 import { parseAddress } from '../addresses/parse-address';
 import type { Speed } from '../evm/facts';
 import { type AccountCoin, accountProofs, type UtxoAccount } from './account-proofs';
-import { TARGET_BLOCKS, type UtxoFacts } from './facts';
+import { TARGET_BLOCKS } from './facts';
 import { type FundedPayment, fundPayment } from './fund-payment';
 
 export interface UtxoSend extends UtxoAccount {
@@ -16,9 +16,6 @@ export interface UtxoPlan extends FundedPayment<AccountCoin> {
   seconds: number;
 }
 
-export const claimedCoins = (coins: UtxoFacts['coins']): AccountCoin[] =>
-  coins.map((coin) => ({ ...coin, value: BigInt(coin.value) }));
-
 export const asPlan = (payment: FundedPayment<AccountCoin>, speed: Speed): UtxoPlan => ({
   ...payment,
   family: 'utxo',
@@ -31,7 +28,7 @@ export function planUtxoSend(send: UtxoSend): UtxoPlan {
   const proofs = accountProofs(send);
   const payment = fundPayment({
     chain,
-    coins: claimedCoins(facts.coins),
+    coins: proofs.claimedCoins,
     to: parseAddress(send.to, chain),
     amount,
     changeTo: proofs.changeAddress(),

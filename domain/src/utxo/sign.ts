@@ -1,12 +1,22 @@
 import { secp256k1 } from '@noble/curves/secp256k1.js';
-import { Transaction } from '@scure/btc-signer';
+import { p2pkh, RawTx, SigHash, Transaction } from '@scure/btc-signer';
+import { signECDSA } from '@scure/btc-signer/utils.js';
 import { coinPaymentOf } from '../addresses/from-public-key';
 import type { PrivateKeyAt } from '../keys/account-keys';
 import type { Coin, FundedPayment } from './fund-payment';
 import type { UtxoPlan } from './plan-send';
+import { legacyDigest } from './verify-input';
 
 /** Signals replace-by-fee and keeps the lock time in force. */
 const REPLACEABLE = 0xffff_fffd;
+
+/** The library signs for compressed keys only. */
+function signUncompressed(transaction: Transaction, at: number, privateKey: Uint8Array) {
+  const publicKey = secp256k1.getPublicKey(privateKey, false);
+  const digest = legacyDigest(RawTx.decode(transaction.unsignedTx), at, p2pkh(publicKey).script);
+  const signature = Uint8Array.of(...signECDSA(digest, privateKey), SigHash.ALL);
+  transaction.updateInput(at, { partialSig: [[publicKey, signature]] });
+}
 
 export function signPayment<Spendable extends Coin>(
   { chain, inputs, outputs }: Pick<FundedPayment<Spendable>, 'chain' | 'inputs' | 'outputs'>,
@@ -16,7 +26,11 @@ export function signPayment<Spendable extends Coin>(
   const transaction = new Transaction({ lockTime: chain.lockHeight, allowLegacyWitnessUtxo: true });
   const privateKeys = inputs.map((coin) => {
     const privateKey = privateKeyOf(coin);
-    const payment = coinPaymentOf(secp256k1.getPublicKey(privateKey), coin.script, chain);
+    const payment = coinPaymentOf(
+      secp256k1.getPublicKey(privateKey, !coin.uncompressed),
+      coin.script,
+      chain,
+    );
     transaction.addInput({
       ...payment,
       txid: coin.hash,
@@ -29,7 +43,10 @@ export function signPayment<Spendable extends Coin>(
   for (const { address, value } of outputs) {
     transaction.addOutputAddress(address, value, chain.network);
   }
-  for (const [at, privateKey] of privateKeys.entries()) transaction.signIdx(privateKey, at);
+  for (const [at, privateKey] of privateKeys.entries()) {
+    if (inputs[at]?.uncompressed) signUncompressed(transaction, at, privateKey);
+    else transaction.signIdx(privateKey, at);
+  }
   transaction.finalize();
   return { hash: transaction.id, signed: transaction.hex };
 }

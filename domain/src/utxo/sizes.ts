@@ -3,12 +3,23 @@ import type { UtxoChain } from '../chains/chain';
 import type { ScriptType } from '../keys/account-keys';
 
 /** Weight units, with the longest signature that each can have. */
-export const INPUT_WEIGHT: Record<ScriptType, number> = {
+const INPUT_WEIGHT: Record<ScriptType, number> = {
   wpkh: 272,
   'sh-wpkh': 364,
   pkh: 593,
   tr: 230,
 };
+
+const UNCOMPRESSED_KEY_WEIGHT = 128;
+
+export interface Spending {
+  script: ScriptType;
+  /** An old imported key, whose one address is of its 65-byte public key. */
+  uncompressed?: boolean;
+}
+
+export const inputWeight = ({ script, uncompressed }: Spending) =>
+  INPUT_WEIGHT[script] + (uncompressed ? UNCOMPRESSED_KEY_WEIGHT : 0);
 
 /** Version, SegWit marker, one-byte counts and lock time. */
 export const ENVELOPE_WEIGHT = 42;

@@ -9,7 +9,11 @@ const NOTHING = new Uint8Array();
 const hasherOf = (transaction: RawTransaction) =>
   Transaction.fromRaw(RawTx.encode(transaction), { allowUnknownOutputs: true });
 
-function legacyDigest(transaction: RawTransaction, at: number, script: Uint8Array): Uint8Array {
+export function legacyDigest(
+  transaction: RawTransaction,
+  at: number,
+  script: Uint8Array,
+): Uint8Array {
   const inputs = transaction.inputs.map((input, index) => ({
     ...input,
     finalScriptSig: index === at ? script : NOTHING,

@@ -53,7 +53,7 @@ async function settleMissing(ctx: Context, node: UtxoNode, hashes: string[]) {
     try {
       await node.broadcast(raw);
     } catch (error) {
-      if (!(error instanceof SyceeError)) throw error;
+      if (!(error instanceof SyceeError) || error.status >= 500) throw error;
       await transact(ctx, (tx) => forgetCoinSend(tx, chain, hash));
     }
   }

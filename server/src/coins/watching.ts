@@ -16,7 +16,7 @@ import type { Context, Tx } from '../runtime/context';
 
 /** BIP-44's: how many unused addresses are watched beyond the last used one. */
 export const GAP_LIMIT = 20;
-const PUBLIC_KEY = /^(xpub\w{107}|0[23][0-9a-f]{64})$/;
+const PUBLIC_KEY = /^(xpub\w{107}|0[23][0-9a-f]{64}|04[0-9a-f]{128})$/;
 
 export type WatchedKey = CoinKey & { id: number };
 

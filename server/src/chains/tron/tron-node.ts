@@ -6,6 +6,7 @@ import { tronError } from '@sycee/domain/tron/tron-errors';
 import { z } from 'zod';
 import { SettingsError } from '../../runtime/settings';
 import type { AccountNode, ChainTransaction, Holding } from '../chain-node';
+import { unreachable } from '../node-http';
 import { tronApi } from './tron-api';
 import { readBlock, readFinalBlock, readHeader, readReceipt } from './tron-blocks';
 import { type IntendedSend, readAccount, readSendFacts } from './tron-send-facts';
@@ -50,7 +51,7 @@ function decode(signed: string): ChainTransaction {
 }
 
 export function createTronNode(chain: TronChain, url: string): TronNode {
-  const api = tronApi(url);
+  const api = tronApi(chain, url);
   const balanceOf = async ({ address, contract }: Holding) =>
     contract ? readTokenBalance(api, contract, address) : (await readAccount(api, address)).balance;
 
@@ -79,7 +80,7 @@ export function createTronNode(chain: TronChain, url: string): TronNode {
       const reply = await api(broadcastSchema, 'broadcasthex', { transaction: signed });
       if (reply.result || reply.code === 'DUP_TRANSACTION_ERROR') return;
       const refusal = REFUSALS[reply.code];
-      if (!refusal) throw new Error(`The TRON node answered ${reply.code}: ${reply.message}`);
+      if (!refusal) throw unreachable(chain, `${reply.code}: ${reply.message}`);
       // The node checks expiry before it looks for a duplicate.
       if (await readReceipt(api, readSigned(signed).hash)) return;
       throw tronError(refusal, { reason: reply.message });

@@ -1,5 +1,6 @@
+import type { UtxoChain } from '@sycee/domain/chains/chain';
 import { z } from 'zod';
-import { postToNode } from '../node-http';
+import { postToNode, unreachable } from '../node-http';
 
 /** From Core's rpc/protocol.h. */
 export const CORE_CODES = {
@@ -9,6 +10,7 @@ export const CORE_CODES = {
   missingInputs: -25,
   rejected: -26,
   alreadyMined: -27,
+  warmingUp: -28,
 };
 
 export class CoreError extends Error {
@@ -31,7 +33,7 @@ const repliesSchema = z.array(
 const BATCH_SIZE = 200;
 
 /** Every call goes as a batch, for which Core answers HTTP 200 even when the call fails. */
-export function coreRpc(url: string) {
+export function coreRpc(chain: UtxoChain, url: string) {
   async function send(method: string, calls: unknown[][], timeout?: number) {
     const results: unknown[] = [];
     for (let from = 0; from < calls.length; from += BATCH_SIZE) {
@@ -40,8 +42,9 @@ export function coreRpc(url: string) {
         .map((params, id) => ({ id, method, params }));
       const replies = repliesSchema
         .length(batch.length)
-        .parse(await postToNode(url, batch, timeout));
+        .parse(await postToNode(chain, url, batch, timeout));
       for (const { id, result, error } of replies) {
+        if (error?.code === CORE_CODES.warmingUp) throw unreachable(chain, error.message);
         results[from + id] = error ? new CoreError(error.code, error.message) : result;
       }
     }

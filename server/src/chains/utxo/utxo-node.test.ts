@@ -5,6 +5,7 @@ import { coinAddressAt } from '@sycee/domain/addresses/coin-key';
 import { bitcoin, litecoin } from '@sycee/domain/chains/utxo-chains';
 import { type ScriptType, scriptTypeSchema } from '@sycee/domain/keys/account-keys';
 import { keyTree } from '@sycee/domain/keys/derive';
+import type { KeySource } from '@sycee/domain/keys/secret';
 import type { AccountCoin } from '@sycee/domain/utxo/account-proofs';
 import {
   type FundedPayment,
@@ -53,8 +54,8 @@ describe.each(nodes)('on $name', ({ chain, start }) => {
     return node.readBlock((await node.head()).height);
   };
 
-  function newAccount() {
-    const tree = keyTree({ kind: 'phrase', bytes: randomBytes(64) });
+  function newAccount(source: KeySource = { kind: 'phrase', bytes: randomBytes(64) }) {
+    const tree = keyTree(source);
     const keys = tree.accountKeys().coins.filter((key) => key.chain === chain.key);
     const privateKeyAt = tree.privateKeys();
     function address(script: ScriptType, index = 0) {
@@ -207,6 +208,16 @@ describe.each(nodes)('on $name', ({ chain, start }) => {
     expect(places.sort()).toEqual(['sh-wpkh 25', 'tr 29']);
   });
 
+  test('finds and spends the coins of an uncompressed key', async () => {
+    const account = newAccount({ kind: 'key', bytes: randomBytes(32), uncompressed: true });
+    const received = [await account.receive('pkh'), await account.receive('pkh')];
+    const scan = await node.scanCoins(account.keys.map((key) => ({ ...key, scanDepth: 1 })));
+    expect(scan.transactions).toHaveLength(2);
+    const coins = received.map((coin) => ({ ...coin, uncompressed: true }));
+    const order = { chain, coins, to: stranger, changeTo: stranger, feeRate: 1000 };
+    await node.broadcast(account.sign(fundPayment({ ...order, amount: 'max' })).signed);
+  });
+
   test.runIf(chain === litecoinRegtest)('proves and spends a coin paid out of MWEB', async () => {
     assert('moveFaucetIntoMweb' in local);
     await local.moveFaucetIntoMweb();
@@ -234,7 +245,9 @@ test('the stand-in keeps its blocks and mempool across a restart, and reorganise
   await before.setAutomine(false);
   const waiting = await before.pay(faucetAddress(litecoin), 'ltc', '1');
   await before.stop();
-  await expect(createUtxoNode(litecoin, before.url).head()).rejects.toThrow('did not answer');
+  await expect(createUtxoNode(litecoin, before.url).head()).rejects.toMatchObject({
+    code: 'chain_unreachable',
+  });
 
   const after = await startUtxoChain(litecoin, { stateDir });
   onTestFinished(after.stop);

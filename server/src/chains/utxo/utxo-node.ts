@@ -40,7 +40,7 @@ function toRefusal({ message }: CoreError) {
 }
 
 export function createUtxoNode(chain: UtxoChain, url: string): UtxoNode {
-  const rpc = coreRpc(url);
+  const rpc = coreRpc(chain, url);
   const tipHeight = () => rpc.call(z.number(), 'getblockcount');
   const blockHash = (height: number) => rpc.call(z.string(), 'getblockhash', [height]);
 
