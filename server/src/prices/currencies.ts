@@ -1,7 +1,6 @@
 import { priceError } from '@sycee/domain/api/prices';
 import { type Currency, currencies, currencyCode, currencyOf } from '@sycee/domain/money/currency';
 import { z } from 'zod';
-import { transact } from '../db/transact';
 import { definePolicy } from '../operator/policy';
 import type { Context } from '../runtime/context';
 import { shownPrices } from './shown-prices';
@@ -39,7 +38,7 @@ export async function readCurrencies(ctx: Context) {
 }
 
 export const switchCurrency = (ctx: Context, operatorId: string, code: string, on: boolean) =>
-  transact(ctx, async (tx) => {
-    const others = (await currencyPolicy.read(tx)).enabled.filter((other) => other !== code);
-    await currencyPolicy.write(tx, operatorId, { enabled: on ? [...others, code] : others });
+  currencyPolicy.update(ctx, operatorId, ({ enabled }) => {
+    const others = enabled.filter((other) => other !== code);
+    return { enabled: on ? [...others, code] : others };
   });

@@ -1,0 +1,45 @@
+import { listConversions } from '@sycee/domain/api/convert';
+import FileDown from 'lucide-react-native/icons/file-down';
+import History from 'lucide-react-native/icons/history';
+import { IconButton } from '@/components/Button';
+import { CoinLogo } from '@/components/CoinLogo';
+import { List } from '@/components/List';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { usePages } from '@/core/api/hooks';
+import { amountOf, unitOf } from '@/core/convert/describe-deal';
+import { formatAmount } from '@/core/format/numbers';
+import { convertWords } from '@/locales/convert';
+import { useDates, useWords } from '@/locales/use-words';
+import { useNavigator } from '@/navigation/use-navigator';
+
+export function ConversionsScreen() {
+  const t = useWords(convertWords);
+  const dates = useDates();
+  const { go, back } = useNavigator();
+  return (
+    <Screen
+      title={t('history')}
+      scroll={false}
+      actions={<IconButton icon={FileDown} label={t('statement')} onPress={() => go('Statement')} />}
+    >
+      <List
+        from={usePages(listConversions, { query: {} })}
+        keyOf={({ id }) => id}
+        empty={{ icon: History, text: t('noHistory'), action: { label: t('convert'), onPress: back } }}
+        row={(deal) => (
+          <ListRow
+            card
+            leading={<CoinLogo asset={deal.asset} symbol={deal.symbol} />}
+            title={t('pair', { from: unitOf(deal, 'pay').symbol, to: unitOf(deal, 'receive').symbol })}
+            subtitle={dates.brief(deal.createdAt)}
+            value={`+${amountOf(deal, 'receive', formatAmount)}`}
+            valueTone="up"
+            note={`−${amountOf(deal, 'pay', formatAmount)}`}
+            onPress={() => go('ConversionReceipt', { id: deal.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

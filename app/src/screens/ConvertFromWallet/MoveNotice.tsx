@@ -1,0 +1,31 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { Notice } from '@/components/Notice';
+import type { MoveOver } from '@/core/convert/convert-store';
+import { useMoveOver, useMoveProgress } from '@/core/convert/use-move-over';
+import { formatMoney } from '@/core/format/numbers';
+import { convertWords } from '@/locales/convert';
+import { useWords } from '@/locales/use-words';
+import { useNavigator } from '@/navigation/use-navigator';
+
+function Progress({ move }: { move: MoveOver }) {
+  const t = useWords(convertWords);
+  const { go } = useNavigator();
+  const { sent, credited } = useMoveProgress(move).data ?? {};
+  if (!sent || sent.status === 'failed') return null;
+  const amount = formatMoney(credited?.amount ?? sent.amount, sent);
+  return (
+    <Notice
+      tone={credited ? 'up' : 'accent'}
+      icon={credited ? undefined : Clock}
+      action={{ label: t('view'), onPress: () => go('ConvertFromWallet') }}
+    >
+      {t(credited ? 'readyNotice' : 'movingNotice', { amount })}
+    </Notice>
+  );
+}
+
+/** The way back into the guided flow, on the Wallet tab. */
+export function MoveNotice() {
+  const { moving } = useMoveOver();
+  return moving && <Progress move={moving} />;
+}
