@@ -31,7 +31,7 @@ export interface AmountCardProps {
   children?: ReactNode;
 }
 
-function AmountCard(props: AmountCardProps) {
+export function AmountCard(props: AmountCardProps) {
   const { label, note, amount, onChangeAmount, tone, token, onShare, error, children } = props;
   const t = useWords();
   const [width, setWidth] = useState(Number.POSITIVE_INFINITY);

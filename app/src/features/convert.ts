@@ -1,5 +1,4 @@
 import { getConvertTerms, listConversions } from '@sycee/domain/api/convert';
-import { listPendingDeposits } from '@sycee/domain/api/custody';
 import { ledgerUpdated } from '@sycee/domain/api/ledger';
 import type { Side } from '@sycee/domain/convert/deal';
 import { ConversionsScreen } from '@/screens/Conversions/ConversionsScreen';
@@ -39,7 +38,7 @@ export const convertFeature: AppFeature = {
   HomeNotice: MoveNotice,
   ConsoleRows: ConvertConsoleRows,
   refreshes: [
-    { on: ledgerUpdated, endpoints: [getConvertTerms, listConversions, listPendingDeposits] },
+    { on: ledgerUpdated, endpoints: [getConvertTerms, listConversions] },
   ],
   openTransaction: ({ type, id }) => (type === 'convert' ? ['ConversionReceipt', { id }] : undefined),
 };

@@ -115,6 +115,6 @@ export const setSupply = endpoint({
   summary: 'Set the supply behind a market cap, or with null go back to the chain’s',
   access: 'operator',
   params: subjectParams,
-  body: z.object({ supply: z.number().positive().max(1e24).nullable() }),
+  body: z.object({ supply: amountText.nullable() }),
   reply: done,
 });

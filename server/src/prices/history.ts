@@ -2,7 +2,7 @@ import type { ChartRange } from '@sycee/domain/api/prices';
 import { DAY, MINUTE } from '@sycee/domain/time';
 import { sql } from 'kysely';
 import { type Context, fromNow } from '../runtime/context';
-import { groupById } from './sound-prices';
+import { groupBy } from '@sycee/domain/group-by';
 
 export const RANGES = {
   '24h': { spanMs: DAY, stepMinutes: 10 },
@@ -34,7 +34,7 @@ export async function readPoints(
   ids: string[],
   { stepMinutes, from, to }: { stepMinutes: number; from: Date; to: Date },
 ): Promise<Map<string, PricePoint[]>> {
-  return groupById(
+  return groupBy(
     await ctx.db
       .selectFrom('pricePoints')
       .select(['id', 'at', 'usd'])
@@ -45,6 +45,7 @@ export async function readPoints(
       .orderBy('id')
       .orderBy('at')
       .execute(),
+    ({ id }) => id,
   );
 }
 

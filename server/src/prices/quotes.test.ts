@@ -97,10 +97,10 @@ test('a venue’s trades price a coin for showing only, and never beat a sound p
 });
 
 test('a market cap comes from the chain’s supply or the operator’s, and is otherwise unknown', async () => {
-  const setSupply = (supply: number | null) =>
+  const setSupply = (supply: string | null) =>
     operator.call(rates.setSupply, { params: { id: 'uni' }, body: { supply } });
   expect((await marketOf('uni'))?.marketCap).toBeNull();
-  await setSupply(100);
+  await setSupply('100');
   await world.runLoop('prices.supplies');
   expect((await marketOf('uni'))?.marketCap).toEqual({ value: 942, supplyFrom: 'operator' });
   await setSupply(null);

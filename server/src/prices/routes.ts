@@ -1,5 +1,6 @@
 import * as api from '@sycee/domain/api/prices';
 import * as operatorApi from '@sycee/domain/api/rates';
+import { parsePositiveAmount } from '@sycee/domain/money/parse-amount';
 import { route } from '../http/route';
 import { readCurrencies } from './currencies';
 import { readChart, readMarkets } from './markets';
@@ -30,7 +31,8 @@ export const priceRoutes = [
     return {};
   }),
   route(operatorApi.setSupply, async (ctx, { user, params, body }) => {
-    await setSupply(ctx, user.id, findPriceable(await priceablesOf(ctx), params.id), body.supply);
+    const supply = body.supply === null ? null : Number(parsePositiveAmount(body.supply, 0));
+    await setSupply(ctx, user.id, findPriceable(await priceablesOf(ctx), params.id), supply);
     return {};
   }),
 ];

@@ -1,5 +1,6 @@
 import { priceError } from '@sycee/domain/api/prices';
 import { crossRate, RATE_ONE } from '@sycee/domain/convert/rates';
+import { groupBy } from '@sycee/domain/group-by';
 import type { Denomination } from '@sycee/domain/money/asset';
 import { atRate } from '@sycee/domain/money/units';
 import type { Money } from '../ledger/activity';
@@ -11,18 +12,8 @@ import { WRAPPED } from './market-coins';
 export const USD_DECIMALS = 2;
 const DOLLAR: SoundPrice = { low: RATE_ONE, mid: RATE_ONE, high: RATE_ONE };
 
-export function groupById<Row extends { id: string }>(rows: Row[]): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.id);
-    if (group) group.push(row);
-    else groups.set(row.id, [row]);
-  }
-  return groups;
-}
-
 export const observationCache = sharedCache('prices', async ({ db }) =>
-  groupById(await db.selectFrom('priceObservations').selectAll().execute()),
+  groupBy(await db.selectFrom('priceObservations').selectAll().execute(), ({ id }) => id),
 );
 
 /** `id` is an asset's id or a currency's code. */

@@ -1,4 +1,4 @@
-import { getRates, MAX_RATE_FILE_BYTES, readRateFile } from '@sycee/domain/api/rates';
+import { MAX_RATE_FILE_BYTES, readRateFile } from '@sycee/domain/api/rates';
 import { useMutation } from '@tanstack/react-query';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import FileUp from 'lucide-react-native/icons/file-up';

@@ -1,8 +1,9 @@
-import { getAssets, getBalances } from '@sycee/domain/api/ledger';
+import { getAssets } from '@sycee/domain/api/ledger';
 import { type ChartRange, getChart } from '@sycee/domain/api/prices';
 import { requestError } from '@sycee/domain/api/request-errors';
 import type { Side } from '@sycee/domain/convert/deal';
 import { useState } from 'react';
+import { useBalances } from '@/core/wallet/use-positions';
 import { useApi } from '@/core/api/hooks';
 import { useMarkets } from '@/core/prices/use-markets';
 import { useLivePrices } from '@/core/prices/use-quotes';
@@ -15,7 +16,7 @@ export function useCoin(id: string) {
   const markets = useMarkets();
   const chart = useApi(getChart, { params: { id }, query: { fiat, range } }, { ...useLivePrices(), keep: false });
   const assets = useApi(getAssets, undefined, { keep: true }).data;
-  const balances = useApi(getBalances, undefined, { keep: true }).data;
+  const balances = useBalances().data;
 
   const side: Side = balances?.some(({ tokenId }) => tokenId === id) ? 'sell' : 'buy';
   return {

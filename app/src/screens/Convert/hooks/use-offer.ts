@@ -1,5 +1,6 @@
-import { getAssets, getBalances } from '@sycee/domain/api/ledger';
+import { getAssets } from '@sycee/domain/api/ledger';
 import { getCurrencies } from '@sycee/domain/api/prices';
+import { useBalances } from '@/core/wallet/use-positions';
 import { useApi } from '@/core/api/hooks';
 import { useQuotes } from '@/core/prices/use-quotes';
 
@@ -9,7 +10,7 @@ export type Offer = NonNullable<ReturnType<typeof useOffer>['data']>;
 export function useOffer() {
   const assets = useApi(getAssets, undefined, { keep: true });
   const currencies = useApi(getCurrencies, undefined, { keep: true });
-  const balances = useApi(getBalances, undefined, { keep: true });
+  const balances = useBalances();
   const { quotes, fiat } = useQuotes();
   const sources = [assets, currencies, balances];
 

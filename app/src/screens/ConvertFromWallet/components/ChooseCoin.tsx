@@ -19,7 +19,7 @@ export function ChooseCoin({ onSent }: { onSent(accountId: string, id: string): 
   const dates = useDates();
   const { go } = useNavigator();
   const account = useActiveAccount();
-  const movable = useMovable(account.id);
+  const movable = useMovable();
   const move = (tokenId: string) =>
     go('Send', { side: 'self', tokenId, toOwnSide: true, onSent: ({ id }) => onSent(account.id, id) });
 

@@ -1,14 +1,12 @@
-import { getChains, offeredChains } from '@sycee/domain/api/chains';
-import { listNetworks } from '@sycee/domain/api/custody';
-import { getPortfolio } from '@sycee/domain/api/wallets';
-import { useApi } from '@/core/api/hooks';
+import { useChains } from '@/core/wallet/use-chains';
+import { useNetworks, usePortfolio } from '@/core/wallet/use-positions';
 import { useQuotes } from '@/core/prices/use-quotes';
 
 /** The account's holdings that the custodial side takes, the most valuable first. */
-export function useMovable(accountId: string) {
-  const portfolio = useApi(getPortfolio, { params: { accountId }, query: {} });
-  const networks = useApi(listNetworks);
-  const chains = offeredChains(useApi(getChains, undefined, { keep: true }).data ?? []);
+export function useMovable() {
+  const portfolio = usePortfolio();
+  const networks = useNetworks();
+  const chains = useChains() ?? [];
   const { quotes, fiat } = useQuotes();
 
   const data = networks.data && portfolio.data?.holdings

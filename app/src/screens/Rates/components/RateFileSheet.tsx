@@ -1,5 +1,4 @@
 import type { RateEntry } from '@sycee/domain/api/rates';
-import { isCurrency } from '@sycee/domain/money/currency';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { CoinLogo } from '@/components/CoinLogo';

@@ -2,6 +2,7 @@ import { getCashReserves } from '@sycee/domain/api/convert';
 import { getCurrencies, getMarkets, getQuotes } from '@sycee/domain/api/prices';
 import { getRates, type RateEntry, setRates } from '@sycee/domain/api/rates';
 import { hasCode } from '@sycee/domain/errors';
+import { isCurrency } from '@sycee/domain/money/currency';
 import { useState } from 'react';
 import { useSay } from '@/components/Toasts';
 import { useAction, useApi } from '@/core/api/hooks';
@@ -17,26 +18,25 @@ export function useRates() {
 }
 
 /** Sets rates. When the server finds one far from the last, `question` holds what to ask. */
-export function useSetRates(defaultHours: number, onDone: () => void) {
+export function useSetRates(ids: string[], onDone: () => void) {
   const t = useWords(rateWords);
   const say = useSay();
   const errorText = useErrorText();
-  const [hours, setHours] = useState(defaultHours);
+  // A coin moves more in a day than the fee covers.
+  const [hours, setHours] = useState(ids.every(isCurrency) ? 24 : 1);
   const action = useAction(setRates, PRICED);
+  const confirming = useAction(setRates, PRICED);
   const far = hasCode(action.error, 'rate_needs_confirming');
 
-  function submit(rates: RateEntry[], confirmed = false): void {
-    const onSuccess = () => {
-      say(t('saved'));
-      onDone();
-    };
-    action.mutate({ body: { rates, hours, confirmed } }, { onSuccess });
+  function finish(): void {
+    say(t('saved'));
+    onDone();
   }
 
   return {
     hours,
     setHours,
-    submit,
+    submit: (rates: RateEntry[]) => action.mutate({ body: { rates, hours } }, { onSuccess: finish }),
     busy: action.isPending,
     error: far ? null : action.error,
     question: far && {
