@@ -9,7 +9,13 @@ import type { Context, Tx } from '../runtime/context';
 import { announce } from './movements';
 import { forgetCoinSend } from './sending';
 import { recordSightings } from './sightings';
-import { dropTransactions, hashesOf, lockCoins, selectTransactions } from './transactions';
+import {
+  dropTransactions,
+  hashesOf,
+  lockCoins,
+  originalOf,
+  selectTransactions,
+} from './transactions';
 
 const TRANSACTIONS_PER_TURN = 1000;
 
@@ -54,7 +60,9 @@ async function settleMissing(ctx: Context, node: UtxoNode, hashes: string[]) {
       await node.broadcast(raw);
     } catch (error) {
       if (!(error instanceof SyceeError) || error.status >= 500) throw error;
-      await transact(ctx, (tx) => forgetCoinSend(tx, chain, hash));
+      // A refused send may still be out there, so it keeps its coins unless an earlier version can.
+      const original = await originalOf(ctx, chain, hash);
+      if (original) await transact(ctx, (tx) => forgetCoinSend(tx, chain, hash));
     }
   }
 }

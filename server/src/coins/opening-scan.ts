@@ -13,6 +13,8 @@ import { openingLoopName, type WatchedKey, watchBeyond, watchFirstAddresses } fr
 
 /** The node reads every unspent coin whatever it looks for, so waiting keys share a scan. */
 const KEYS_PER_SCAN = 100;
+/** A scan cannot see addresses that were used and emptied, and payers may still have them. */
+const WATCHED_AFTER_IMPORT = 200;
 
 type QueuedKey = WatchedKey & { scanDepth: number };
 
@@ -79,7 +81,11 @@ export async function scanQueuedKeys(ctx: Context, node: UtxoNode): Promise<void
     .limit(KEYS_PER_SCAN)
     .execute();
   if (keys.length === 0) return;
-  for (const key of keys) await transact(ctx, (tx) => watchFirstAddresses(tx, key));
+  for (const key of keys) {
+    const mayBeWellUsed = key.script === 'wpkh' && key.scanDepth === SCANNED_INDEXES;
+    const count = mayBeWellUsed ? WATCHED_AFTER_IMPORT : undefined;
+    await transact(ctx, (tx) => watchFirstAddresses(tx, key, count));
+  }
   const scan = await node.scanCoins(keys);
   for (const place of scan.places)
     await transact(ctx, (tx) => watchBeyond(tx, place.request, place));

@@ -16,6 +16,7 @@ import {
   dropTransactions,
   hashesOf,
   lockCoins,
+  originalOf,
   selectTransactions,
   spendersOf,
   updateTransactions,
@@ -87,7 +88,8 @@ export async function forgetCoinSend(tx: Tx, chain: UtxoChain, hash: string): Pr
     .where('relayed', '=', false)
     .executeTakeFirst();
   if (!unsent) return;
-  const dropped = await dropTransactions(tx, chain, [hash], null);
+  const original = await originalOf(tx, chain, hash);
+  const dropped = await dropTransactions(tx, chain, [hash], original?.hash ?? null);
   const restored = await updateTransactions(tx, chain)
     .set({ state: 'pending', replacedBy: null })
     .where('replacedBy', '=', hash)

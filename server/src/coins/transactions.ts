@@ -13,6 +13,14 @@ export async function lockCoins({ db }: Tx, chain: UtxoChain): Promise<void> {
 export const selectTransactions = ({ db }: Context, chain: UtxoChain) =>
   db.selectFrom('coinTransactions').where('chain', '=', chain.key);
 
+/** The transaction that this one replaced, which is older than those that fell with it. */
+export const originalOf = (ctx: Context, chain: UtxoChain, hash: string) =>
+  selectTransactions(ctx, chain)
+    .select('hash')
+    .where('replacedBy', '=', hash)
+    .orderBy('seq')
+    .executeTakeFirst();
+
 export const updateTransactions = ({ db }: Context, chain: UtxoChain) =>
   db.updateTable('coinTransactions').where('chain', '=', chain.key).returning('hash');
 

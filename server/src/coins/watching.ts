@@ -49,15 +49,14 @@ export const placesOf = ({ db }: Context, addresses: string[]) =>
     .where(isAny('address', addresses))
     .execute();
 
-/** Watches a branch to the gap limit beyond a used place. */
-export async function watchBeyond(tx: Tx, key: WatchedKey, { change, index }: KeyPlace) {
+async function watchBranch(tx: Tx, key: WatchedKey, change: boolean, count: number) {
   const { from } = await tx.db
     .selectFrom('coinAddresses')
     .select((eb) => eb.fn.countAll<number>().as('from'))
     .where('keyId', '=', key.id)
     .where('change', '=', change)
     .executeTakeFirstOrThrow();
-  const span = { change, from, to: index + 1 + GAP_LIMIT };
+  const span = { change, from, to: count };
   const added = await deriveAddresses(chainOfKeys(tx, [key]), key, span);
   if (added.length === 0) return;
   await tx.db
@@ -67,8 +66,11 @@ export async function watchBeyond(tx: Tx, key: WatchedKey, { change, index }: Ke
     .execute();
 }
 
-export async function watchFirstAddresses(tx: Tx, key: WatchedKey): Promise<void> {
-  for (const change of [false, true]) await watchBeyond(tx, key, { change, index: -1 });
+export const watchBeyond = (tx: Tx, key: WatchedKey, used: KeyPlace) =>
+  watchBranch(tx, key, used.change, used.index + 1 + GAP_LIMIT);
+
+export async function watchFirstAddresses(tx: Tx, key: WatchedKey, count = GAP_LIMIT) {
+  for (const change of [false, true]) await watchBranch(tx, key, change, count);
 }
 
 /** One key that the node cannot read would fail the scan of every key queued with it. */
@@ -122,7 +124,7 @@ export async function watchCoinKeys(
   return ids;
 }
 
-/** For keys that no account has any more. */
+/** For keys whose last account was removed. */
 export async function unwatchCoinKeys({ db }: Tx, keyIds: number[]): Promise<void> {
   const addresses = await db
     .selectFrom('coinAddresses')

@@ -1,10 +1,10 @@
 import { tronFromEvm } from '@sycee/domain/addresses/tron-address';
-import { id } from 'ethers';
 import { z } from 'zod';
 import type { ChainBlock, ChainReceipt, ChainTransaction, ChainTransfer } from '../chain-node';
+import { TRANSFER_TOPIC as EVM_TRANSFER_TOPIC } from '../evm/transfers';
 import { hexAddress, type TronApi, tronAmount, tronList, tronNumber } from './tron-api';
 
-export const TRANSFER_TOPIC = id('Transfer(address,address,uint256)').slice(2);
+export const TRANSFER_TOPIC = EVM_TRANSFER_TOPIC.slice(2);
 // Staking and delegation are listed as internal transactions with a value too, and pay nobody.
 const PAYING_NOTES = ['call', 'suicide'].map((note) => Buffer.from(note).toString('hex'));
 
