@@ -4,6 +4,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { EvmChain } from '@sycee/domain/chains/chain';
+import { toQuantity } from 'ethers';
 import { connectRpc } from '../../../server/src/chains/evm/rpc';
 import { repositoryRoot } from '../../settings';
 import { freePort } from '../../world/free-port';
@@ -12,10 +13,16 @@ import type { LocalChainOptions } from '../local-chain';
 // The shell ends anvil when its input closes, which happens however this process dies.
 const WATCHDOG = 'exec 3<&0; "$@" & node=$!; (read _ <&3; kill $node) >/dev/null 2>&1 & wait $node';
 
+const LEGACY_GAS_PRICE = 1e9;
+
+/** Given no price, anvil signs an EIP-1559 transaction, which a legacy chain then refuses. */
+export const faucetPricing = ({ feeModel }: EvmChain) =>
+  feeModel === 'legacy' ? { gasPrice: toQuantity(LEGACY_GAS_PRICE) } : {};
+
 function flagsFor(chain: EvmChain, port: number, stateDir?: string): string[] {
   const fees =
     chain.feeModel === 'legacy'
-      ? { hardfork: 'berlin', 'gas-price': 1e9 }
+      ? { hardfork: 'berlin', 'gas-price': LEGACY_GAS_PRICE }
       : { 'block-base-fee-per-gas': chain.rollup ? 5e6 : 1e9 };
   const kept = stateDir ? { state: join(stateDir, `${chain.key}.json`), 'state-interval': 10 } : {};
   return Object.entries({

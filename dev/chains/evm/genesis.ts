@@ -5,6 +5,7 @@ import { Interface, toQuantity } from 'ethers';
 import { MULTICALL } from '../../../server/src/chains/evm/contract-reads';
 import type { Rpc } from '../../../server/src/chains/evm/rpc';
 import { L1_FEE_ORACLES } from '../../../server/src/chains/evm/signing-facts';
+import { faucetPricing } from './anvil';
 import { standInContracts } from './solidity';
 
 // In the order of `Quirk` in Tokens.sol.
@@ -39,7 +40,7 @@ export async function furnish(chain: EvmChain, rpc: Rpc, faucet: string): Promis
     const quirk = chain.key === 'ethereum' ? ETHEREUM_QUIRKS[token.asset] : undefined;
     const data = setUpData({ ...token, quirk });
     await rpc('eth_sendTransaction', [
-      { from: faucet, to: token.contract, data, gas: toQuantity(300_000) },
+      { from: faucet, to: token.contract, data, gas: toQuantity(300_000), ...faucetPricing(chain) },
     ]);
   }
   const oracle = chain.rollup && L1_FEE_ORACLES[chain.rollup];

@@ -11,12 +11,13 @@ import {
   JsonRpcProvider,
   JsonRpcSigner,
   Network,
+  type TransactionRequest,
   toQuantity,
 } from 'ethers';
 import pLimit from 'p-limit';
 import { nodeSetting } from '../../../server/src/chains/settings';
 import type { LocalChain, LocalChainOptions } from '../local-chain';
-import { startAnvil } from './anvil';
+import { faucetPricing, startAnvil } from './anvil';
 import { furnish, isFurnished } from './genesis';
 
 export interface LocalEvmChain extends LocalChain {
@@ -58,12 +59,17 @@ export async function startEvmChain(
     pollingInterval: 50,
   });
   provider.disableCcipRead = true;
+  class Faucet extends JsonRpcSigner {
+    override sendUncheckedTransaction(request: TransactionRequest) {
+      return super.sendUncheckedTransaction({ ...request, ...faucetPricing(chain) });
+    }
+  }
   const oneAtATime = pLimit(1);
   let automine = true;
 
   const send: LocalEvmChain['send'] = ({ to, data, value = 0n }) =>
     oneAtATime(async () => {
-      const request = { from, to, data, value: toQuantity(value) };
+      const request = { from, to, data, value: toQuantity(value), ...faucetPricing(chain) };
       const gas = (BigInt(await rpc<string>('eth_estimateGas', [request])) * 3n) / 2n;
       const hash = await rpc<string>('eth_sendTransaction', [{ ...request, gas: toQuantity(gas) }]);
       while (automine) {
@@ -84,7 +90,7 @@ export async function startEvmChain(
     env: { [nodeSetting(chain)]: url },
     assets: verifiedOn(chain).map(({ asset }) => asset),
     provider,
-    faucet: new JsonRpcSigner(provider, from),
+    faucet: new Faucet(provider, from),
     send,
     mine,
     finalize,
