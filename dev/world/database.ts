@@ -1,38 +1,66 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
+import { sqlStateOf } from '../../server/src/db/pool';
+import { SetUpError } from '../run/set-up-error';
 import { devSettings } from '../settings';
 
-export function databaseUrl(name: string): string {
+const NO_PRIVILEGE = '42501';
+
+function databaseUrl(name: string): string {
   const url = new URL(devSettings().DATABASE_URL);
   url.pathname = `/${encodeURIComponent(name)}`;
   return url.href;
 }
 
-/** Runs on the server's maintenance database, from which others are created and dropped. */
-export async function asAdmin<Result>(
-  work: (admin: pg.Client) => Promise<Result>,
+function explainRefusal({ user, host, port }: pg.Client, error: unknown): unknown {
+  const state = sqlStateOf(error);
+  if (state.startsWith('28') || /password/i.test(String(error))) {
+    return new SetUpError(
+      `PostgreSQL refused the login of "${user}". Set DATABASE_URL to postgres://ROLE:PASSWORD@${host}:${port}/sycee_dev; the README shows how to make the role.`,
+    );
+  }
+  return state
+    ? error
+    : new SetUpError(
+        `PostgreSQL is not answering at ${host}:${port}. Start it, or set DATABASE_URL to where it runs.`,
+      );
+}
+
+export async function withDatabase<Result>(
+  url: string,
+  work: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
-  const admin = new pg.Client({
-    connectionString: databaseUrl('postgres'),
-    connectionTimeoutMillis: 10_000,
-  });
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   try {
-    await admin.connect();
-    return await work(admin);
+    await client.connect().catch((error) => {
+      throw explainRefusal(client, error);
+    });
+    return await work(client);
   } finally {
-    await admin.end();
+    await client.end();
   }
 }
 
-export const dropDatabase = (name: string) =>
-  asAdmin((admin) =>
-    admin.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`),
+export const createDatabase = (name: string) =>
+  withDatabase(databaseUrl('postgres'), (admin) =>
+    admin
+      .query(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`)
+      .catch((error) => {
+        if (sqlStateOf(error) !== NO_PRIVILEGE) throw error;
+        throw new SetUpError(
+          `The role "${admin.user}" cannot create databases. As a superuser, run: ALTER ROLE "${admin.user}" CREATEDB;`,
+        );
+      }),
   );
 
 export async function createThrowawayDatabase() {
   const name = `sycee_test_${randomBytes(6).toString('hex')}`;
-  await asAdmin((admin) =>
-    admin.query(`create database ${name} template template0 encoding 'UTF8'`),
-  );
-  return { url: databaseUrl(name), drop: () => dropDatabase(name) };
+  await createDatabase(name);
+  return {
+    url: databaseUrl(name),
+    drop: () =>
+      withDatabase(databaseUrl('postgres'), (admin) =>
+        admin.query(`drop database if exists ${name} with (force)`),
+      ),
+  };
 }
