@@ -7,6 +7,11 @@ import { done, endpoint, idParams, instant, pageOf, pageQuery } from './endpoint
 import { accountSummarySchema, decisionSchema, noteSchema } from './operator';
 
 export const custodyConsoleError = defineErrors({
+  loss_uncovered: {
+    status: 409,
+    en: 'The reserve is {{short}} {{symbol}} short of covering this. Deposit to it first.',
+    zh: '储备金还差 {{short}} {{symbol}} 才能覆盖这笔损失，请先充值。',
+  },
   restore_unchecked: {
     status: 409,
     en: '{{chain}} may still show payments made before the restore. Try again in a few minutes.',

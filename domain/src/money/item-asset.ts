@@ -8,6 +8,7 @@ export interface Item {
   itemId: bigint;
 }
 
+export const ITEM_PREFIX = 'nft:';
 const ITEM_ID = /^nft:([a-z0-9-]+):(0x[0-9a-f]{40}):(0|[1-9]\d{0,77})$/;
 const SHOWN_DIGITS = 8;
 
@@ -16,7 +17,7 @@ export function itemAsset({ chain, contract, itemId }: Item): Denomination {
   const digits = itemId.toString();
   const shown = digits.length > SHOWN_DIGITS ? `${digits.slice(0, SHOWN_DIGITS)}…` : digits;
   return {
-    id: `nft:${chain}:${contract.toLowerCase()}:${digits}`,
+    id: `${ITEM_PREFIX}${chain}:${contract.toLowerCase()}:${digits}`,
     symbol: `NFT #${shown}`,
     decimals: 0,
   };

@@ -3,6 +3,7 @@ import { route } from '../http/route';
 import type { Feature } from '../runtime/feature';
 import { listAssets } from './listed-assets';
 import { listFromSettings } from './listing';
+import { manageRoutes } from './manage';
 import { assetSettings } from './settings';
 import { assetMigrations } from './tables';
 
@@ -11,5 +12,5 @@ export const assetsFeature: Feature = {
   migrations: assetMigrations,
   settings: [assetSettings],
   prepare: listFromSettings,
-  routes: [route(getAssets, listAssets)],
+  routes: [route(getAssets, listAssets), ...manageRoutes],
 };

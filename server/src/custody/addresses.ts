@@ -1,8 +1,10 @@
 import { addressOfPublicKey } from '@sycee/domain/addresses/from-public-key';
 import type { Chain } from '@sycee/domain/chains/chain';
+import { chainError } from '@sycee/domain/chains/chains';
 import { sql } from 'kysely';
-import { requireCustodyChain } from '../assets/networks';
+import { type Network, requireCustodyChain } from '../assets/networks';
 import { custodyChains } from '../assets/settings';
+import { scanStateOf } from '../chains/scan-state';
 import { type Context, perServer } from '../runtime/context';
 import { SettingsError } from '../runtime/settings';
 import type { AddressOwner } from './hooks';
@@ -16,6 +18,10 @@ const HOT_WALLET: AddressOwner = { purpose: HOT, ownerId: 'wallet' };
 const USERS_AT_ONCE = 200;
 
 export const isHouse = ({ purpose }: AddressOwner) => purpose === HOT || purpose === COLD;
+
+/** Only users keep items. */
+export const takes = ({ purpose }: AddressOwner, { itemId }: Network) =>
+  itemId === undefined || purpose === USER;
 
 const spaceOf = (chain: Chain) => (chain.family === 'evm' ? 'evm' : chain.key);
 
@@ -44,6 +50,10 @@ const register = (ctx: Context, rows: ReturnType<typeof deriveRows>) =>
 /** The same owner always gets the same address, and it is watched from now on. */
 export async function allocateAddress(ctx: Context, chainKey: string, owner: AddressOwner) {
   const chain = requireCustodyChain(ctx, chainKey);
+  // The scanner starts where its node first answers, and would miss what was paid before.
+  if (!(await scanStateOf(ctx, chain.key))) {
+    throw chainError('chain_unreachable', { chain: chain.name });
+  }
   const stored = ctx.db
     .selectFrom('custodyAddresses')
     .select('address')

@@ -5,7 +5,7 @@ import { findVerified } from '@sycee/domain/tokens/verified';
 import { ZeroAddress } from 'ethers';
 import type { Network } from '../assets/networks';
 import type { Context } from '../runtime/context';
-import { ownersOf } from './addresses';
+import { ownersOf, takes } from './addresses';
 import { type AddressOwner, receiverOf } from './hooks';
 import { readHalts } from './incidents';
 
@@ -20,9 +20,10 @@ export interface Destination {
 /** Takes the address as it was typed, and refuses one where the money would be lost. */
 export async function readDestination(
   ctx: Context,
-  { chain, asset, contract }: Network,
+  network: Network,
   text: string,
 ): Promise<Destination> {
+  const { chain, asset, contract } = network;
   const address = parseAddress(text, chain);
   if (address === contract || NOBODY.includes(address) || findVerified(chain.key, address)) {
     throw custodyError('withdrawal_address_refused');
@@ -31,7 +32,8 @@ export async function readDestination(
   if (!owner) return { address, payee: null };
   const payment = { ownerId: owner.ownerId, chain: chain.key, asset };
   const name = await receiverOf(ctx, owner.purpose).payee?.(ctx, payment);
-  if (name === undefined) throw custodyError('withdrawal_address_refused');
+  if (name === undefined || !takes(owner, network))
+    throw custodyError('withdrawal_address_refused');
   return { address, payee: { ...owner, name } };
 }
 

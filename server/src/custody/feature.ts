@@ -2,11 +2,12 @@ import { custodyChains } from '../assets/settings';
 import type { Command, Feature } from '../runtime/feature';
 import { serverSettings } from '../runtime/server-settings';
 import { registerEveryUser, registerHouseAddresses } from './addresses';
+import { consoleRoutes, countWaitingCases } from './console/routes';
 import { depositReceivers } from './deposits/receivers';
 import { checkCustodySettings, custodyXpub } from './keys';
 import { custodyLoops } from './loops';
 import { custodyMigrations } from './migrations';
-import { claimDatabase, noticeRestore, startOf } from './origin';
+import { claimDatabase, noticeRestore, refuseDroppedChains, startOf } from './origin';
 import { reconcileCustody } from './reconcile';
 import { custodyRoutes } from './routes';
 import { chainWatcher, watchMempool } from './watcher';
@@ -26,6 +27,7 @@ export const custodyFeature: Feature = {
   migrations: custodyMigrations,
   settings: [checkCustodySettings],
   async prepare(ctx) {
+    await refuseDroppedChains(ctx);
     if (custodyChains(ctx).length === 0) return;
     startOf(ctx);
     await claimDatabase(ctx);
@@ -33,7 +35,8 @@ export const custodyFeature: Feature = {
     await registerHouseAddresses(ctx);
     if (serverSettings(ctx.env).ROLE !== 'api') await registerEveryUser(ctx);
   },
-  routes: custodyRoutes,
+  routes: [...custodyRoutes, ...consoleRoutes],
+  waiting: countWaitingCases,
   loops: custodyLoops,
   commands: [xpubCommand],
   reconcile: reconcileCustody,

@@ -1,12 +1,33 @@
+import { chainByKey } from '@sycee/domain/chains/chains';
+import { groupBy } from '@sycee/domain/group-by';
 import { greatest, least, sum } from '@sycee/domain/money/units';
 import { sql } from 'kysely';
 import type { Network } from '../assets/networks';
 import { scanStateOf } from '../chains/scan-state';
 import { outsideAccount } from '../ledger/accounts';
-import { readBalance } from '../ledger/balances';
+import { readBalance, readTotals } from '../ledger/balances';
+import type { Context } from '../runtime/context';
 import { coldAddressesOf } from './addresses';
 import { openSends, sendsOn } from './sends/queries';
 import type { Treasury } from './treasury';
+
+/** By the scheduled check and the console. `npm run reconcile` reads every address. */
+export const ADDRESSES_READ = 500;
+
+/** By asset, what users are owed and what is the operator's. Gas that is set aside is the reserve's. */
+export async function readShares(ctx: Context) {
+  const gas = await ctx.db
+    .selectFrom('custodySends')
+    .select(['chain', 'gasHeld'])
+    .where(sql<boolean>`not settled`)
+    .execute();
+  const byCoin = groupBy(gas, ({ chain }) => chainByKey(chain, ctx.chains.known).coin.asset);
+  return (await readTotals(ctx)).map((total) => {
+    const aside = sum((byCoin.get(total.asset) ?? []).map(({ gasHeld }) => gasHeld));
+    const held = least(aside, total.owed);
+    return { ...total, owed: total.owed - held, reserve: total.reserve + held };
+  });
+}
 
 export interface Holdings {
   /** What the ledger says is on this chain. */

@@ -1,4 +1,3 @@
-import { itemOf } from '@sycee/domain/money/item-asset';
 import { sql } from 'kysely';
 import { denominationOf } from '../assets/networks';
 import { findUsers } from '../auth/users';
@@ -33,8 +32,7 @@ export async function raiseIncident(tx: Tx, { amount = 0n, ...incident }: NewInc
       conflict.column('key').where('closedAt', 'is', null).doUpdateSet({ amount }),
     )
     .execute();
-  // Anyone can make a collection that takes its items back, so those wake nobody.
-  if (wasHalted || (asset && itemOf(asset))) return;
+  if (wasHalted) return;
 
   const symbol = asset && (await denominationOf(tx, asset)).symbol;
   const details = { kind, chain, txHash };

@@ -3,6 +3,7 @@ export const custodyMigrations = {
     create table custody_origin (
       only_row boolean primary key default true check (only_row),
       xpub text not null,
+      chains text[] not null,
       database text not null
     );
     create table custody_addresses (

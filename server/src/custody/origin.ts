@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { assetSettings } from '../assets/settings';
 import { scanStateOf } from '../chains/scan-state';
 import { transact } from '../db/transact';
 import { type Context, fromNow, perServer } from '../runtime/context';
@@ -14,16 +15,37 @@ const THIS_DATABASE = sql<string>`concat_ws('/',
   (select oid from pg_database where datname = current_database()),
   'custody_origin'::regclass::oid)`;
 
+/** The scanner would move on without custody, and the deposits in those blocks would be lost. */
+export async function refuseDroppedChains(ctx: Context): Promise<void> {
+  const origin = await ctx.db.selectFrom('custodyOrigin').select('chains').executeTakeFirst();
+  const { CUSTODY_CHAINS } = assetSettings(ctx.env);
+  const dropped = ctx.chains.enabled
+    .map(({ chain }) => chain.key)
+    .find((key) => origin?.chains.includes(key) && !CUSTODY_CHAINS.includes(key));
+  if (dropped) {
+    throw new SettingsError(
+      `The setting CUSTODY_CHAINS lacks ${dropped}, where users have deposit addresses. Add it, or take away its node.`,
+    );
+  }
+}
+
 /** A database keeps the custody key that it started with, since its addresses come from that. */
 export async function claimDatabase(ctx: Context): Promise<void> {
   const xpub = custodyXpub(ctx);
-  await ctx.db
+  const claimed = await ctx.db
     .insertInto('custodyOrigin')
-    .values({ xpub, database: THIS_DATABASE })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  const origin = await ctx.db.selectFrom('custodyOrigin').select('xpub').executeTakeFirstOrThrow();
-  if (origin.xpub !== xpub) {
+    .values({ xpub, chains: assetSettings(ctx.env).CUSTODY_CHAINS, database: THIS_DATABASE })
+    .onConflict((conflict) =>
+      conflict
+        .constraint('custody_origin_pkey')
+        .doUpdateSet({
+          chains: sql`array(select distinct unnest(custody_origin.chains || excluded.chains))`,
+        })
+        .where('custodyOrigin.xpub', '=', xpub),
+    )
+    .returning('xpub')
+    .executeTakeFirst();
+  if (!claimed) {
     throw new SettingsError(
       'The setting CUSTODY_SECRET or CUSTODY_XPUB is not the one that this database was set up with.',
     );

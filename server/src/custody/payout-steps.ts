@@ -91,8 +91,7 @@ export async function refund(
   if (!payout) return false;
   const moves = holdingMoves(payout).map((move) => ({ ...move, from: move.to, to: move.from }));
   await post(tx, { kind: 'custody.refund', reference: id, moves });
-  const failed = { status: 'failed', fee: '0' } as const;
-  await updateActivity(tx, [id], failed);
+  await updateActivity(tx, [id], { status: 'failed', fee: '0' });
   await mailOwner(tx, payout, (facts) => refundLetter(facts, refundReason));
   await tellWatcher(tx, payout, null);
   return true;

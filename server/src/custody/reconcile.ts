@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { itemOf } from '@sycee/domain/money/item-asset';
+import { groupBy } from '@sycee/domain/group-by';
 import { sum, toDecimal } from '@sycee/domain/money/units';
 import { SECOND } from '@sycee/domain/time';
 import { sql } from 'kysely';
@@ -7,33 +7,25 @@ import type { Network } from '../assets/networks';
 import { custodyChains } from '../assets/settings';
 import { scanStateOf } from '../chains/scan-state';
 import { transact } from '../db/transact';
-import { readTotals } from '../ledger/balances';
+import { outsideAccount } from '../ledger/accounts';
+import { readBalances } from '../ledger/balances';
 import { checkHolds } from '../ledger/reconcile';
 import type { Context } from '../runtime/context';
 import type { Finding } from '../runtime/feature';
 import { eachInTurn } from './each-in-turn';
-import { groupBy } from './group-by';
-import { type Holdings, measure } from './holdings';
+import { ADDRESSES_READ, type Holdings, measure, readShares } from './holdings';
 import { clearIncidentAmounts, raiseIncident } from './incidents';
+import { countItems } from './items';
 import { PAYOUT_HOLD } from './payout-steps';
 import { GAS_HOLD } from './sends/queries';
 import { openTreasury, type Treasury } from './treasury';
 
-/** By the scheduled check. `npm run reconcile` reads every address. */
-export const ADDRESSES_READ = 500;
 const SCANNER_WAIT_SECONDS = 15;
 
-/** The listed assets and the items that have been on this chain's books. */
 async function bookedNetworks({ ctx, chain, networks }: Treasury): Promise<Network[]> {
-  const rows = await ctx.db
-    .selectFrom('custodyPockets')
-    .select(['asset', sql<bigint>`sum(amount)`.as('total')])
-    .where('chain', '=', chain.key)
-    .groupBy('asset')
-    .execute();
-  return rows
-    .filter(({ asset, total }) => total > 0n || !itemOf(asset))
-    .map(({ asset }) => networks.of(asset));
+  const accounts = networks.listed.map(({ asset }) => outsideAccount(chain.key, asset.id));
+  const balances = await readBalances(ctx, accounts);
+  return networks.listed.filter((_, index) => balances[index] !== 0n);
 }
 
 /**
@@ -104,11 +96,11 @@ async function checkChains(ctx: Context): Promise<Finding[]> {
     return readings;
   });
   const byAsset = groupBy((await Promise.all(byChain)).flat(), ({ network }) => network.asset.id);
-  return (await readTotals(ctx)).flatMap(({ asset: id, owed, reserve, fees }) => {
+  return (await readShares(ctx)).flatMap(({ asset: id, owed, reserve, fees }) => {
     const readings = byAsset.get(id) ?? [];
     const asset = readings[0]?.network.asset;
+    if (!asset) return [];
     const ok = readings.every(isSound);
-    if (!asset || (ok && itemOf(id))) return [];
     const [users, own] = [owed, reserve + fees].map((amount) => toDecimal(amount, asset.decimals));
     const chains = readings.map(describe).join('; ');
     return { ok, text: `${id}: users are owed ${users}, the operator has ${own}; ${chains}` };
@@ -128,5 +120,6 @@ export async function reconcileCustody(ctx: Context): Promise<Finding[]> {
     ...(await checkHolds(ctx, PAYOUT_HOLD, payouts)),
     ...(await checkHolds(ctx, GAS_HOLD, gas)),
     ...(await checkChains(ctx)),
+    ...(await countItems(ctx)),
   ];
 }

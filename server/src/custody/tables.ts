@@ -112,7 +112,7 @@ export type IncidentRow = Selectable<IncidentsTable>;
 
 declare module '../db/tables' {
   interface Tables {
-    custodyOrigin: { xpub: string; database: string };
+    custodyOrigin: { xpub: string; chains: string[]; database: string };
     /** `space` is `evm`, or a chain's key. */
     custodyAddresses: AddressOwner & { address: string; space: string };
     custodyDeposits: DepositsTable;

@@ -106,14 +106,14 @@ export async function requireOwnPayout(ctx: Context, userId: string, id: string)
 }
 
 /** After a restore, a payout that looks unsigned may have been paid. */
-export async function refuseRefundAfterRestore(tx: Tx, { asset }: Payout): Promise<void> {
+export async function refuseRefundAfterRestore(tx: Tx, asset: string): Promise<void> {
   if (!(await readHalts(tx))(null)) return;
   throw custodyError('withdrawals_paused', { symbol: (await denominationOf(tx, asset)).symbol });
 }
 
 export const cancelWithdrawal = (ctx: Context, userId: string, id: string) =>
   transact(ctx, async (tx) => {
-    await refuseRefundAfterRestore(tx, await requireOwnPayout(tx, userId, id));
+    await refuseRefundAfterRestore(tx, (await requireOwnPayout(tx, userId, id)).asset);
     if (await refund(tx, id, ['review', 'queued'], 'cancelled')) return;
     const { refundReason } = await requireOwnPayout(tx, userId, id);
     if (refundReason !== 'cancelled') throw custodyError('withdrawal_under_way');

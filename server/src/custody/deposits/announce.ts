@@ -1,3 +1,4 @@
+import { groupBy } from '@sycee/domain/group-by';
 import { sql } from 'kysely';
 import type { ChainNetworks } from '../../assets/networks';
 import { confirmationsOf } from '../../chains/scan-state';
@@ -6,7 +7,6 @@ import { transact } from '../../db/transact';
 import { type Activity, recordActivity, updateActivity } from '../../ledger/activity';
 import type { Context, Tx } from '../../runtime/context';
 import { USER } from '../addresses';
-import { groupBy } from '../group-by';
 import { type Deposit, receiverOf } from '../hooks';
 import type { DepositRow } from '../tables';
 

@@ -1,3 +1,5 @@
+import { groupBy } from '@sycee/domain/group-by';
+import { ITEM_PREFIX } from '@sycee/domain/money/item-asset';
 import { sum, toDecimal } from '@sycee/domain/money/units';
 import { sql } from 'kysely';
 import { screenAddresses } from '../../aml/screen';
@@ -10,7 +12,6 @@ import { post } from '../../ledger/book';
 import type { Context, Tx } from '../../runtime/context';
 import { isHouse, USER } from '../addresses';
 import { eachInTurn } from '../each-in-turn';
-import { groupBy } from '../group-by';
 import { type Deposit, receiverOf } from '../hooks';
 import { sendLoopName, settleLoopName } from '../loop-names';
 import { changePockets } from '../pockets';
@@ -21,6 +22,8 @@ import { shortDeliveries } from './delivered';
 import { dropDeposits } from './notice';
 
 const DEPOSITS_AT_ONCE = 2000;
+/** Each item is a batch of its own, and anyone can send thousands, so they come last and few at a time. */
+const BATCHES_AT_ONCE = 30;
 
 /** Posts deposits of one purpose to wherever its feature says. */
 export async function deliver(tx: Tx, purpose: string, from: Account, deposits: Deposit[]) {
@@ -82,7 +85,9 @@ async function reachMinimum(tx: Tx, network: Network, rows: DepositRow[]): Promi
   const groups = [...groupBy([...waiting, ...rows], ({ ownerId }) => ownerId).values()];
   const isEnough = (group: DepositRow[]) =>
     sum(group.map(({ amount }) => amount)) >= network.minDeposit;
-  const small = groups.filter((group) => !isEnough(group)).flat();
+  const small = groups
+    .filter((group) => !isEnough(group))
+    .flatMap((group) => group.filter(({ status }) => status === 'seen'));
   if (small.length > 0) await updateDeposits(tx, small).set({ status: 'small' }).execute();
   return groups.filter(isEnough).flat();
 }
@@ -94,6 +99,7 @@ const finalDeposits = ({ db }: Context, chain: string, finalHeight: number) =>
     .where('chain', '=', chain)
     .where('status', '=', 'seen')
     .where('height', '<=', finalHeight)
+    .orderBy(sql`starts_with(asset, ${ITEM_PREFIX})`)
     .orderBy('seq');
 
 export async function creditFinalDeposits(treasury: Treasury, finalHeight: number): Promise<void> {
@@ -101,7 +107,8 @@ export async function creditFinalDeposits(treasury: Treasury, finalHeight: numbe
   const chain = networks.chain.key;
   const due = await finalDeposits(ctx, chain, finalHeight).limit(DEPOSITS_AT_ONCE).execute();
 
-  async function creditBatch(batch: DepositRow[], { asset, purpose }: DepositRow) {
+  async function creditBatch(batch: [DepositRow, ...DepositRow[]]) {
+    const [{ asset, purpose }] = batch;
     const network = networks.of(asset);
     await confirmDecimals(ctx, network);
     const delivered = await shortDeliveries(treasury, network, batch);
@@ -116,15 +123,15 @@ export async function creditFinalDeposits(treasury: Treasury, finalHeight: numbe
       let ready = rows.filter(({ amount }) => amount > 0n);
       for (const row of ready.filter(({ amount, logged }) => amount < logged)) {
         await updateDeposits(tx, [row]).set({ amount: row.amount }).execute();
-        const arrived = { chain, amount: toDecimal(row.amount, network.asset.decimals) };
-        await updateActivity(tx, [row.id], arrived);
+        const amount = toDecimal(row.amount, network.asset.decimals);
+        await updateActivity(tx, [row.id], { amount });
       }
       if (purpose === USER) ready = await reachMinimum(tx, network, await holdScreened(tx, ready));
       await creditDeposits(tx, networks, network, ready);
     });
   }
 
-  const batches = groupBy(due, ({ asset, purpose }) => `${purpose} ${asset}`).values();
-  await eachInTurn([...batches], (batch) => batch[0] && creditBatch(batch, batch[0]));
-  if (due.length === DEPOSITS_AT_ONCE) wakeLoop(ctx, settleLoopName(chain));
+  const batches = [...groupBy(due, ({ asset, purpose }) => `${purpose} ${asset}`).values()];
+  await eachInTurn(batches.splice(0, BATCHES_AT_ONCE), creditBatch);
+  if (batches.length > 0 || due.length === DEPOSITS_AT_ONCE) wakeLoop(ctx, settleLoopName(chain));
 }

@@ -1,9 +1,9 @@
+import { groupBy } from '@sycee/domain/group-by';
 import { least, sum } from '@sycee/domain/money/units';
 import { type Network, toLedgerUnits } from '../../assets/networks';
 import { nodeOf } from '../../chains/chain-nodes';
 import type { Context } from '../../runtime/context';
 import { isHouse } from '../addresses';
-import { groupBy } from '../group-by';
 import type { DepositRow } from '../tables';
 import type { Treasury } from '../treasury';
 

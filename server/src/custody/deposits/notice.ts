@@ -4,7 +4,7 @@ import { type ChainNetworks, toLedgerUnits } from '../../assets/networks';
 import type { ChainTransaction } from '../../chains/chain-node';
 import { newId } from '../../db/ids';
 import { fromNow, type Tx } from '../../runtime/context';
-import { USER } from '../addresses';
+import { takes, USER } from '../addresses';
 import type { AddressOwner } from '../hooks';
 import { clearIncidentAmounts, raiseIncident } from '../incidents';
 import type { DepositRow } from '../tables';
@@ -26,7 +26,7 @@ export function arrivalsIn(
     const owner = owners.get(transfer.to);
     const isInternal = transfer.from !== null && owners.has(transfer.from);
     const network = owner && !isInternal && transfer.amount > 0n && networks.carrying(transfer);
-    if (!network) return [];
+    if (!network || !takes(owner, network)) return [];
     return {
       ...owner,
       id: newId(),

@@ -7,6 +7,7 @@ import {
 } from '../../assets/networks';
 import type { NodeOf } from '../../chains/chain-nodes';
 import type { Context } from '../../runtime/context';
+import { readItemOwners } from '../items';
 import { unminedSends } from '../sends/queries';
 import type { Order } from './rail';
 
@@ -15,9 +16,8 @@ export function accountFunds(ctx: Context, { coin }: ChainNetworks, node: NodeOf
   async function balances(network: Network, addresses: string[]) {
     const { contract, itemId } = network;
     if (node.family === 'evm' && contract && itemId !== undefined) {
-      const signature = 'function ownerOf(uint256) view returns (address)';
-      const [owner] = await node.read([{ to: contract, signature, args: [itemId] }]);
-      return addresses.map((address) => (owner?.[0] === address ? 1n : 0n));
+      const [owner] = await readItemOwners(node, [{ contract, itemId }]);
+      return addresses.map((address) => (owner === address ? 1n : 0n));
     }
     const held = await node.balances(addresses.map((address) => ({ address, contract })));
     return held.map((units) => (units === null ? null : toLedgerUnits(network, units)));

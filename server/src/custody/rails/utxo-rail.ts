@@ -1,14 +1,19 @@
+import { groupBy } from '@sycee/domain/group-by';
 import { divide, greatest, sum } from '@sycee/domain/money/units';
 import { MAX_COINS } from '@sycee/domain/utxo/facts';
 import { fundPayment } from '@sycee/domain/utxo/fund-payment';
-import { outpointsOf, readTransaction, virtualSizeOf } from '@sycee/domain/utxo/raw-transaction';
-import { dustLimit, ENVELOPE_WEIGHT, INPUT_WEIGHT, outputWeight } from '@sycee/domain/utxo/sizes';
+import {
+  outpointName,
+  outpointsOf,
+  readTransaction,
+  virtualSizeOf,
+} from '@sycee/domain/utxo/raw-transaction';
+import { dustLimit, ENVELOPE_WEIGHT, inputWeight, outputWeight } from '@sycee/domain/utxo/sizes';
 import { sql } from 'kysely';
 import type { ChainNetworks } from '../../assets/networks';
 import type { UtxoNode } from '../../chains/utxo/utxo-node';
 import type { Context } from '../../runtime/context';
 import { hotAddressOf } from '../addresses';
-import { groupBy } from '../group-by';
 import { unminedSends } from '../sends/queries';
 import { type CoinRow, coinsOn, freeCoins, signCoins, toCoin } from './coins';
 import type { Rail } from './rail';
@@ -63,6 +68,21 @@ export function utxoRail(ctx: Context, { coin }: ChainNetworks, node: UtxoNode):
     return greatest(short[0] ?? 0n, sum(short));
   }
 
+  /** In the database, or only at the node, as after a restore. */
+  async function hasChild(signed: string): Promise<boolean> {
+    const { hash, transfers } = node.decode(signed);
+    const output = transfers.find(({ to }) => to === hot);
+    if (!output) return false;
+    const change = { hash, vout: Number(output.position) };
+    const child = await unminedSends(ctx, chain.key)
+      .select('id')
+      .where(sql<boolean>`${outpointName(change)} = any(consumes)`)
+      .executeTakeFirst();
+    if (child) return true;
+    const [isUnspent] = await node.areUnspent([change], { mempool: true });
+    return !isUnspent && (await node.mempoolTransactions([hash])).length > 0;
+  }
+
   return {
     blindMs: 0,
     minimum: (_network, to) => dustLimit(to, chain),
@@ -70,7 +90,7 @@ export function utxoRail(ctx: Context, { coin }: ChainNetworks, node: UtxoNode):
 
     async estimate({ to }) {
       const outputs = outputWeight(to, chain) + outputWeight(hot, chain);
-      const weight = ENVELOPE_WEIGHT + QUOTED_INPUTS * INPUT_WEIGHT.wpkh + outputs;
+      const weight = ENVELOPE_WEIGHT + QUOTED_INPUTS * inputWeight({ script: 'wpkh' }) + outputs;
       const fee = priced(weight / 4, await marketRate());
       return { fee, maxFee: fee };
     },
@@ -95,13 +115,8 @@ export function utxoRail(ctx: Context, { coin }: ChainNetworks, node: UtxoNode):
 
     async outbid(send, signed) {
       // Replacing a parent would void its children, so the last of a line pays for all of it.
-      const child = await unminedSends(ctx, chain.key)
-        .select('id')
-        .where(sql<boolean>`consumes && array(
-          select outpoint collate "default" from custody_coins
-          where chain = ${chain.key} and height is null and send_id = ${send.id})`)
-        .executeTakeFirst();
-      const short = child ? 0n : await underpaid(signed, send.gasHeld, await marketRate());
+      if (await hasChild(signed)) return null;
+      const short = await underpaid(signed, send.gasHeld, await marketRate());
       if (short <= 0n || !send.recipient) return null;
 
       const spent = await coinsOn(ctx, chain)

@@ -1,3 +1,4 @@
+import { SyceeError } from '@sycee/domain/errors';
 import { MINUTE, SECOND } from '@sycee/domain/time';
 import { sql } from 'kysely';
 import { newId } from '../../db/ids';
@@ -41,7 +42,7 @@ export async function openOutbox(treasury: Treasury) {
       () => RESEND_MS,
       (error) => {
         ctx.log.warn({ err: error, chain, sendId }, 'broadcast failed and will be repeated');
-        return RETRY_MS;
+        return error instanceof SyceeError && error.status < 500 ? RESEND_MS : RETRY_MS;
       },
     );
     await ctx.db

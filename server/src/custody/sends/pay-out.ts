@@ -1,10 +1,10 @@
 import type { Stall } from '@sycee/domain/api/custody-console';
 import { hasCode, SyceeError } from '@sycee/domain/errors';
+import { groupBy } from '@sycee/domain/group-by';
 import { sql } from 'kysely';
 import { confirmDecimals, type Network } from '../../assets/networks';
 import { transact } from '../../db/transact';
 import { eachInTurn } from '../each-in-turn';
-import { groupBy } from '../group-by';
 import { readHalts } from '../incidents';
 import { noticeRestore } from '../origin';
 import { payerOf } from '../payout-fee';

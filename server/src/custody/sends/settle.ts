@@ -68,7 +68,8 @@ async function settle(tx: Tx, networks: ChainNetworks, send: Send): Promise<void
     await refund(tx, payoutId, ['sent'], failureOf(send));
   }
   costs.set(coin, (costs.get(coin) ?? 0n) + BigInt(effect?.fee ?? 0));
-  await bookCosts(tx, coin, send, [...costs]);
+  const listed = [...costs].filter(([id]) => networks.of(id).itemId === undefined);
+  await bookCosts(tx, coin, send, listed);
 
   const arrived = effect?.changes.some(({ address }) => address === send.recipient);
   if (send.kind === 'sweep' && effect && !arrived) {
