@@ -14,8 +14,6 @@ type Reading = { address: string } | { fault: 'invalid' | 'checksum' | 'unsuppor
 const MAX_LENGTH = 300;
 const EVM_SHAPE = /^0x[0-9a-f]{40}$/i;
 const BASE58_SHAPE = /^[1-9A-HJ-NP-Za-km-z]{26,35}$/;
-// Anything shorter is pay-to-anchor, which anyone can spend.
-const MIN_SCRIPT_BYTES = 22;
 
 /** Drops what rides along in a paste: spaces between groups, line breaks and invisible marks. */
 const tidy = (text: string) =>
@@ -48,8 +46,7 @@ function readCoin(text: string, chain: UtxoChain): Reading {
     return { fault: 'checksum' };
   }
   try {
-    const script = scriptOfAddress(lowerCase, chain);
-    const address = script.length >= MIN_SCRIPT_BYTES && addressOfScript(script, chain);
+    const address = addressOfScript(scriptOfAddress(lowerCase, chain), chain);
     return address ? { address } : { fault: 'unsupported' };
   } catch {
     return { fault: 'unsupported' };

@@ -3,7 +3,7 @@ import type { UtxoChain } from '../chains/chain';
 import type { ScriptType } from '../keys/account-keys';
 
 /** Weight units, with the longest signature that each can have. */
-export const INPUT_WEIGHT: Record<ScriptType, number> = {
+const INPUT_WEIGHT: Record<ScriptType, number> = {
   wpkh: 272,
   'sh-wpkh': 364,
   pkh: 593,

@@ -107,6 +107,17 @@ test('a cancel that the node refuses, or that loses the race, leaves the send as
   ]);
 });
 
+test('a send that the node refuses leaves nothing behind, and can be tried again', async () => {
+  const wallet = await fundedWallet();
+  const send = () => wallet.send('litecoin', 'ltc', shop, '0.4');
+  vi.spyOn(litecoinNode(), 'broadcast').mockRejectedValueOnce(utxoError('coins_fee_too_low'));
+  await expect(send()).rejects.toMatchObject({ code: 'coins_fee_too_low' });
+  expect(await wallet.history()).toHaveLength(1);
+  const { id } = await send();
+  await mine();
+  expect(await wallet.transaction(id)).toMatchObject({ status: 'confirmed' });
+});
+
 test('a send is paid once though it is sent twice at once, its reply is lost, and a stranger submits it', async () => {
   const [wallet, stranger] = [await fundedWallet(), await openWallet(await world.signUp())];
   const { signed } = await wallet.sign('litecoin', 'ltc', shop, '0.4');
