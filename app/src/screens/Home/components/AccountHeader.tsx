@@ -25,18 +25,20 @@ export function AccountButton({ side }: { side: Side }) {
   const account = useActiveAccount();
   const me = useMe();
   const name = side === 'self' ? account.name : t('myAccount');
+  const handle =
+    side === 'self'
+      ? shortAddress(account.keys.evm)
+      : t('idIs', { id: groupPublicId(me?.publicId ?? '') });
   return (
     <Tap
-      aria-label={`${t('accounts')}: ${name}`}
+      aria-label={`${t('accounts')}: ${handle} ${name}`}
       className="max-w-full flex-row items-center gap-3 self-start"
       onPress={() => go('Accounts')}
     >
       <Avatar name={name} size={40} />
       <View className="min-w-0 shrink">
         <Text size="label" tone="muted" numberOfLines={1}>
-          {side === 'self'
-            ? shortAddress(account.keys.evm)
-            : me && t('idIs', { id: groupPublicId(me.publicId) })}
+          {handle}
         </Text>
         <View className="flex-row items-center gap-1">
           <Text size="button" numberOfLines={1} className="shrink">

@@ -30,6 +30,7 @@ export function AmountEntry({ send, position }: { send: Send; position: Position
   const tokenText = draft.max ? (amount ?? position.amount) : draft.amount;
   const fiatText = draft.fiatAmount ?? (amount ? worth.toFixed(currencyOf(fiat).decimals) : '');
   const text = inFiat ? fiatText : tokenText;
+  const otherText = inFiat ? formatMoney(amount ?? '0', position) : formatFiat(worth, fiat);
 
   function type(typed: string) {
     if (!inFiat || !price) return change({ amount: typed, fiatAmount: undefined, max: false });
@@ -67,13 +68,13 @@ export function AmountEntry({ send, position }: { send: Send; position: Position
         <View className="flex-row items-center justify-between gap-2">
           {price ? (
             <Tap
-              aria-label={t('typeIn', { unit: inFiat ? position.symbol : fiat })}
+              aria-label={`${t('typeIn', { unit: inFiat ? position.symbol : fiat })}: ${otherText}`}
               className="min-h-11 shrink flex-row items-center gap-1.5"
               onPress={() => setPrefersFiat(!inFiat)}
             >
               <Icon of={ArrowUpDown} tone="accent" size={16} />
               <Text tone="muted" numberOfLines={1}>
-                {inFiat ? formatMoney(amount ?? '0', position) : formatFiat(worth, fiat)}
+                {otherText}
               </Text>
             </Tap>
           ) : (
