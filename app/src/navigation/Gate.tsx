@@ -16,8 +16,15 @@ function WhenSignedIn({ children }: { children: ReactNode }) {
   const hasToken = useStore(services.session, ({ token }) => token !== null);
   const { signingIn } = useStore(authOf(services).state);
   const welcomed = useVaultState((state) => state.welcomed);
-  if (!hasToken || signingIn) return <SignInScreen />;
-  return welcomed ? children : <ReadyScreen />;
+  const signedIn = hasToken && !signingIn;
+  const inside = welcomed ? children : <ReadyScreen />;
+  return (
+    <>
+      {signedIn ? inside : <SignInScreen />}
+      {/* Keyed, so that a payment still waiting for its PIN ends with the session. */}
+      <PinPrompt key={String(signedIn)} />
+    </>
+  );
 }
 
 /** Stands between a launch and the app: onboarding, then the PIN, then sign-in. */
@@ -38,7 +45,6 @@ export function Gate({ children }: { children: ReactNode }) {
       {/* Hidden, not unmounted: back from a bank or mail app, the user finds the form as it was. */}
       <Activity mode={status === 'unlocked' ? 'visible' : 'hidden'}>
         <WhenSignedIn>{children}</WhenSignedIn>
-        <PinPrompt />
       </Activity>
     </>
   );

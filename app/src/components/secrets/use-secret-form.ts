@@ -7,8 +7,6 @@ import { useServices } from '@/core/services-context';
 import { useTask } from '@/core/use-task';
 
 const MAX_SUGGESTIONS = 4;
-/** More characters than one keystroke or suggestion adds. */
-const PASTE_LENGTH = 11;
 const LAST_WORD = /[a-z]+$/i;
 
 export type SecretForm = ReturnType<typeof useSecretForm>;
@@ -24,8 +22,6 @@ export function useSecretForm(onlyKind?: Secret['kind']) {
   function type(next: string) {
     task.clearError();
     setText(next);
-    if (next.length - text.length <= PASTE_LENGTH) return;
-    clipboard.write('');
     if (!(orRefusal(() => parsePrivateKey(next)) instanceof Error)) setKind('key');
   }
 
@@ -61,7 +57,11 @@ export function useSecretForm(onlyKind?: Secret['kind']) {
       setKind(next);
     },
     complete: (word: string) => type(text.replace(LAST_WORD, `${word} `)),
-    paste: () => task.run(async () => type((await clipboard.read()) || text)),
+    paste: () =>
+      task.run(async () => {
+        type(await clipboard.read());
+        await clipboard.write('');
+      }),
     submit: (accept: (secret: Secret) => unknown) => task.run(() => accept(read())),
   };
 }

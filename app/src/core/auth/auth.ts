@@ -19,7 +19,7 @@ export const authOf = perApp((services) => {
   const { keychain, files, crypto } = device;
   const vault = vaultOf(services);
   const state = createStore(() => ({ signingIn: false }));
-  session.subscribe(({ token }) => token === null && keychain.remove(TOKEN_ITEM));
+  session.subscribe(({ token }, before) => before.token && !token && keychain.remove(TOKEN_ITEM));
 
   async function syncProfile(): Promise<void> {
     const me = await api.call(getMe);
@@ -43,6 +43,7 @@ export const authOf = perApp((services) => {
     if (me && session.getState().token) {
       await Promise.allSettled([api.call(revokeSession, { params: { id: me.sessionId } })]);
     }
+    await keychain.remove(TOKEN_ITEM);
     session.setState({ token: null });
     queryClient.clear();
   }

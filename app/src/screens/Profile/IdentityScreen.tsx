@@ -25,14 +25,18 @@ export function IdentityScreen() {
   const replacing = useTask();
   const heading = { onBack: back, title: t('identityTitle'), lead: t('identityLead') };
 
-  if (!waitsUntil && !lacksIdentity) {
+  if (!lacksIdentity) {
     return (
       <StepScreen
         {...heading}
         picture={<IconDisc of={ShieldCheck} size={96} />}
         footer={<Button label={t('done')} onPress={back} />}
       >
-        <Notice tone="up">{t('identityHeld')}</Notice>
+        {waitsUntil ? (
+          <Notice>{t('waitingNotice', { time: dates.dateTime(waitsUntil) })}</Notice>
+        ) : (
+          <Notice tone="up">{t('identityHeld')}</Notice>
+        )}
       </StepScreen>
     );
   }

@@ -46,8 +46,6 @@ export function WaysToAdd() {
             onPress={() => addNext(wallet)}
           />
         ))}
-      </Section>
-      <Section>
         <ListRow
           leading={<IconDisc of={FileKey} />}
           title={t('newPhrase')}

@@ -25,6 +25,8 @@ export function useDiscovery(secret: Secret, onDone: (slots: Slot[]) => unknown)
 
   const settle = useEffectEvent((result: Discovery) => {
     setDiscovery(result);
+    // A mistyped passphrase gives a valid, empty wallet, so its address is always shown first.
+    if (secret.kind === 'phrase' && secret.passphrase !== '') return;
     if (result.complete && result.found.length === 1) saving.run(() => onDone([FIRST_SLOT]));
   });
 
