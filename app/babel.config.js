@@ -6,7 +6,10 @@ module.exports = {
   plugins: [
     // zod is published with this syntax.
     '@babel/plugin-transform-export-namespace-from',
-    ['module-resolver', { alias: { '@': path.join(__dirname, 'src') } }],
+    [
+      'module-resolver',
+      { alias: { '@': path.join(__dirname, 'src') }, extensions: ['.ts', '.tsx'] },
+    ],
     ['transform-define', { 'process.env.SYCEE_SERVER_URL': serverUrl }],
   ],
 };
