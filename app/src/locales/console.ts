@@ -6,7 +6,8 @@ export const consoleWords = defineWords('console', {
   allClear: ['Nothing is waiting for you.', '暂无待处理事项。'],
   waiting_one: ['{{count}} case is waiting.', '有 {{count}} 项待处理。'],
   waiting_other: ['{{count}} cases are waiting.', '有 {{count}} 项待处理。'],
-  operations: ['Queues and settings', '队列与设置'],
+  queues: ['Queues', '待办'],
+  settings: ['Settings', '设置'],
   oversight: ['Oversight', '监管'],
 
   approve: ['Approve', '通过'],
@@ -27,8 +28,6 @@ export const consoleWords = defineWords('console', {
   user: ['User', '用户'],
   operator: ['Operator', '运营人员'],
   joined: ['Joined', '注册日期'],
-  identity: ['Identity', '身份认证'],
-  submissions: ['Identity submissions', '认证记录'],
   balances: ['Custodial balances', '托管余额'],
   noBalances: ['Nothing held', '暂无资产'],
   freeze: ['Freeze account', '冻结账户'],

@@ -78,7 +78,7 @@ const bankText = z
       .toUpperCase(),
   );
 
-export const bankFields = {
+const bankFields = {
   iban: bankText
     .overwrite((text) => text.replace(/^IBAN:?/, ''))
     .refine((iban) => isValidIBAN(iban), 'Not a valid IBAN'),
@@ -310,6 +310,15 @@ export const listBatches = endpoint({
   access: 'operator',
   query: pageQuery,
   reply: pageOf(batchSchema),
+});
+
+export const getBatch = endpoint({
+  method: 'GET',
+  path: '/operator/cash-out-batches/:id',
+  summary: 'One batch',
+  access: 'operator',
+  params: idParams,
+  reply: batchSchema,
 });
 
 export const getBatchFile = endpoint({

@@ -1,6 +1,8 @@
 import { defineErrors } from '../errors';
 
 export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
+/** The pixels kept along a photo's longer side: enough to read small print. */
+export const PHOTO_SIDE = 2400;
 
 export const fileError = defineErrors({
   image_too_large: {

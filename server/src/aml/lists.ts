@@ -6,9 +6,10 @@ import { transact } from '../db/transact';
 import { audit } from '../operator/audit';
 import type { Context, Tx } from '../runtime/context';
 import { readList } from './read-list';
+import { keysOf } from './screen';
 import type { ListEntry } from './tables';
 
-const ENTRIES_PER_INSERT = 5000;
+const ENTRIES_PER_INSERT = 2000;
 
 declare module '../runtime/feature' {
   interface Feature {
@@ -29,11 +30,13 @@ export async function readLists(ctx: Context): Promise<ScreeningList[]> {
 async function replaceEntries(tx: Tx, listId: string, entries: ListEntry[]): Promise<void> {
   await tx.db.deleteFrom('screeningEntries').where('listId', '=', listId).execute();
   for (let start = 0; start < entries.length; start += ENTRIES_PER_INSERT) {
-    const some = JSON.stringify(entries.slice(start, start + ENTRIES_PER_INSERT));
+    const rows = entries
+      .slice(start, start + ENTRIES_PER_INSERT)
+      .flatMap((entry) => keysOf(entry.kind, entry.value).map((key) => ({ ...entry, key })));
     await sql`
-      insert into screening_entries (list_id, kind, value, note, keys)
-      select ${listId}::uuid, * from json_to_recordset(${some})
-        as entry (kind text, value text, note text, keys text[])`.execute(tx.db);
+      insert into screening_entries (list_id, kind, value, note, key)
+      select ${listId}::uuid, * from json_to_recordset(${JSON.stringify(rows)})
+        as entry (kind text, value text, note text, key text)`.execute(tx.db);
   }
 }
 

@@ -2,8 +2,6 @@ import { amlError, MAX_LIST_ROWS } from '@sycee/domain/api/aml';
 import { fileError } from '@sycee/domain/api/files';
 import { toHalfWidth } from '@sycee/domain/text';
 import { readCell, readTable } from '../files/read-table';
-import { addressKeys } from './address-keys';
-import { nameKeys } from './match-names';
 import type { ListEntry } from './tables';
 
 const MAX_NAME_LENGTH = 400;
@@ -77,10 +75,10 @@ export function readList(file: Uint8Array): ListEntry[] {
       ...readCell(whole, 'name', splitNames),
       ...readCell(row, 'aliases', splitNames),
     ]) {
-      add({ kind: 'name', value, note, keys: nameKeys(value) });
+      add({ kind: 'name', value, note });
     }
     for (const value of readCell(row, 'address', splitAddresses)) {
-      add({ kind: 'address', value, note, keys: addressKeys(value) });
+      add({ kind: 'address', value, note });
     }
   }
   if (entries.size === 0) throw fileError('table_empty');

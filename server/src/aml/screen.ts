@@ -5,41 +5,38 @@ import { addressKeys } from './address-keys';
 import { nameKeys, namesMatch } from './match-names';
 import type { EntryKind } from './tables';
 
-const screener =
-  (
-    kind: EntryKind,
-    keysOf: (text: string) => string[],
-    matches: (text: string, listed: string) => boolean,
-  ) =>
-  async (ctx: Context, texts: string[]): Promise<Map<string, ScreeningHit[]>> => {
-    const candidates = new Map<string, ScreeningHit[]>(
-      texts.flatMap(keysOf).map((key) => [key, []]),
-    );
-    const entries = await ctx.db
-      .selectFrom('screeningEntries')
-      .innerJoin('screeningLists', 'screeningLists.id', 'listId')
-      .select(['name as list', 'value', 'note', 'keys'])
-      .where('kind', '=', kind)
-      .where(sql<boolean>`keys && ${[...candidates.keys()]}`)
-      .orderBy('name')
-      .orderBy('value')
-      .execute();
-    for (const { keys, ...hit } of entries) {
-      for (const key of keys) candidates.get(key)?.push(hit);
-    }
-    const found = new Map<string, ScreeningHit[]>();
-    for (const text of texts) {
-      const near = new Set(keysOf(text).flatMap((key) => candidates.get(key) ?? []));
-      const hits = [...near].filter(({ value }) => matches(text, value));
-      if (hits.length > 0) found.set(text, hits);
-    }
-    return found;
-  };
+export const keysOf = (kind: EntryKind, text: string) =>
+  kind === 'name' ? nameKeys(text) : addressKeys(text);
+
+async function screen(ctx: Context, kind: EntryKind, texts: string[]) {
+  const near = new Map<string, ScreeningHit[]>(
+    texts.flatMap((text) => keysOf(kind, text)).map((key) => [key, []]),
+  );
+  const rows = await ctx.db
+    .selectFrom('screeningEntries')
+    .innerJoin('screeningLists', 'screeningLists.id', 'listId')
+    .select(['name as list', 'value', 'note', 'key'])
+    .where('kind', '=', kind)
+    .where('key', '=', sql<string>`any(${[...near.keys()]})`)
+    .execute();
+  for (const { key, ...hit } of rows) near.get(key)?.push(hit);
+
+  const found = new Map<string, ScreeningHit[]>();
+  for (const text of texts) {
+    const hits = keysOf(kind, text)
+      .flatMap((key) => near.get(key) ?? [])
+      .filter(({ value }) => kind === 'address' || namesMatch(text, value));
+    const distinct = new Map(hits.map((hit) => [JSON.stringify(hit), hit]));
+    if (hits.length > 0) found.set(text, [...distinct.values()]);
+  }
+  return found;
+}
 
 /** Hits by name, in one query. A name that is on no list is not in the map. */
-export const screenNames = screener('name', nameKeys, namesMatch);
+export const screenNames = (ctx: Context, names: string[]) => screen(ctx, 'name', names);
 /** The same for addresses, of any chain. */
-export const screenAddresses = screener('address', addressKeys, () => true);
+export const screenAddresses = (ctx: Context, addresses: string[]) =>
+  screen(ctx, 'address', addresses);
 
 export const screenName = async (ctx: Context, name: string) =>
   (await screenNames(ctx, [name])).get(name) ?? [];

@@ -4,8 +4,6 @@ export interface ListEntry {
   kind: EntryKind;
   value: string;
   note: string;
-  /** An entry is compared only with names or addresses that share one of these. */
-  keys: string[];
 }
 
 declare module '../db/tables' {
@@ -17,7 +15,8 @@ declare module '../db/tables' {
       addresses: number;
       uploadedAt: Date;
     };
-    screeningEntries: ListEntry & { listId: string };
+    /** One row for each key of an entry. It is compared only with what shares a key. */
+    screeningEntries: ListEntry & { listId: string; key: string };
   }
 }
 
@@ -36,8 +35,8 @@ export const amlMigrations = {
       kind text not null check (kind in ('name', 'address')),
       value text not null,
       note text not null,
-      keys text[] collate "C" not null
+      key text collate "C" not null
     );
     create index on screening_entries (list_id);
-    create index on screening_entries using gin (keys) with (fastupdate = off)`,
+    create index on screening_entries (key)`,
 };

@@ -68,7 +68,7 @@ const toBatch = (row: BatchRow): CashOutBatch => ({
   createdAt: row.createdAt.toISOString(),
 });
 
-const readBatch = (ctx: Context, id: string) =>
+export const readBatch = (ctx: Context, id: string) =>
   batches(ctx)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => requestError('not_found'))

@@ -10,7 +10,7 @@ import {
   readBankAccounts,
   sendBankAccountCode,
 } from './bank-accounts';
-import { openBatch, readBatches, readExportable, writeBatchFile } from './batches';
+import { openBatch, readBatch, readBatches, readExportable, writeBatchFile } from './batches';
 import { checkHeldCash } from './postings';
 import { cancel, listOwn, readOwn, request } from './requests';
 import { countWaitingCashOuts, decide, readCases, settle } from './review';
@@ -64,6 +64,7 @@ const operatorRoutes = [
     openBatch(ctx, user.id, claim, body.currency),
   ),
   route(api.listBatches, (ctx, { query }) => readBatches(ctx, query)),
+  route(api.getBatch, (ctx, { params }) => readBatch(ctx, params.id)),
   route(api.getBatchFile, async (ctx, { user, params, reply }) => {
     const { reference, file } = await writeBatchFile(ctx, user.id, params.id);
     asCsvDownload(reply, reference);

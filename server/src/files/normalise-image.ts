@@ -1,11 +1,10 @@
-import { fileError, MAX_IMAGE_BYTES } from '@sycee/domain/api/files';
+import { fileError, MAX_IMAGE_BYTES, PHOTO_SIDE } from '@sycee/domain/api/files';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { type Context, perServer } from '../runtime/context';
 import { decodeHeic, isHeic } from './decode-heic';
 
 const MAX_PIXELS = 65_000_000;
-const LONGEST_SIDE = 2400;
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
 
 // One decoded photo can take a quarter of a gigabyte.
@@ -28,7 +27,7 @@ export async function normaliseImage(ctx: Context, file: Uint8Array): Promise<Bu
   if (file.length > MAX_IMAGE_BYTES) throw fileError('image_too_large');
   return queueOf(ctx)(async () =>
     (await open(file))
-      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .resize(PHOTO_SIDE, PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: 85 })
       .toBuffer(),

@@ -11,7 +11,7 @@ import type { Context, Tx } from '../runtime/context';
 import { approvedLetter, rejectedLetter } from './letters';
 import { screenUser, withOpenHits } from './verified';
 
-const RESCREEN_PAGE = 500;
+const RESCREEN_PAGE = 200;
 
 export const decide = (ctx: Context, operator: { id: string }, id: string, verdict: Decision) =>
   transact(ctx, async (tx) => {

@@ -16,6 +16,7 @@ import { useErrorText, useWords } from '@/locales/use-words';
 import { Button } from '../Button';
 import { FormField } from '../fields';
 import { ErrorNotice, Notice } from '../Notice';
+import { usePinPrompt } from '../pin/PinPrompt';
 import { Sheet } from '../sheet/Sheet';
 import { useSay } from '../Toasts';
 
@@ -23,6 +24,8 @@ interface Choice {
   label?: string;
   /** By default only a rejection needs one. Text is said in place of the usual reminder. */
   needsNote?: boolean | string;
+  /** Asks for the PIN under these words, where a slip of the thumb would cost money. */
+  pinSummary?: string;
 }
 
 interface DecisionSheetProps {
@@ -54,23 +57,26 @@ export function DecisionSheet({
   const say = useSay();
   const me = useMe();
   const { queryClient } = useServices();
+  const { confirm } = usePinPrompt();
   const form = useForm({ defaultValues: { note: '' }, mode: 'onChange' });
   const deciding = useMutation({
-    mutationFn: (decision: Decision) =>
-      props
-        .onDecide(decision)
-        .finally(() => refresh(queryClient, [getWaitingCounts, ...props.refreshes])),
-    onSuccess() {
-      onClose();
-      say(t('decisionSaved'));
-    },
+    mutationFn: ({ pinSummary, ...decision }: Decision & Pick<Choice, 'pinSummary'>) =>
+      pinSummary ? confirm(pinSummary, () => save(decision)) : save(decision),
   });
 
+  async function save(decision: Decision): Promise<void> {
+    await props
+      .onDecide(decision)
+      .finally(() => refresh(queryClient, [getWaitingCounts, ...props.refreshes]));
+    onClose();
+    say(t('decisionSaved'));
+  }
+
   function button(decision: Decision['decision'], choice: Choice) {
-    const { label = t(decision), needsNote = decision === 'reject' } = choice;
+    const { label = t(decision), needsNote = decision === 'reject', pinSummary } = choice;
     function press() {
       const note = form.getValues('note').trim();
-      if (note || !needsNote) return deciding.mutate({ decision, note });
+      if (note || !needsNote) return deciding.mutate({ decision, note, pinSummary });
       const message = errorText(needsNote === true ? operatorError('note_required') : needsNote);
       form.setError('note', { message }, { shouldFocus: true });
     }

@@ -5,6 +5,7 @@ import {
   setAccountFrozen,
 } from '@sycee/domain/api/operator';
 import { groupPublicId } from '@sycee/domain/public-id';
+import IdCard from 'lucide-react-native/icons/id-card';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { Avatar } from '@/components/Avatar';
@@ -21,12 +22,14 @@ import { useApi } from '@/core/api/hooks';
 import { formatMoney } from '@/core/format/numbers';
 import { useServices } from '@/core/services-context';
 import { consoleWords } from '@/locales/console';
+import { kycWords } from '@/locales/kyc';
 import { useDates, useWords } from '@/locales/use-words';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigator } from '@/navigation/use-navigator';
 
 export function AccountScreen({ params }: ScreenProps<'ConsoleAccount'>) {
   const t = useWords(consoleWords);
+  const kycText = useWords(kycWords);
   const dates = useDates();
   const { api } = useServices();
   const { go } = useNavigator();
@@ -59,7 +62,7 @@ export function AccountScreen({ params }: ScreenProps<'ConsoleAccount'>) {
       }
     >
       <Loaded from={loading}>
-        {({ displayName, email, frozen, publicId, role, createdAt, balances }) => (
+        {({ displayName, email, frozen, publicId, role, kycStatus, createdAt, balances }) => (
           <>
             <Hero
               picture={<Avatar name={displayName} size={72} />}
@@ -73,6 +76,14 @@ export function AccountScreen({ params }: ScreenProps<'ConsoleAccount'>) {
               <Detail label={t('role')} value={t(role)} />
               <Detail label={t('joined')} value={dates.date(createdAt)} />
             </Card>
+            <Section>
+              <ListRow
+                icon={IdCard}
+                title={kycText('title')}
+                note={kycText(kycStatus)}
+                onPress={() => go('KycQueue', { userId: params.id })}
+              />
+            </Section>
             <Section title={t('balances')}>
               {balances.length === 0 && <ListRow tone="muted" title={t('noBalances')} />}
               {balances.map((held) => (
