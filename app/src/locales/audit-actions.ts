@@ -15,6 +15,7 @@ export const auditActions: WordBook = defineWords('audit', {
   'cashout.returned': ['Cash-out returned', '提现被退回'],
   'certification.approve': ['Group certified', '通过群认证'],
   'certification.reject': ['Certification refused', '驳回群认证'],
+  'certification.revoke': ['Certification revoked', '撤销群认证'],
   'kyc.approve': ['Identity approved', '通过身份认证'],
   'kyc.reject': ['Identity rejected', '驳回身份认证'],
   'kyc.reopen': ['Identity reopened', '重新审核身份'],
