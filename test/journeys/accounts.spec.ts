@@ -45,7 +45,11 @@ test('an import explains mistakes, offers both path styles and finds coins of ev
 
   await phrase.fill(`${'Abandon,\n'.repeat(11)}abo`);
   await tap(page, 'about');
+  await page.context().setOffline(true);
   await tap(page, 'Continue');
+  await expect(page.getByRole('switch')).toHaveText([/0x9858.*Balance unknown/]);
+  await page.context().setOffline(false);
+  await tap(page, 'Retry');
   await expect(page.getByRole('switch')).toHaveText([
     /0x9858/,
     /0x6Fac.*1\.5 ETH/,
@@ -125,7 +129,7 @@ test('accounts are added, renamed and exported, and removed only after a backup 
   await tap(page, 'Save');
   await tap(page, /^Show Ethereum private key/);
   await enterPin(page);
-  const key = (await detail(page, 'Private key').textContent()).slice(-64);
+  const key = (await detail(page, 'Private key').textContent()).replaceAll(' ', '').slice(-64);
   expect(computeAddress(`0x${key}`)).toBe(accountKeysOf(user, { style: 'standard', index: 1 }).evm);
   await shoot(page, 'accounts-key');
   await tap(page, 'Done');

@@ -26,15 +26,17 @@ export const onboardingWords = defineWords('onboarding', {
   ],
   checked: ['{{checked}} of {{total}} checked', '已检查 {{checked}} / {{total}}'],
   foundTitle: ['Your accounts', '你的账户'],
-  foundLead: [
-    'Choose the ones to add. You can add more later.',
-    '选择要添加的账户，之后还可以继续添加。',
-  ],
+  foundLead: ['Choose the ones to add.', '请选择要添加的账户。'],
   searchIncomplete: [
     'Not every chain could be searched, so an account may be missing.',
     '部分链未能查询，可能有账户未被找到。',
   ],
-  nothingHeld: ['No balance found', '未发现余额'],
+  nothingHeld: ['Nothing on EVM chains or TRON', 'EVM 链和 TRON 上没有余额'],
+  balanceUnknown: ['Balance unknown', '余额未知'],
+  coinsLater: [
+    'Bitcoin and Litecoin are searched once an account is added.',
+    '比特币和莱特币会在添加账户后查询。',
+  ],
   ledgerStyle: ['Ledger', 'Ledger'],
   addAccounts_one: ['Add {{count}} account', '添加 {{count}} 个账户'],
   addAccounts_other: ['Add {{count}} accounts', '添加 {{count}} 个账户'],

@@ -20,6 +20,9 @@ test.each([
   ['numbering with no spaces', words.map((word, at) => `${at + 1}${word}`).join('')],
   ['a JSON array', JSON.stringify(words)],
   ['a label', `Recovery phrase:\n${M}`],
+  ['a title line', `My wallet backup (2026)\r\n\r\n${M}`],
+  ['a label on each word', words.map((word, at) => `Word ${at + 1}: ${word}`).join('\n')],
+  ['Chinese labels', words.map((word, at) => `第 ${at + 1} 个词：${word}`).join('\n')],
   ['wide letters', M.replace('about', 'ａｂｏｕｔ')],
   ['four letters of each word', words.map((word) => word.slice(0, 4)).join(' ')],
 ])('reads a phrase kept with %s', (_, text) => {

@@ -36,6 +36,9 @@ const WORD_LISTS = [english, simplified, traditional];
 const STEM = 4;
 const INVISIBLE = /\u00ad|\u200c|\u200d|\u2060/g;
 const LEADING_LABEL = /^[^\d:]{1,40}:/;
+// None of these is a recovery word, so a line of the phrase is never taken for a title.
+const TITLE_LINE = /^\s*.{0,30}(?:recovery|mnemonic|wallet|backup|words|助记词).{0,20}[\r\n]/;
+const WORD_LABEL = /(?:word|第) ?#?(\d+)(?: ?个词?)?/g;
 // A number, one Chinese character, or a run of other letters.
 const TOKEN = /\d+|[\u4e00-\u9fff]|(?:(?![\u4e00-\u9fff])[\p{L}\p{M}])+/gu;
 
@@ -45,10 +48,17 @@ function inNumberedOrder(words: string[], numbers: number[]): string[] {
   return numbers.length === words.length && ordered.length === words.length ? ordered : words;
 }
 
+/** "Word 1: …" twelve times would otherwise read as 24 words, since "word" is itself in the list. */
+function withoutLabels(text: string): string {
+  const labelled = (text.match(WORD_LABEL)?.length ?? 0) >= 12;
+  const numbered = labelled ? text.replace(WORD_LABEL, ' $1 ') : text;
+  return numbered.replace(LEADING_LABEL, '').replace(TITLE_LINE, '');
+}
+
 /** The words of a phrase as people keep it, without labels, numbering or punctuation. */
 export function splitPhrase(text: string): string[] {
   const tidy = text.slice(0, MAX_LENGTH).normalize('NFKD').toLowerCase().replace(INVISIBLE, '');
-  const tokens = tidy.replace(LEADING_LABEL, '').match(TOKEN) ?? [];
+  const tokens = withoutLabels(tidy).match(TOKEN) ?? [];
   const isNumber = (token: string) => /^\d/.test(token);
   return inNumberedOrder(
     tokens.filter((token) => !isNumber(token)),
@@ -70,7 +80,7 @@ function unknownWord(word: string, position: number) {
   return phraseError('phrase_word_misspelt', { position, suggestion });
 }
 
-/** The canonical BIP-39 phrase, English or Chinese: any other spelling derives another wallet. */
+/** The canonical BIP-39 phrase, English or Chinese. Every other spelling derives another wallet. */
 export function parsePhrase(text: string): string {
   if (text.length > MAX_LENGTH) throw phraseError('phrase_too_long');
   const typed = splitPhrase(text);

@@ -1,6 +1,7 @@
 import type { Secret } from '@sycee/domain/keys/secret';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { View } from 'react-native';
+import { groupAddress } from '@/core/format/addresses';
 import { useServices } from '@/core/services-context';
 import { copiedSecretSeconds } from '@/device/system';
 import { secretWords } from '@/locales/secrets';
@@ -50,7 +51,7 @@ export function SecretSheet({ secret, onClose }: { secret: Secret; onClose(): vo
         {t(`${secret.kind}Warning`)}
       </Notice>
       {secret.kind === 'key' ? (
-        <SecretCard label={t('key')} text={secret.key} />
+        <SecretCard label={t('key')} text={groupAddress(secret.key)} />
       ) : (
         <WordGrid phrase={secret.phrase} />
       )}

@@ -71,12 +71,15 @@ export function DiscoveryStep({ secret, onDone, ...step }: DiscoveryStepProps) {
               shortAddress(account.address) +
               (account.slot.style === 'ledger' ? ` · ${t('ledgerStyle')}` : '')
             }
-            subtitle={describe(account.holdings) || t('nothingHeld')}
+            subtitle={
+              describe(account.holdings) || t(discovery.complete ? 'nothingHeld' : 'balanceUnknown')
+            }
             on={chosen.includes(account)}
             onChange={(on) => choose(account.address, on)}
           />
         ))}
       </Section>
+      <Notice>{t('coinsLater')}</Notice>
     </StepScreen>
   );
 }
