@@ -21,6 +21,7 @@ import type { Camera } from '../camera';
 import { deviceError } from '../errors';
 import { findQr, oncePerSighting, qrSearchSide, scanFrames } from '../qr';
 import { photoOf, pixelsOf } from './images';
+import { mayUseCamera } from './permissions';
 import { pickImage } from './pickers';
 
 type ScannerProps = ComponentProps<Camera['QrScanner']>;
@@ -98,7 +99,7 @@ function SelfieView({ ref }: ComponentProps<Camera['SelfieView']>) {
 
 export const camera: Camera = {
   async requestPermission() {
-    if (!(await VisionCamera.requestCameraPermission())) return false;
+    if (!(await mayUseCamera())) return false;
     return (await VisionCamera.createDeviceFactory()).cameraDevices.length > 0;
   },
   async readQrFromPhoto() {

@@ -4,13 +4,13 @@ import {
   launchCamera,
   launchImageLibrary,
 } from 'react-native-image-picker';
-import { VisionCamera } from 'react-native-vision-camera';
 import { checkFileSize, deviceError, refuseUnreadable } from '../errors';
 import type { DocumentKind, Pickers } from '../media';
 import { eraseVideoTags } from '../video-tags';
 import { codeOf } from './error-code';
 import { consumeCopy, readBytes } from './files';
 import { loadUpright, photoOf } from './images';
+import { mayUseCamera } from './permissions';
 
 function assetOf({ didCancel, errorCode, assets }: ImagePickerResponse) {
   if (didCancel) return undefined;
@@ -20,7 +20,7 @@ function assetOf({ didCancel, errorCode, assets }: ImagePickerResponse) {
 }
 
 export async function pickImage(source: 'library' | 'camera', maxSide: number) {
-  if (source === 'camera' && !(await VisionCamera.requestCameraPermission())) {
+  if (source === 'camera' && !(await mayUseCamera())) {
     throw deviceError('camera_denied');
   }
   const launch = source === 'camera' ? launchCamera : launchImageLibrary;

@@ -1,10 +1,10 @@
 import { type AudioSet, createSound } from 'react-native-nitro-sound';
-import { VisionCamera } from 'react-native-vision-camera';
 import { deviceError } from '../errors';
 import { levelIntervalMs, levelOf } from '../loudness';
 import type { Recording, Voice } from '../media';
 import { oneClipAtATime, type StartClip } from '../playback';
 import { readBytes } from './files';
+import { mayUseMicrophone } from './permissions';
 import type { ScratchFolder } from './scratch-folder';
 import Safeguards from './specs/NativeSafeguards';
 
@@ -18,7 +18,7 @@ const speech: AudioSet = {
 
 async function record(scratch: ScratchFolder): Promise<Recording> {
   // The recorder asks for no permission on Android.
-  if (!(await VisionCamera.requestMicrophonePermission())) throw deviceError('microphone_denied');
+  if (!(await mayUseMicrophone())) throw deviceError('microphone_denied');
   const name = 'voice.m4a';
   const { path, release } = await scratch.reserve(name);
   const recorder = createSound();
