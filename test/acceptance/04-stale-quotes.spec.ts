@@ -1,9 +1,11 @@
 import { expect, test } from '@playwright/test';
+import { seedHistory } from '../../dev/prices/sample-history';
 import { button, enterPin, tab, text } from '../support/actions';
 import { browserWorld } from '../support/browser-world';
 import { shoot } from '../support/shoot';
 
 const world = browserWorld();
+test.beforeAll(() => seedHistory(world.ctx));
 
 test('after 11 minutes offline, prices are marked stale, with their time', async () => {
   const page = await world.open(await world.signUp());

@@ -76,7 +76,7 @@ test('converts to euros, shares the receipt, and converts the cash back', async 
   expect(await user.balance('EUR')).toBe('0');
   await tap(page, 'Convert');
   await tap(page, 'Conversions');
-  await expect(button(page, /(EUR to USDT|USDT to EUR)/)).toHaveCount(2);
+  await expect(button(page, /^(Bought|Sold) USDT/)).toHaveCount(2);
   await shoot(page, 'convert-history');
 });
 
@@ -92,7 +92,9 @@ test('never converts at a rate that was not seen, and keeps Max exact', async ()
   await pass(page, 31 * SECOND);
   await enterPin(page);
   await expect(page.getByRole('alert')).toHaveText('The quote ran out, so nothing was converted.');
-  await expect(text(page, 'The rate moved from $3,000.00 to $2,900.00. You get $12.29 less.')).toBeVisible();
+  await expect(
+    text(page, 'The rate moved from $3,000.00 to $2,900.00. You get $12.29 less.'),
+  ).toBeVisible();
   await expect(button(page, 'Convert to $356.22')).toBeEnabled();
   expect(await user.balance('eth')).toBe('0.123456789');
   await shoot(page, 'convert-renewed');
@@ -127,8 +129,8 @@ test('from self-custody it deposits, waits, survives a restart and offers the qu
   await shoot(page, 'convert-from-wallet');
   await tap(page, /^USDT.*Ethereum · /);
   await field(page, /^Amount/).fill('200');
-  await tap(page, 'Review');
-  await tap(page, /^(Confirm|Send)/);
+  await tap(page, 'Review and confirm');
+  await tap(page, 'Confirm');
   await enterPin(page);
   await expect(text(page, /^\d+ of \d+$/)).toBeVisible();
   await shoot(page, 'convert-from-wallet-waiting');

@@ -34,7 +34,6 @@ import ada from '@web3icons/core/svgs/tokens/background/ADA.svg.js';
 import arb from '@web3icons/core/svgs/tokens/background/ARB.svg.js';
 import avax from '@web3icons/core/svgs/tokens/background/AVAX.svg.js';
 import bch from '@web3icons/core/svgs/tokens/background/BCH.svg.js';
-import bnb from '@web3icons/core/svgs/tokens/background/BNB.svg.js';
 import btc from '@web3icons/core/svgs/tokens/background/BTC.svg.js';
 import cake from '@web3icons/core/svgs/tokens/background/CAKE.svg.js';
 import comp from '@web3icons/core/svgs/tokens/background/COMP.svg.js';
@@ -43,7 +42,6 @@ import dai from '@web3icons/core/svgs/tokens/background/DAI.svg.js';
 import doge from '@web3icons/core/svgs/tokens/background/DOGE.svg.js';
 import dot from '@web3icons/core/svgs/tokens/background/DOT.svg.js';
 import ens from '@web3icons/core/svgs/tokens/background/ENS.svg.js';
-import eth from '@web3icons/core/svgs/tokens/background/ETH.svg.js';
 import frax from '@web3icons/core/svgs/tokens/background/FRAX.svg.js';
 import grt from '@web3icons/core/svgs/tokens/background/GRT.svg.js';
 import ldo from '@web3icons/core/svgs/tokens/background/LDO.svg.js';
@@ -66,6 +64,16 @@ import wbtc from '@web3icons/core/svgs/tokens/background/WBTC.svg.js';
 import xlm from '@web3icons/core/svgs/tokens/background/XLM.svg.js';
 import xrp from '@web3icons/core/svgs/tokens/background/XRP.svg.js';
 import yfi from '@web3icons/core/svgs/tokens/background/YFI.svg.js';
+import bnbMark from '@web3icons/core/svgs/tokens/mono/BNB.svg.js';
+import ethMark from '@web3icons/core/svgs/tokens/mono/ETH.svg.js';
+
+// These two ship on black, which the dark theme swallows.
+const onGround = (mark: string, colour: string) =>
+  mark
+    .replace('viewBox="0 0 24 24"', 'viewBox="-2 -2 28 28"')
+    .replace('>', `><path fill="${colour}" d="M-2-2h28v28H-2z"/>`);
+const eth = onGround(ethMark, '#627EEA');
+const bnb = onGround(bnbMark, '#F3BA2F');
 
 const coins = {
   btc,

@@ -1,4 +1,4 @@
-import { getConvertTerms, listConversions } from '@sycee/domain/api/convert';
+import { getConvertTerms, listConversions, quoteConversion } from '@sycee/domain/api/convert';
 import { ledgerUpdated } from '@sycee/domain/api/ledger';
 import type { Side } from '@sycee/domain/convert/deal';
 import { ConversionsScreen } from '@/screens/Conversions/ConversionsScreen';
@@ -38,7 +38,8 @@ export const convertFeature: AppFeature = {
   HomeNotice: MoveNotice,
   ConsoleRows: ConvertConsoleRows,
   refreshes: [
-    { on: ledgerUpdated, endpoints: [getConvertTerms, listConversions] },
+    { on: ledgerUpdated, endpoints: [getConvertTerms, listConversions, quoteConversion] },
   ],
-  openTransaction: ({ type, id }) => (type === 'convert' ? ['ConversionReceipt', { id }] : undefined),
+  openTransaction: ({ type, id }) =>
+    type === 'convert' ? ['ConversionReceipt', { id }] : undefined,
 };

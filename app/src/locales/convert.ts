@@ -33,9 +33,15 @@ export const convertWords = defineWords('convert', {
     '尚未收到上一笔兑换的结果。元宝正在确认，不会重复兑换。',
   ],
   checking: ['Checking…', '正在确认…'],
-  raiseLimit: ['Verify your identity to convert up to {{limit}} a day.', '完成身份认证后，每日最多可兑换 {{limit}}。'],
+  raiseLimit: [
+    'Verify your identity to convert up to {{limit}} a day.',
+    '完成身份认证后，每日最多可兑换 {{limit}}。',
+  ],
   verify: ['Verify', '去认证'],
-  cashOutNeedsKyc: ['Cashing out to a bank needs a verified identity.', '提现到银行需先完成身份认证。'],
+  cashOutNeedsKyc: [
+    'Cashing out to a bank needs a verified identity.',
+    '提现到银行需先完成身份认证。',
+  ],
   cashOutOpen: ['You can cash out to your bank.', '你可以提现到银行。'],
   cashOutTerms_one: [
     'Minimum {{minimum}}, {{fee}}, within {{count}} business day.',
@@ -49,9 +55,13 @@ export const convertWords = defineWords('convert', {
   flatFee: ['fee {{amount}}', '手续费 {{amount}}'],
 
   history: ['Conversions', '兑换记录'],
-  noHistory: ['Your conversions and their receipts will be here.', '你的兑换记录和凭证会显示在这里。'],
+  noHistory: [
+    'Your conversions and their receipts will be here.',
+    '你的兑换记录和凭证会显示在这里。',
+  ],
   statement: ['Statement', '对账单'],
-  pair: ['{{from}} to {{to}}', '{{from}} 兑 {{to}}'],
+  sell: ['Sold {{symbol}}', '卖出 {{symbol}}'],
+  buy: ['Bought {{symbol}}', '买入 {{symbol}}'],
   receipt: ['Receipt', '兑换凭证'],
   receiptHeading: ['Sycee conversion receipt', '元宝兑换凭证'],
   converted: ['Converted', '已兑换'],
@@ -85,7 +95,10 @@ export const convertWords = defineWords('convert', {
     'This is under the minimum deposit. It is credited once more arrives.',
     '金额低于最低充值额，累计达到后才会入账。',
   ],
-  underReview: ['This deposit is being reviewed before it is credited.', '该笔充值正在审核，通过后入账。'],
+  underReview: [
+    'This deposit is being reviewed before it is credited.',
+    '该笔充值正在审核，通过后入账。',
+  ],
   moveFailed: [
     'The transfer did not go through. The coins are still in your wallet.',
     '转账未成功，资产仍在你的钱包中。',
@@ -93,7 +106,13 @@ export const convertWords = defineWords('convert', {
   viewTransfer: ['View the transfer', '查看转账'],
   moveOther: ['Move other coins', '转入其他资产'],
   notNow: ['Not now', '暂不兑换'],
-  movingNotice: ['{{amount}} is on its way to be converted.', '{{amount}} 正在转入，到账后即可兑换。'],
-  readyNotice: ['{{amount}} has arrived and is ready to convert.', '{{amount}} 已到账，可以兑换了。'],
+  movingNotice: [
+    '{{amount}} is on its way to be converted.',
+    '{{amount}} 正在转入，到账后即可兑换。',
+  ],
+  readyNotice: [
+    '{{amount}} has arrived and is ready to convert.',
+    '{{amount}} 已到账，可以兑换了。',
+  ],
   view: ['View', '查看'],
 });

@@ -12,8 +12,8 @@ export const unitOf = (deal: DealView, end: 'pay' | 'receive') =>
     ? { tokenId: deal.asset, symbol: deal.symbol }
     : { tokenId: deal.fiat, symbol: deal.fiat };
 
-export const amountOf = (deal: DealView, end: 'pay' | 'receive', format = formatExact) =>
-  formatMoney(deal[end], unitOf(deal, end), format);
+export const amountOf = (deal: DealView, end: 'pay' | 'receive') =>
+  formatMoney(deal[end], unitOf(deal, end), formatExact);
 
 /** Every digit of the rate, padded as prices are where it is short. */
 export function rateOf({ rate, fiat }: DealView): string {

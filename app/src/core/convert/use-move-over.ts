@@ -23,17 +23,26 @@ export type MoveProgress = NonNullable<ReturnType<typeof useMoveProgress>['data'
 
 /** The deposit is found by the transfer's current hash, which changes if it is sped up. */
 export function useMoveProgress({ accountId, id }: MoveOver) {
-  const { data: sent, error, refetch } = useApi(getWalletTransaction, { params: { accountId, id } });
+  const {
+    data: sent,
+    error,
+    refetch,
+  } = useApi(getWalletTransaction, { params: { accountId, id } });
   const asset = sent?.token.asset ?? undefined;
   const pending = useApi(listPendingDeposits).data;
-  const activity = useApi(listTransactions, { query: { tokenId: asset, limit: 200 } }, { enabled: Boolean(asset) }).data;
-  const data = sent && {
-    sent,
-    deposit: pending?.find(({ txHash }) => txHash === sent.txHash),
-    credited: activity?.items.find(
-      ({ type, txHash, status }) =>
-        type === 'receive' && txHash === sent.txHash && status === 'confirmed',
-    ),
-  };
+  const activity = useApi(
+    listTransactions,
+    { query: { tokenId: asset, limit: 200 } },
+    { enabled: Boolean(asset) },
+  ).data;
+  const deposit = pending?.find(({ txHash }) => txHash === sent?.txHash);
+  const credited = activity?.items.find(
+    ({ type, txHash, status }) =>
+      type === 'receive' && txHash === sent?.txHash && status === 'confirmed',
+  );
+
+  const since = credited && activity?.items.slice(0, activity.items.indexOf(credited));
+  const spent = since?.some(({ direction, tokenId }) => direction === 'out' && tokenId === asset);
+  const data = sent && { sent, deposit, credited, spent };
   return { data, error, refetch };
 }

@@ -7,7 +7,7 @@ import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { usePages } from '@/core/api/hooks';
-import { amountOf, unitOf } from '@/core/convert/describe-deal';
+import { amountOf } from '@/core/convert/describe-deal';
 import { formatAmount } from '@/core/format/numbers';
 import { convertWords } from '@/locales/convert';
 import { useDates, useWords } from '@/locales/use-words';
@@ -21,21 +21,29 @@ export function ConversionsScreen() {
     <Screen
       title={t('history')}
       scroll={false}
-      actions={<IconButton icon={FileDown} label={t('statement')} onPress={() => go('Statement')} />}
+      actions={
+        <IconButton icon={FileDown} label={t('statement')} onPress={() => go('Statement')} />
+      }
     >
       <List
         from={usePages(listConversions, { query: {} })}
         keyOf={({ id }) => id}
-        empty={{ icon: History, text: t('noHistory'), action: { label: t('convert'), onPress: back } }}
+        empty={{
+          icon: History,
+          text: t('noHistory'),
+          action: { label: t('convert'), onPress: back },
+        }}
         row={(deal) => (
           <ListRow
             card
-            leading={<CoinLogo asset={deal.asset} symbol={deal.symbol} />}
-            title={t('pair', { from: unitOf(deal, 'pay').symbol, to: unitOf(deal, 'receive').symbol })}
+            leading={<CoinLogo asset={deal.asset} symbol={deal.symbol} size={36} />}
+            title={t(deal.side, { symbol: deal.symbol })}
             subtitle={dates.brief(deal.createdAt)}
-            value={`+${amountOf(deal, 'receive', formatAmount)}`}
-            valueTone="up"
-            note={`−${amountOf(deal, 'pay', formatAmount)}`}
+            value={
+              deal.side === 'sell' ? `+${amountOf(deal, 'receive')}` : `−${amountOf(deal, 'pay')}`
+            }
+            valueTone={deal.side === 'sell' ? 'up' : 'ink'}
+            note={`${formatAmount(deal.side === 'sell' ? deal.pay : deal.receive)} ${deal.symbol}`}
             onPress={() => go('ConversionReceipt', { id: deal.id })}
           />
         )}

@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
+import { useEffect } from 'react';
 import { Notice } from '@/components/Notice';
 import type { MoveOver } from '@/core/convert/convert-store';
 import { useMoveOver, useMoveProgress } from '@/core/convert/use-move-over';
@@ -7,10 +9,15 @@ import { convertWords } from '@/locales/convert';
 import { useWords } from '@/locales/use-words';
 import { useNavigator } from '@/navigation/use-navigator';
 
-function Progress({ move }: { move: MoveOver }) {
+function Progress({ move, onForget }: { move: MoveOver; onForget(): void }) {
   const t = useWords(convertWords);
   const { go } = useNavigator();
-  const { sent, credited } = useMoveProgress(move).data ?? {};
+  const { sent, credited, spent } = useMoveProgress(move).data ?? {};
+  // Coins that were used some other way leave nothing to offer.
+  const over = useIsFocused() && spent;
+  useEffect(() => {
+    if (over) onForget();
+  }, [over, onForget]);
   if (!sent || sent.status === 'failed') return null;
   const amount = formatMoney(credited?.amount ?? sent.amount, sent);
   return (
@@ -26,6 +33,6 @@ function Progress({ move }: { move: MoveOver }) {
 
 /** The way back into the guided flow, on the Wallet tab. */
 export function MoveNotice() {
-  const { moving } = useMoveOver();
-  return moving && <Progress move={moving} />;
+  const { moving, forget } = useMoveOver();
+  return moving && <Progress move={moving} onForget={forget} />;
 }

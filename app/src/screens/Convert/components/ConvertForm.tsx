@@ -39,7 +39,8 @@ export function ConvertForm({ offer, initial, notice, onConverted }: ConvertForm
   const { draft, locked, accepting, problem, terms } = model;
   const { quote, replaced } = locked;
   const sells = draft.side === 'sell';
-  const lacksCoins = offer.balanceOf(draft.asset.id) === '0' || hasCode(problem, 'insufficient_funds');
+  const lacksCoins =
+    offer.balanceOf(draft.asset.id) === '0' || hasCode(problem, 'insufficient_funds');
   const higherLimit = hasCode(problem, 'convert_limit_reached') && terms?.verifiedLimit;
 
   function label(): string {
@@ -53,7 +54,7 @@ export function ConvertForm({ offer, initial, notice, onConverted }: ConvertForm
     <>
       {accepting.unsettled && <Notice tone="warn">{t('unsettled')}</Notice>}
       {!problem && <ErrorNotice error={accepting.refusal} />}
-      {quote && replaced && <QuoteChange before={replaced} after={quote} />}
+      {quote && replaced && locked.msLeft > 0 && <QuoteChange before={replaced} after={quote} />}
       <Button
         needsConnection
         label={label()}

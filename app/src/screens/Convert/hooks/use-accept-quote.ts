@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ConversionQuote } from '@sycee/domain/api/convert';
 import { hasCode } from '@sycee/domain/errors';
 import { SECOND } from '@sycee/domain/time';
@@ -17,7 +18,7 @@ import { useWords } from '@/locales/use-words';
 export function useAcceptQuote(onConverted: (transactionId: string) => void) {
   const services = useServices();
   const t = useWords(convertWords);
-  const online = useOnline();
+  const [focused, online] = [useIsFocused(), useOnline()];
   const { confirm } = usePinPrompt();
   const sentQuoteId = useStore(convertStoreOf(services), (state) => state.sentQuoteId);
 
@@ -26,10 +27,10 @@ export function useAcceptQuote(onConverted: (transactionId: string) => void) {
     onSuccess: (answer) => answer && onConverted(answer.transactionId),
   });
   useEffect(() => {
-    if (!sentQuoteId || isPending || !online) return;
+    if (!sentQuoteId || isPending || !online || !focused) return;
     const timer = setTimeout(() => mutate(() => sendQuote(services, sentQuoteId)), SECOND);
     return () => clearTimeout(timer);
-  }, [sentQuoteId, isPending, online, mutate, services]);
+  }, [sentQuoteId, isPending, online, focused, mutate, services]);
 
   return {
     busy: isPending || sentQuoteId !== null,

@@ -3,7 +3,7 @@ import { Chips } from '@/components/choices';
 import { FieldFrame } from '@/components/fields';
 import { useDates } from '@/locales/use-words';
 
-const HOURS = [1, 6, 24, 72, 168];
+const HOURS = [1, 6, 24, 168];
 
 interface ValidityProps {
   label: string;
