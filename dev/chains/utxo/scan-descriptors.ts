@@ -11,6 +11,7 @@ import type { CoinLedger } from './coin-ledger';
 import { faucetAddress } from './faucet';
 
 const DESCRIPTOR = /^(sh\(wpkh|wpkh|pkh|tr)\((\w+)(?:\/([01])\/\*)?\)+$/;
+const INDEXES_PER_STEP = 100;
 
 const scanObjectsSchema = z.array(
   z.union([
@@ -31,30 +32,40 @@ function keyExpression(key: string, place: KeyPlace): string {
 export async function scanDescriptors(chain: UtxoChain, ledger: CoinLedger, objects: unknown) {
   const tip = { height: ledger.blocks.length - 1, bestblock: ledger.blocks.at(-1)?.hash };
   const faucet = faucetAddress(chain);
-  const coins = [...ledger.unspent.values()]
-    .map((coin) => ({ ...coin, address: addressOfScript(coin.script, chain) }))
-    .filter(({ address }) => address !== faucet);
-  const kinds = new Set<string>(coins.map(({ script }) => OutScript.decode(script).type));
+  const unclaimed = new Set(
+    [...ledger.unspent.values()]
+      .map((coin) => ({ ...coin, address: addressOfScript(coin.script, chain) }))
+      .filter(({ address }) => address !== faucet)
+      .map((coin) => ({ ...coin, kind: OutScript.decode(coin.script).type })),
+  );
 
   const unspents = [];
   for (const { desc, range } of scanObjectsSchema.parse(objects)) {
     const [, wrapper = '', key = '', branch] = DESCRIPTOR.exec(desc) ?? [];
     const script = scriptTypeSchema.parse(wrapper.replace('(', '-'));
-    // Deriving is slow in JavaScript, so it is spared where no coin could match.
-    if (!kinds.has(script.replace('-wpkh', ''))) continue;
-    const span = { change: branch === '1', from: 0, to: range + 1 };
-    const places = await deriveAddresses(chain, { key, script }, span);
-    for (const coin of coins) {
-      const place = places.find(({ address }) => address === coin.address);
-      if (!place) continue;
-      unspents.push({
-        txid: coin.hash,
-        vout: coin.vout,
-        height: coin.height,
-        amount: Number(coin.amount) / 1e8,
-        scriptPubKey: hex.encode(coin.script),
-        desc: desc.replace(/[^()]+(?=\))/, keyExpression(key, place)),
-      });
+    // Deriving is slow, so it stops once no coin is left that could match.
+    const couldMatch = () =>
+      [...unclaimed].some(({ kind }) => kind === script.replace('-wpkh', ''));
+    for (let from = 0; from <= range && couldMatch(); from += INDEXES_PER_STEP) {
+      const span = {
+        change: branch === '1',
+        from,
+        to: Math.min(from + INDEXES_PER_STEP, range + 1),
+      };
+      const places = await deriveAddresses(chain, { key, script }, span);
+      for (const coin of unclaimed) {
+        const place = places.find(({ address }) => address === coin.address);
+        if (!place) continue;
+        unclaimed.delete(coin);
+        unspents.push({
+          txid: coin.hash,
+          vout: coin.vout,
+          height: coin.height,
+          amount: Number(coin.amount) / 1e8,
+          scriptPubKey: hex.encode(coin.script),
+          desc: desc.replace(/[^()]+(?=\))/, keyExpression(key, place)),
+        });
+      }
     }
   }
   return { success: true, ...tip, unspents };

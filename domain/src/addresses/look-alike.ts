@@ -11,7 +11,7 @@ function sharedRun(a: string[], b: string[]): number {
 }
 
 /** Whether two different addresses could be taken for each other when shortened to their ends. */
-export function looksAlike(first: string, second: string): boolean {
+function looksAlike(first: string, second: string): boolean {
   if (first.toLowerCase() === second.toLowerCase()) return false;
   const [a, b] = [distinctPart(first), distinctPart(second)];
   const atStart = sharedRun(a, b);
