@@ -1,4 +1,5 @@
 import { sha256 } from '../../server/src/runtime/secrets';
+import { newRecipient, withdrawTo } from '../custody/checks';
 import { depositAll, gasPayments, type Payment } from '../custody/faucet';
 import type { DevFeature } from './dev-feature';
 
@@ -10,6 +11,10 @@ export const custodyDev: DevFeature = {
   }),
 
   async seed(world, { holder, trader, merchant }) {
+    const desk = await world.signUp({
+      email: 'lantern@sycee.test',
+      displayName: 'Lantern Imports',
+    });
     const payments: Required<Payment>[] = [
       ['reserve', 'btc', '0.5', 'bitcoin'],
       ['reserve', 'ltc', '200', 'litecoin'],
@@ -37,11 +42,16 @@ export const custodyDev: DevFeature = {
       [trader, 'bnb', '80', 'bsc'],
       [trader, 'ltc', '400', 'litecoin'],
       [trader, 'trx', '200000', 'tron'],
+      [desk, 'usdt', '15000', 'ethereum'],
       [merchant, 'usdt', '820', 'tron'],
       [merchant, 'eth', '0.2', 'base'],
     ];
     const isRunning = (key: string) => world.chains.some(({ chain }) => chain.key === key);
     const possible = payments.filter(([, , , chain]) => isRunning(chain));
     await depositAll(world, [...gasPayments(world), ...possible]);
+    if (!isRunning('ethereum')) return;
+    // Large enough to wait in the operator's queue.
+    const { address: to } = await newRecipient(world, 'ethereum');
+    await withdrawTo(desk, { asset: 'usdt', chain: 'ethereum', to, amount: '12500' });
   },
 };

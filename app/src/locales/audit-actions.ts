@@ -4,6 +4,9 @@ import { defineWords, type WordBook } from './words';
 export const auditActions: WordBook = defineWords('audit', {
   'account.freeze': ['Account frozen', '冻结账户'],
   'account.unfreeze': ['Account unfrozen', '解除冻结'],
+  'asset.list': ['Asset listed', '上架资产'],
+  'asset.pause': ['Asset paused', '暂停资产'],
+  'asset.resume': ['Asset resumed', '恢复资产'],
   'batch.download': ['Batch downloaded', '下载批次'],
   'batch.export': ['Batch exported', '导出批次'],
   'cash.add': ['Cash reserve paid in', '存入现金储备'],
@@ -16,6 +19,10 @@ export const auditActions: WordBook = defineWords('audit', {
   'certification.approve': ['Group certified', '通过群认证'],
   'certification.reject': ['Certification refused', '驳回群认证'],
   'certification.revoke': ['Certification revoked', '撤销群认证'],
+  'custody.halt': ['Withdrawals stopped', '自动暂停提币'],
+  'deposit.approve': ['Deposit approved', '通过充值'],
+  'deposit.reject': ['Deposit rejected', '驳回充值'],
+  'incident.close': ['Incident closed', '关闭异常事件'],
   'kyc.approve': ['Identity approved', '通过身份认证'],
   'kyc.reject': ['Identity rejected', '驳回身份认证'],
   'kyc.reopen': ['Identity reopened', '重新审核身份'],
@@ -28,4 +35,6 @@ export const auditActions: WordBook = defineWords('audit', {
   'screening.delete': ['List removed', '删除筛查名单'],
   'screening.upload': ['List uploaded', '上传筛查名单'],
   'supply.set': ['Supply set', '设置供应量'],
+  'withdrawal.approve': ['Withdrawal approved', '通过提币'],
+  'withdrawal.reject': ['Withdrawal rejected', '驳回提币'],
 });

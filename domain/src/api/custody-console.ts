@@ -7,6 +7,11 @@ import { done, endpoint, idParams, instant, pageOf, pageQuery } from './endpoint
 import { accountSummarySchema, decisionSchema, noteSchema } from './operator';
 
 export const custodyConsoleError = defineErrors({
+  incident_changed: {
+    status: 409,
+    en: 'The amount has changed. Open the incident again to see it.',
+    zh: '金额已发生变化，请重新打开该事件查看。',
+  },
   loss_uncovered: {
     status: 409,
     en: 'The reserve is {{short}} {{symbol}} short of covering this. Deposit to it first.',
@@ -216,6 +221,8 @@ export const closeIncident = endpoint({
   access: 'operator',
   params: idParams,
   body: z.object({
+    /** As it was listed. Nothing is booked if it has changed since. */
+    amount: amountText,
     /** The Sycee ID that bears it, as far as its balance goes. The operator's funds bear the rest. */
     chargeTo: z.string().max(40).optional(),
     note: noteSchema,

@@ -11,12 +11,12 @@ export const custodyError = defineErrors({
   },
   network_unknown: {
     en: '{{symbol}} cannot be deposited or withdrawn on {{chain}}.',
-    zh: '{{symbol}} 不支持通过 {{chain}} 充值或提现。',
+    zh: '{{symbol}} 不支持通过 {{chain}} 充值或提币。',
   },
   withdrawals_paused: {
     status: 409,
     en: '{{symbol}} withdrawals are paused for now. Your balance is unchanged.',
-    zh: '{{symbol}} 提现已暂停，你的余额不受影响。',
+    zh: '{{symbol}} 提币已暂停，你的余额不受影响。',
   },
   withdrawal_too_small: {
     en: 'The network carries no less than {{min}} {{symbol}} to this address.',
@@ -26,6 +26,11 @@ export const custodyError = defineErrors({
     status: 409,
     en: 'The network fee rose to {{fee}} {{symbol}}. Nothing was sent; review it again.',
     zh: '网络费已涨至 {{fee}} {{symbol}}，尚未转出，请重新确认。',
+  },
+  withdrawal_fee_short: {
+    status: 409,
+    en: 'The network fee of {{fee}} {{symbol}} is more than your custodial account has.',
+    zh: '托管账户余额不足以支付 {{fee}} {{symbol}} 的网络费。',
   },
   withdrawal_to_self: {
     en: 'This is your own deposit address, so nothing would move.',
@@ -38,12 +43,12 @@ export const custodyError = defineErrors({
   withdrawal_limit: {
     status: 409,
     en: 'This is above your limit of {{limit}} USD in 24 hours. {{left}} USD of it is left.',
-    zh: '超出 24 小时内 {{limit}} USD 的提现限额，当前剩余 {{left}} USD。',
+    zh: '超出 24 小时内 {{limit}} USD 的提币限额，当前剩余 {{left}} USD。',
   },
   withdrawal_under_way: {
     status: 409,
     en: 'This withdrawal can no longer be cancelled.',
-    zh: '该笔提现已无法取消。',
+    zh: '该笔提币已无法取消。',
   },
 });
 

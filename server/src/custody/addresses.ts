@@ -15,7 +15,7 @@ export const USER = 'user';
 export const COLD = 'cold';
 export const HOT = 'hot';
 const HOT_WALLET: AddressOwner = { purpose: HOT, ownerId: 'wallet' };
-const USERS_AT_ONCE = 200;
+const USERS_AT_ONCE = 10;
 
 export const isHouse = ({ purpose }: AddressOwner) => purpose === HOT || purpose === COLD;
 
@@ -120,6 +120,7 @@ export async function registerHouseAddresses(ctx: Context): Promise<void> {
 export async function registerEveryUser(ctx: Context): Promise<void> {
   const chains = custodyChains(ctx);
   const spaces = [...new Set(chains.map(spaceOf))];
+  if (spaces.length === 0) return;
   const { rows } = await sql<{ id: string }>`
     select id from users
     where ${spaces.length} > (

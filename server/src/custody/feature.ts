@@ -1,3 +1,4 @@
+import { HOUR } from '@sycee/domain/time';
 import { custodyChains } from '../assets/settings';
 import type { Command, Feature } from '../runtime/feature';
 import { serverSettings } from '../runtime/server-settings';
@@ -31,13 +32,17 @@ export const custodyFeature: Feature = {
     if (custodyChains(ctx).length === 0) return;
     startOf(ctx);
     await claimDatabase(ctx);
-    await noticeRestore(ctx);
+    const wasRestored = await noticeRestore(ctx);
     await registerHouseAddresses(ctx);
-    if (serverSettings(ctx.env).ROLE !== 'api') await registerEveryUser(ctx);
+    if (wasRestored || serverSettings(ctx.env).ROLE !== 'api') await registerEveryUser(ctx);
   },
   routes: [...custodyRoutes, ...consoleRoutes],
   waiting: countWaitingCases,
-  loops: custodyLoops,
+  loops: (ctx) => [
+    ...custodyLoops(ctx),
+    // Leaves few users for the next start to derive.
+    { name: 'custody.addresses', everyMs: HOUR, run: registerEveryUser },
+  ],
   commands: [xpubCommand],
   reconcile: reconcileCustody,
   chainWatcher,

@@ -16,14 +16,14 @@ export const withdrawalLetter = ({ amount, chain, to }: WithdrawalFacts): Letter
     text: `Your Sycee account asked to withdraw ${amount} on ${chain} to:\n\n${to}\n\nIf this was not you, open Sycee now. Cancel it in Activity if it has not been sent, then go to Profile, then Sessions, and end the sessions that you do not know.`,
   },
   zh: {
-    subject: `提现 ${amount}`,
-    text: `你的元宝账户申请通过 ${chain} 提现 ${amount} 至：\n\n${to}\n\n如非本人操作，请立即打开元宝：若尚未发出，可在交易记录中取消；然后在“我的”中进入“登录设备”，退出不认识的设备。`,
+    subject: `提币 ${amount}`,
+    text: `你的元宝账户申请通过 ${chain} 提币 ${amount} 至：\n\n${to}\n\n如非本人操作，请立即打开元宝：若尚未发出，可在交易记录中取消；然后在“我的”中进入“登录设备”，退出不认识的设备。`,
   },
 });
 
 const REFUND_CAUSES: Record<RefundReason, Words> = {
-  cancelled: { en: 'You cancelled it.', zh: '你已取消该笔提现。' },
-  rejected: { en: 'It was not approved in review.', zh: '该笔提现未通过审核。' },
+  cancelled: { en: 'You cancelled it.', zh: '你已取消该笔提币。' },
+  rejected: { en: 'It was not approved in review.', zh: '该笔提币未通过审核。' },
   reverted: { en: 'The recipient or the token refused it.', zh: '收款地址或代币合约拒绝了转账。' },
   displaced: { en: 'The network did not carry it out.', zh: '网络未执行该笔交易。' },
   expired: { en: 'It expired before the network took it.', zh: '交易在被网络确认前已过期。' },
@@ -39,7 +39,7 @@ export const refundLetter = (
   },
   zh: {
     subject: `${amount} 已退回你的账户`,
-    text: `你通过 ${chain} 向 ${to} 提现 ${amount} 未能完成。${REFUND_CAUSES[reason].zh}\n\n金额和手续费已退回你的托管余额。`,
+    text: `你通过 ${chain} 向 ${to} 提币 ${amount} 未能完成。${REFUND_CAUSES[reason].zh}\n\n金额和手续费已退回你的托管余额。`,
   },
 });
 
@@ -70,7 +70,7 @@ export const incidentLetter = (kind: IncidentKind, symbol: string | null): Lette
     text: `${INCIDENT_CAUSES[kind].en}\n\nOpen the operator console and go to Incidents. Withdrawals resume when all of them are closed.`,
   },
   zh: {
-    subject: symbol ? `${symbol} 提现已暂停` : '所有提现已暂停',
-    text: `${INCIDENT_CAUSES[kind].zh}\n\n请打开运营后台并进入“异常事件”。全部处理完毕后，提现将自动恢复。`,
+    subject: symbol ? `${symbol} 提币已暂停` : '所有提币已暂停',
+    text: `${INCIDENT_CAUSES[kind].zh}\n\n请打开运营控制台并进入“异常事件”。全部处理完毕后，提币将自动恢复。`,
   },
 });

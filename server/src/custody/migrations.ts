@@ -60,6 +60,7 @@ export const custodyMigrations = {
       address text not null,
       value numeric(78, 0) not null,
       height bigint,
+      maturity integer not null default 0,
       spent_height bigint,
       send_id uuid,
       primary key (outpoint, chain)

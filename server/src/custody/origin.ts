@@ -52,7 +52,7 @@ export async function claimDatabase(ctx: Context): Promise<void> {
   }
 }
 
-/** Stops every withdrawal if the data now lies somewhere else than where it was written. */
+/** Whether the data now lies elsewhere than where it was written, which stops every withdrawal. */
 export const noticeRestore = (ctx: Context) =>
   transact(ctx, async (tx) => {
     const moved = await tx.db
@@ -62,6 +62,7 @@ export const noticeRestore = (ctx: Context) =>
       .returning('database')
       .executeTakeFirst();
     if (moved) await raiseIncident(tx, { key: moved.database, kind: 'restored', asset: null });
+    return moved !== undefined;
   });
 
 /** A disk snapshot that was put back leaves no trace, so every start is treated as if it were one. */

@@ -130,6 +130,8 @@ declare module '../db/tables' {
       address: string;
       value: bigint;
       height: number | null;
+      /** The confirmations that a mining reward or an MWEB peg-out needs before it can be spent. */
+      maturity: Generated<number>;
       spentHeight: number | null;
       /** Set on an output that may be spent before it is final, because that send made it. */
       sendId: string | null;

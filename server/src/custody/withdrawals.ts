@@ -74,9 +74,12 @@ export async function withdraw(
     const { asset } = network;
     const amount = toLedgerUnits(network, parsePositiveAmount(request.amount, network.decimals));
     const maxFee = parseAmount(request.maxFee, fee.asset.decimals);
-    if (maxFee < fee.floor) {
-      const details = { fee: toDecimal(fee.amount, fee.asset.decimals), symbol: fee.asset.symbol };
-      throw custodyError('withdrawal_fee_changed', details);
+    const charged = { asset: fee.asset, amount: least(maxFee, fee.amount) };
+    const details = { fee: toDecimal(fee.amount, fee.asset.decimals), symbol: fee.asset.symbol };
+    if (maxFee < fee.floor) throw custodyError('withdrawal_fee_changed', details);
+    const feeAccount = userAccount(user.id, fee.asset.id);
+    if (fee.asset.id !== asset.id && charged.amount > (await readBalance(tx, feeAccount))) {
+      throw custodyError('withdrawal_fee_short', details);
     }
     const from = userAccount(user.id, asset.id);
     if (amount > (await readBalance(tx, from))) throw ledgerError('insufficient_funds');
@@ -89,7 +92,7 @@ export async function withdraw(
       network,
       to: fee.address,
       amount,
-      fee: { asset: fee.asset, amount: least(maxFee, fee.amount) },
+      fee: charged,
     });
     return { transactionId: id };
   });

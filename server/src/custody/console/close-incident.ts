@@ -1,5 +1,6 @@
 import { custodyConsoleError } from '@sycee/domain/api/custody-console';
 import { operatorError } from '@sycee/domain/api/operator';
+import { parseAmount } from '@sycee/domain/money/parse-amount';
 import { least, toDecimal } from '@sycee/domain/money/units';
 import { denominationOf } from '../../assets/networks';
 import { custodyChains } from '../../assets/settings';
@@ -79,7 +80,7 @@ export async function closeIncident(
   ctx: Context,
   operator: { id: string },
   id: string,
-  { chargeTo, note }: { chargeTo?: string; note: string },
+  { amount, chargeTo, note }: { amount: string; chargeTo?: string; note: string },
 ): Promise<void> {
   if (!note) throw operatorError('note_required');
   const open = (from: Context) => openIncidents(from).selectAll().where('id', '=', id);
@@ -90,6 +91,10 @@ export async function closeIncident(
     const incident = await open(tx).forUpdate().executeTakeFirst();
     if (!incident) throw operatorError('already_decided');
     if (incident.userId) refuseOwnCase(operator, incident.userId);
+    const asset = incident.asset ? await denominationOf(tx, incident.asset) : null;
+    if (parseAmount(amount, asset?.decimals ?? 0) !== incident.amount) {
+      throw custodyConsoleError('incident_changed');
+    }
     const bearer = chargeTo ? await getUserByPublicId(tx, chargeTo) : undefined;
     await bookLoss(tx, incident, bearer?.id);
     await tx.db
@@ -99,8 +104,6 @@ export async function closeIncident(
       .execute();
 
     const { kind, chain, txHash } = incident;
-    const asset = incident.asset ? await denominationOf(tx, incident.asset) : null;
-    const amount = toDecimal(incident.amount, asset?.decimals ?? 0);
     await audit(tx, {
       operatorId: operator.id,
       action: 'incident.close',

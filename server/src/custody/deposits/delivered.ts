@@ -1,5 +1,6 @@
 import { groupBy } from '@sycee/domain/group-by';
 import { least, sum } from '@sycee/domain/money/units';
+import { findVerified } from '@sycee/domain/tokens/verified';
 import { type Network, toLedgerUnits } from '../../assets/networks';
 import { nodeOf } from '../../chains/chain-nodes';
 import type { Context } from '../../runtime/context';
@@ -32,8 +33,8 @@ async function sweptIn(ctx: Context, { chain }: Network, height: number): Promis
 }
 
 /**
- * A contract's log is only its word. This gives, by deposit, what really arrived where that is
- * less: a token that logs the whole amount and keeps a fee, or an item that was never handed over.
+ * An unverified contract's log is only its word. This gives, by deposit, what arrived where that
+ * is less: a token that logs the whole amount and keeps a fee, or an item never handed over.
  */
 export async function shortDeliveries(
   { ctx, rail }: Treasury,
@@ -49,6 +50,7 @@ export async function shortDeliveries(
     }
     return delivered;
   }
+  if (findVerified(network.chain.key, network.contract)) return delivered;
   for (const [height, inBlock] of groupBy(rows, (row) => row.height ?? 0)) {
     const swept = await sweptIn(ctx, network, height);
     const measurable = inBlock.filter((row) => !isHouse(row) && !swept.has(row.address));

@@ -27,12 +27,14 @@ export const coinsOn = ({ db }: Context, { key }: UtxoChain) =>
     .select(['coin.outpoint', 'coin.address', 'coin.value'])
     .where('coin.chain', '=', key);
 
-/** Unspent, and claimed by no send. */
+/** Unspent, mature, and claimed by no send. */
 export const freeCoins = (ctx: Context, chain: UtxoChain) =>
   coinsOn(ctx, chain)
     .where('coin.spentHeight', 'is', null)
     .where(sql<boolean>`coin.outpoint not in (
       select unnest(consumes) from custody_sends where chain = ${chain.key} and not settled)`)
+    .where(sql<boolean>`(coin.maturity = 0 or coin.height + coin.maturity - 1
+      <= (select height from chain_scans where chain = ${chain.key}))`)
     .orderBy('coin.value', 'desc');
 
 export async function signCoins(
@@ -55,17 +57,18 @@ export async function trackCoins(
   const mined = blocks.flatMap(({ height, transactions }) =>
     transactions.map((transaction) => ({ ...transaction, height })),
   );
-  const made = mined.flatMap(({ hash, transfers, height }) =>
+  const made = mined.flatMap(({ hash, transfers, height, maturity = 0 }) =>
     transfers
       .filter(({ to }) => owners.has(to))
       .map(({ position, to, amount }) => {
-        return { outpoint: `${hash}:${position}`, address: to, value: String(amount), height };
+        const outpoint = `${hash}:${position}`;
+        return { outpoint, address: to, value: String(amount), height, maturity };
       }),
   );
   await sql`
-    insert into custody_coins (outpoint, address, value, height, chain)
+    insert into custody_coins (outpoint, address, value, height, maturity, chain)
     select *, ${key} from json_to_recordset(${JSON.stringify(made)})
-      as made (outpoint text, address text, value numeric, height bigint)
+      as made (outpoint text, address text, value numeric, height bigint, maturity integer)
     on conflict (outpoint, chain) do update set height = excluded.height`.execute(tx.db);
 
   const spent = mined.flatMap(({ consumes, height }) =>

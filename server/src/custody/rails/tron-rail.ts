@@ -10,6 +10,7 @@ import { accountFunds } from './account-funds';
 import { inLedgerUnits, type Rail, type Route } from './rail';
 
 const PLENTY = '9'.repeat(77);
+const NEW_HOLDER_ENERGY = 130_000;
 
 export function tronRail(ctx: Context, networks: ChainNetworks, node: TronNode): Rail {
   const funds = accountFunds(ctx, networks, node);
@@ -32,7 +33,10 @@ export function tronRail(ctx: Context, networks: ChainNetworks, node: TronNode):
     async estimate(route) {
       const { network, from, to } = route;
       const facts = await node.sendFacts({ from, to, contract: network.contract });
-      return costOf(route, facts, BigInt(Number.MAX_SAFE_INTEGER));
+      // With none of the token, the dry run moves nothing and so uses too little.
+      const isEmpty = network.contract && facts.tokenBalance === '0';
+      const energyNeeded = isEmpty ? NEW_HOLDER_ENERGY : facts.energyNeeded;
+      return costOf(route, { ...facts, energyNeeded }, BigInt(Number.MAX_SAFE_INTEGER));
     },
 
     async sign(order) {

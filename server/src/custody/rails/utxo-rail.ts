@@ -1,3 +1,4 @@
+import { orRefusal, SyceeError } from '@sycee/domain/errors';
 import { groupBy } from '@sycee/domain/group-by';
 import { divide, greatest, sum } from '@sycee/domain/money/units';
 import { MAX_COINS } from '@sycee/domain/utxo/facts';
@@ -109,8 +110,12 @@ export function utxoRail(ctx: Context, { coin }: ChainNetworks, node: UtxoNode):
     },
 
     async sign({ to, amount }) {
-      const [coins, feeRate] = await Promise.all([spendableCoins(), marketRate()]);
-      return signCoins(ctx, fundPayment({ chain, coins, to, amount, changeTo: hot, feeRate }));
+      const order = { chain, to, amount, changeTo: hot, feeRate: await marketRate() };
+      const mined = await hotCoins(false);
+      // On mined coins alone it waits for no other transaction.
+      const alone = orRefusal(() => fundPayment({ ...order, coins: mined }));
+      if (!(alone instanceof SyceeError)) return signCoins(ctx, alone);
+      return signCoins(ctx, fundPayment({ ...order, coins: await spendableCoins() }));
     },
 
     async outbid(send, signed) {

@@ -1,0 +1,142 @@
+import { listNetworks } from '@sycee/domain/api/custody';
+import { closeIncident, listIncidents, setAssetLimits } from '@sycee/domain/api/custody-console';
+import { transferCall } from '@sycee/domain/evm/calls';
+import { hexlify, parseEther, Transaction, toQuantity, Wallet } from 'ethers';
+import { afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { localEvm } from '../../../dev/chains/evm/local-evm-chain';
+import { holdingsOf, mineUntilIdle, newRecipient, withdrawTo } from '../../../dev/custody/checks';
+import { deposit, depositAll, gasPayments, runCustody } from '../../../dev/custody/faucet';
+import type { TestUser } from '../../../dev/world/test-user';
+import { testWorld } from '../../../dev/world/test-world';
+import { requireNetwork } from '../assets/networks';
+import { nodeOf } from '../chains/chain-nodes';
+import { hotAddressOf, signingKeysOf } from './addresses';
+
+const chain = 'ethereum';
+const coldKey = new Wallet(`0x${'c0'.repeat(32)}`);
+const world = testWorld({
+  chains: [chain],
+  env: { ROLE: 'api', CUSTODY_COLD_ADDRESSES: `ethereum:${coldKey.address.toLowerCase()}` },
+});
+const local = () => localEvm(world.chain(chain));
+const hot = () => hotAddressOf(world.ctx, local().chain);
+const settle = () => mineUntilIdle(world, chain);
+const audit = () => world.runLoop('custody.audit.ethereum');
+const paused = async () =>
+  (await world.call(listNetworks)).filter((each) => each.paused).map(({ asset }) => asset);
+
+let operator: TestUser;
+const incidents = async () => (await operator.call(listIncidents, { query: {} })).items;
+async function closeAll(chargeTo?: string, by = operator) {
+  for (const { id, amount } of await incidents()) {
+    await by.call(closeIncident, {
+      params: { id },
+      body: { amount, chargeTo, note: 'Looked into' },
+    });
+  }
+}
+
+beforeAll(async () => {
+  operator = await world.signUp({ role: 'operator' });
+  await depositAll(world, [...gasPayments(world), ['reserve', 'usdt', '1000']]);
+});
+afterEach(async () => {
+  await audit();
+  expect([await paused(), await world.mismatches()]).toEqual([[], []]);
+  expect(await holdingsOf(world, 'eth', chain)).toMatchObject({ surplus: '0' });
+});
+
+async function sendUsdt(key: Wallet, to: string, units: bigint) {
+  const { contract } = await requireNetwork(world.ctx, 'usdt', chain);
+  const signer = key.connect(local().provider);
+  await (await signer.sendTransaction(transferCall(contract, to, units))).wait();
+}
+
+test('what is above the cap goes to the cold address, and a refill from there is no income', async () => {
+  const cap = (hotCap: string | null) => {
+    const body = { minDeposit: '1', flatFee: '2', hotCap };
+    return operator.call(setAssetLimits, { params: { id: 'usdt' }, body });
+  };
+  await cap('600');
+  await settle();
+  expect(await holdingsOf(world, 'usdt', chain)).toMatchObject({ hot: '600', cold: '400' });
+  await cap(null);
+  await local().pay(coldKey.address, 'eth', '0.1');
+  await sendUsdt(coldKey, hot(), 400_000_000n);
+  await settle();
+  expect(await holdingsOf(world, 'usdt', chain)).toMatchObject({ hot: '1000', surplus: '0' });
+});
+
+test('an unknown spend pauses its asset, and the withdrawal whose nonce it took is refunded', async () => {
+  const user = await world.signUp();
+  await world.credit(user, 'eth', '1');
+  const { address: to, payments } = await newRecipient(world, chain);
+  const { state } = await withdrawTo(user, { asset: 'eth', chain, to, amount: '0.5' });
+  vi.spyOn(nodeOf(world.ctx, chain), 'broadcast').mockResolvedValueOnce();
+  await runCustody(world, chain);
+
+  const keyOf = await signingKeysOf(world.ctx, local().chain, [hot()]);
+  await sendUsdt(new Wallet(hexlify(keyOf(hot()))), to, 250_000_000n);
+  await runCustody(world, chain);
+  expect([await paused(), (await state()).status]).toEqual([['usdt'], 'sent']);
+  await settle();
+  await audit();
+  expect(await state()).toMatchObject({ status: 'refunded', refundReason: 'displaced' });
+  expect([await payments('eth'), await user.balance('eth')]).toEqual([[], '1']);
+  expect(await incidents()).toMatchObject([{ kind: 'unknown_spend', amount: '250', address: to }]);
+  expect(await world.mismatches()).toEqual([
+    'usdt: users are owed 0, the operator has 1000; Ethereum holds 750 of 1000 booked, and 250 is missing',
+  ]);
+
+  const worker = await world.addServer({ ROLE: 'worker' });
+  const mails = () => world.inbox.read(operator.email).map(({ subject }) => subject);
+  await expect.poll(mails).toEqual(['USDT withdrawals are paused']);
+  await worker.stop();
+  await closeAll();
+});
+
+test('the scheduled check pauses an asset that is short', async () => {
+  const { provider } = local();
+  const left = (await provider.getBalance(hot())) - parseEther('0.25');
+  await provider.send('anvil_setBalance', [hot(), toQuantity(left)]);
+  await audit();
+  await audit();
+  expect(await paused()).toEqual(['eth']);
+  expect(await incidents()).toMatchObject([{ kind: 'shortfall', amount: '0.25' }]);
+  await closeAll();
+});
+
+/** Credits a deposit too small to sweep, then takes its block away. Returns how to mine it again. */
+async function reorganiseBehindCredit(user: TestUser) {
+  const { provider } = local();
+  const before = await provider.getBlockNumber();
+  const mined = await provider.getTransaction(await deposit(world, user, 'usdc', '2'));
+  await local().reorganize((await provider.getBlockNumber()) - before);
+  await runCustody(world, chain);
+  expect(await paused()).toEqual(['usdc']);
+  expect(await incidents()).toMatchObject([
+    { kind: 'reorganised', amount: '2', account: { id: user.id } },
+  ]);
+  return async () => {
+    await provider.broadcastTransaction(Transaction.from(mined ?? undefined).serialized);
+    await settle();
+  };
+}
+
+test('a credit that is reorganised away and mined again is not credited twice', async () => {
+  const user = await world.signUp();
+  await (await reorganiseBehindCredit(user))();
+  await closeAll(user.publicId);
+  expect(await user.balance('usdc')).toBe('2');
+});
+
+test('one that is taken back from its owner is credited anew if it is mined again', async () => {
+  const user = await world.signUp({ role: 'operator' });
+  const mineAgain = await reorganiseBehindCredit(user);
+  await expect(closeAll(undefined, user)).rejects.toMatchObject({ code: 'own_case' });
+  await expect(closeAll()).rejects.toMatchObject({ code: 'loss_uncovered' });
+  await closeAll(user.publicId);
+  expect([await user.balance('usdc'), await world.mismatches()]).toEqual(['0', []]);
+  await mineAgain();
+  expect(await user.balance('usdc')).toBe('2');
+});
