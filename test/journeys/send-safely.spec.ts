@@ -33,9 +33,9 @@ test('amounts and payment requests are read as meant, and risky recipients are f
   await field(page, 'Amount').fill('0.123456789');
   for (let flip = 0; flip < 10; flip += 1) await tap(page, /^Type in/);
   await expect(field(page, 'Amount')).toHaveValue('0.123456789');
-  await tap(page, 'Type in USD');
+  await tap(page, /^Type in USD/);
   await field(page, 'Amount').fill('312.05');
-  await tap(page, 'Type in ETH');
+  await tap(page, /^Type in ETH/);
   await expect(field(page, 'Amount')).toHaveValue('0.1');
 
   await tap(page, 'Scan a QR code');
@@ -202,6 +202,8 @@ test('a token is added by address, marked, left out of the total, and hidden', a
     .toBe(`ethereum:${contract}@1/transfer?address=${wallet.keys.evm}&uint256=3`);
   await tap(page, 'Close');
 
+  await tap(page, 'Back');
+  await expect(page.getByRole('searchbox')).toBeVisible();
   await tap(page, 'Back');
   await expect(detail(page, 'Total balance')).toContainText('$3,200.50');
   await tap(page, /^TEA Unverified 12/);

@@ -17,8 +17,11 @@ export function Icon({ of: Glyph, tone = 'ink', size = 20 }: IconProps) {
   );
 }
 
-/** A tenth of a tone, as the ground under that tone's text or icon. */
-export const useTint = (tone: Tone) => ({ backgroundColor: `${useColors()[tone]}1A` });
+/** The ground under a tone's text or icon. The light theme's `warn` is too brown to tint with. */
+export function useTint(tone: Tone) {
+  const colors = useColors();
+  return { backgroundColor: tone === 'warn' ? `${colors.gold}29` : `${colors[tone]}1A` };
+}
 
 /** An icon on a tinted disc. `size` is the disc's. */
 export function IconDisc({ of, tone = 'accent', size = 44 }: IconProps) {

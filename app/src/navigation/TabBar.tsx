@@ -22,7 +22,7 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
             role="tab"
             aria-selected={state.index === index}
             className="min-h-[52px] flex-1 items-center gap-1 pt-2.5"
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate<string>(name)}
           >
             <Icon of={icon} tone={tone} size={24} />
             <Text

@@ -33,7 +33,9 @@ export function Desk() {
       <aside>
         <section aria-label="Test logins">
           <div className="row">
-            <h2>Test logins · PIN {TEST_PIN}</h2>
+            <h2>
+              Test logins <small>PIN {TEST_PIN}</small>
+            </h2>
             <button type="button" onClick={() => setBoth(!both)}>
               {both ? 'One phone' : 'Two phones'}
             </button>

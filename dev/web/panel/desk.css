@@ -52,6 +52,7 @@ section {
 section,
 form {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 8px;
 }
 

@@ -25,7 +25,7 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   };
   const http = Fastify({
     bodyLimit: DEFAULT_BODY_LIMIT,
-    requestTimeout: 120_000,
+    requestTimeout: 600_000,
     trustProxy: TRUSTED_PROXIES.length > 0 && TRUSTED_PROXIES,
     routerOptions: { maxParamLength: 300 },
     frameworkErrors: (error, _request, reply) => refuse(error, reply),

@@ -17,7 +17,7 @@ import type { Connection } from './connection';
 import { createRequestKeys } from './request-keys';
 
 const TIMEOUT_MS = 30_000;
-const TRANSFER_TIMEOUT_MS = 120_000;
+const TRANSFER_TIMEOUT_MS = 600_000;
 
 export interface CallOptions {
   /** The share of an upload that has been sent, from 0 to 1. */

@@ -35,7 +35,7 @@ export function SendSheet({ params, onClose }: SheetProps<'Send'>) {
       <Sheet
         title={t('sendToken', { symbol: position.symbol })}
         onClose={onClose}
-        onBack={() => send.change({ tokenId: undefined })}
+        onBack={send.recipientFixed ? undefined : () => send.change({ tokenId: undefined })}
         footer={
           <Button
             needsConnection

@@ -53,7 +53,7 @@ export function RecipientField({ send }: { send: Send }) {
         label={t('to')}
         value={send.ownSideName}
         error={recipientError}
-        trailing={clear}
+        trailing={!send.recipientFixed && clear}
       />
     );
   }

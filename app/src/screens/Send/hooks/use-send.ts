@@ -59,6 +59,8 @@ export function useSend(preset: Routes['Send'], onClose: () => void) {
     partyName,
     ownSideName,
     canMove: read.canMove,
+    // A flow that waits for these funds must get them.
+    recipientFixed: Boolean(preset?.toOwnSide && preset.onSent),
     speed,
     setSpeed,
     offer: frozen ? sending.variables : pricing.offer,
