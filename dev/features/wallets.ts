@@ -1,9 +1,9 @@
 import { scanLoopName } from '../../server/src/chains/watcher';
-import type { LoginName } from '../logins';
+import { accountKeysOf } from '../world/test-keys';
 import { openWallet } from '../world/test-wallet';
 import type { DevFeature } from './dev-feature';
 
-const FUNDS: Record<string, [LoginName, asset: string, amount: string][]> = {
+const FUNDS: Record<string, [login: 'holder' | 'trader', asset: string, amount: string][]> = {
   ethereum: [
     ['holder', 'eth', '1.284'],
     ['holder', 'usdt', '2450'],
@@ -12,8 +12,6 @@ const FUNDS: Record<string, [LoginName, asset: string, amount: string][]> = {
     ['trader', 'eth', '6'],
     ['trader', 'usdt', '15000'],
     ['trader', 'dai', '4000'],
-    ['merchant', 'eth', '0.25'],
-    ['operator', 'eth', '0.5'],
   ],
   base: [
     ['holder', 'eth', '0.32'],
@@ -48,9 +46,11 @@ export const walletsDev: DevFeature = {
     const wallets = {
       holder: await openWallet(logins.holder),
       trader: await openWallet(logins.trader),
-      merchant: await openWallet(logins.merchant),
-      operator: await openWallet(logins.operator),
     };
+    const shop = accountKeysOf(logins.merchant).evm;
+    const ethereum = world.chains.find(({ chain }) => chain.key === 'ethereum');
+    await ethereum?.pay(shop, 'eth', '0.25');
+    await ethereum?.pay(accountKeysOf(logins.operator).evm, 'eth', '0.5');
     await Promise.all(
       world.chains.map(async (local) => {
         const { key } = local.chain;
@@ -58,8 +58,7 @@ export const walletsDev: DevFeature = {
           await local.pay(await wallets[login].address(key), asset, amount);
         }
         await world.runLoop(scanLoopName(key));
-        if (key === 'ethereum')
-          await wallets.holder.send(key, 'usdt', wallets.merchant.keys.evm, '50');
+        if (key === 'ethereum') await wallets.holder.send(key, 'usdt', shop, '50');
         await local.finalize();
         await world.runLoop(scanLoopName(key));
       }),

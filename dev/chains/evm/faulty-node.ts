@@ -9,18 +9,22 @@ export type FaultRule = (method: string, params: unknown[]) => Fault | undefined
 
 /** Stands between the server and a local node, and fails the requests that a test picks. */
 export async function startFaultyNode(nodeUrl: string) {
+  const { origin, username, password } = new URL(nodeUrl);
+  const authorization = `Basic ${btoa(`${username}:${password}`)}`;
   let rule: FaultRule | undefined;
   const server = createServer(async (request, response) => {
     try {
       const body = await text(request);
-      const { id, method, params } = JSON.parse(body);
+      // Core is called in batches, and TRON's API names its method in the path.
+      const { id, method = request.url, params = [] } = [JSON.parse(body || '{}')].flat()[0];
       const fault = rule?.(method, params);
       if (fault === 'hang') return;
       if (fault === 'cut') return response.destroy();
       if (typeof fault === 'object') return response.end(JSON.stringify({ id, error: fault }));
-      const headers = { 'content-type': 'application/json' };
-      const reply = await (await fetch(nodeUrl, { method: 'POST', headers, body })).text();
-      return fault ? response.destroy() : response.end(reply);
+      const headers = { 'content-type': 'application/json', authorization };
+      const reply = await fetch(origin + request.url, { method: 'POST', headers, body });
+      const answer = await reply.text();
+      return fault ? response.destroy() : response.writeHead(reply.status).end(answer);
     } catch {
       return response.destroy();
     }

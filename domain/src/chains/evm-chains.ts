@@ -35,7 +35,7 @@ const opStack = {
 // biome-ignore format: one chain a line
 const rows: Row[] = [
   { key: 'ethereum', name: 'Ethereum', chainId: 1, blockSeconds: 12, confirmations: 12, finality: 'finalized', feeCeiling: '0.05', explorer: 'https://etherscan.io' },
-  { ...opStack, key: 'base', name: 'Base', chainId: 8453, explorer: 'https://basescan.org' },
+  { ...opStack, key: 'base', name: 'Base', chainId: 8453, blockSeconds: 0.2, explorer: 'https://basescan.org' },
   { key: 'bsc', name: 'BNB Chain', chainId: 56, coin: evmCoin('BNB', 'BNB'), blockSeconds: 0.75, confirmations: 15, finality: 'finalized', feeModel: 'legacy', feeCeiling: '0.05', explorer: 'https://bscscan.com' },
   { key: 'polygon', name: 'Polygon', chainId: 137, coin: evmCoin('POL', 'Polygon'), blockSeconds: 2, confirmations: 16, finality: 'finalized', feeCeiling: '50', explorer: 'https://polygonscan.com' },
   { key: 'arbitrum', name: 'Arbitrum One', chainId: 42161, blockSeconds: 0.25, confirmations: 20, finality: 'finalized', rollup: 'arbitrum', feeCeiling: '0.01', explorer: 'https://arbiscan.io' },

@@ -24,6 +24,8 @@ export interface ChainTransaction {
   transfers: ChainTransfer[];
   /** The address called, on account chains. */
   target?: string;
+  /** It carries a call, so any coin that goes with it is not a plain payment. */
+  hasData?: boolean;
   /** In a block: it reverted, so it moved nothing but its fee. */
   failed?: boolean;
   /** In a block, on account chains: all that the sender paid, in the chain's coin. */

@@ -84,6 +84,13 @@ async function store(tx: Tx, submission: Submission): Promise<{ id: string; isNe
     .where('id', '=', wallet.id)
     .forNoKeyUpdate()
     .execute();
+  // Paying the same again from the same coins gives the same bytes, which deserve a new try.
+  if (chain.family === 'utxo') {
+    await tx.db
+      .deleteFrom('walletHistory')
+      .where((row) => row.and({ walletId: wallet.id, hash, position: SENT, failure: 'dropped' }))
+      .execute();
+  }
   const sendOf = await sendsByAttempt(tx, chain, [hash]);
   const known = sendOf({ walletId: wallet.id, hash }) ?? (await sentRow(tx, submission));
   if (known) return { id: known.id, isNew: false };
@@ -112,11 +119,11 @@ async function store(tx: Tx, submission: Submission): Promise<{ id: string; isNe
 }
 
 async function forget(tx: Tx, { node, decoded: { hash }, replaces }: Submission, id: string) {
+  if (node.family === 'utxo') await forgetCoinSend(tx, node.chain, hash);
   const removal = replaces
     ? tx.db.deleteFrom('walletAttempts').where((row) => row.and({ historyId: id, hash }))
     : tx.db.deleteFrom('walletHistory').where('id', '=', id).where('status', '<>', 'confirmed');
   await removal.execute();
-  if (node.family === 'utxo') await forgetCoinSend(tx, node.chain, hash);
 }
 
 /**

@@ -47,20 +47,30 @@ async function updateSend(
   send: Send,
   { hash, status, failure, height, amount, fee }: HistoryRow,
 ) {
-  await tx.db
+  const { seq } = await tx.db
     .updateTable('walletAttempts')
     .set({ fee })
     .where((row) => row.and({ historyId: send.id, hash }))
-    .execute();
+    .returning('seq')
+    .executeTakeFirstOrThrow();
+  // An earlier version is pending again when the node refused what came after it.
+  if (status === 'pending') {
+    await tx.db
+      .deleteFrom('walletAttempts')
+      .where('historyId', '=', send.id)
+      .where('seq', '>', seq)
+      .execute();
+  }
   const meaning = send.action !== 'cancel' ? { amount } : status === 'confirmed' && CANCELLED;
   await updateRow(tx, send.id, { hash, status, failure, height, fee, ...meaning });
 }
 
 async function recordRow(tx: Tx, chain: UtxoChain, row: HistoryRow, replacedBy: string | null) {
   const { walletId, hash, status, failure, height, amount } = row;
-  const sendOf = await sendsByAttempt(tx, chain, [hash, replacedBy ?? hash]);
+  const sendOf = await sendsByAttempt(tx, chain, [hash]);
   const send = sendOf(row);
-  if (send && replacedBy && sendOf({ walletId, hash: replacedBy })?.id === send.id) return;
+  // Live versions are recorded first, so the row has already moved on from one that lost.
+  if (send && status === 'failed' && send.liveHash !== hash) return;
   if (send) return updateSend(tx, send, row);
 
   const same = { walletId, chain: chain.key, position: row.position };

@@ -43,11 +43,12 @@ export function rowsOfTransaction(
   address: string,
   sighting: Sighting,
 ): HistoryRow[] {
-  const { hash, sender, target, transfers, consumes, failed, fee = 0n } = transaction;
+  const { hash, sender, target, hasData, transfers, consumes, failed, fee = 0n } = transaction;
   const signed = sender === address;
   const toRow = (direction: 'in' | 'out', transfer: ChainTransfer): HistoryRow => {
     const { position, from, to, contract, amount, itemId = null } = transfer;
-    const direct = direction === 'out' && (!target || target === (contract ?? to));
+    const direct =
+      direction === 'out' && (contract ? target === contract && to !== contract : !hasData);
     return {
       ...bareRow(chain, hash, sighting),
       position: `${direction}:${position}`,
@@ -90,7 +91,15 @@ export async function sendsByAttempt({ db }: Context, chain: Chain, hashes: stri
   const rows = await db
     .selectFrom('walletAttempts as attempt')
     .innerJoin('walletHistory', 'id', 'historyId')
-    .select(['id', 'walletId', 'kind', 'tokenId', 'status', 'action', 'attempt.hash'])
+    .select([
+      'id',
+      'walletId',
+      'kind',
+      'tokenId',
+      'action',
+      'attempt.hash',
+      'walletHistory.hash as liveHash',
+    ])
     .where(isAny('attempt.hash', hashes))
     .where('chain', '=', chain.key)
     .execute();

@@ -1,8 +1,10 @@
-import { getWalletTransaction, listRecipients } from '@sycee/domain/api/wallets';
+import { broadcastSend, getWalletTransaction, listRecipients } from '@sycee/domain/api/wallets';
 import { approveCall, emptyCall, itemTransferCall } from '@sycee/domain/evm/calls';
+import { MINUTE } from '@sycee/domain/time';
 import { parseEther, Transaction } from 'ethers';
 import { expect, test } from 'vitest';
 import { deployCollection, deployToken, mintItem } from '../../../dev/chains/evm/odd-contracts';
+import { apiClient } from '../../../dev/world/api-client';
 import { faultyEthereumWorld, newAddress } from '../../../dev/world/faulty-world';
 import { resendLoopName } from './pending-sends';
 
@@ -141,6 +143,27 @@ test.each(['lose-reply', 'cut'] as const)(
     expect(await onChain(to)).toBe(parseEther('0.1'));
   },
 );
+
+test('a server killed between storing and broadcasting leaves a send that another finishes', async () => {
+  const [wallet, to] = [await funded(), newAddress()];
+  const { signed } = await wallet.sign(chain, 'eth', to, '0.1');
+  const doomed = await stage.world.spawnServer();
+  stage.faulty.fail((method) => (method === 'eth_sendRawTransaction' ? 'hang' : undefined));
+  const request = apiClient(doomed.url, wallet.user.token)(broadcastSend, {
+    params: wallet.params,
+    body: { chain, signed },
+  }).catch(() => 'cut off');
+  await expect.poll(() => wallet.history()).toMatchObject([{ status: 'pending' }, {}]);
+  await doomed.kill();
+  expect(await request).toBe('cut off');
+  stage.faulty.fail();
+  stage.world.clock.advance(2 * MINUTE);
+  await resend();
+  await mine();
+  stage.world.clock.advance(-2 * MINUTE);
+  expect(await wallet.history()).toMatchObject([{ status: 'confirmed', toRef: to }, {}]);
+  expect(await onChain(to)).toBe(parseEther('0.1'));
+});
 
 test('a definite refusal leaves no row, and a refused speed-up leaves the original', async () => {
   const wallet = await funded();

@@ -1,4 +1,5 @@
 import type { EvmChain } from '@sycee/domain/chains/chain';
+import { PLAIN_TRANSFER_GAS } from '@sycee/domain/evm/plan';
 import { SECOND } from '@sycee/domain/time';
 import { getAddress } from 'ethers';
 import type { ChainBlock, ChainTransaction, ChainTransfer } from '../chain-node';
@@ -14,6 +15,7 @@ interface RpcTransaction {
   nonce: string;
   value?: string;
   gasPrice?: string;
+  input: string;
 }
 
 interface RpcBlock {
@@ -41,22 +43,25 @@ const FIRST_ARBITRUM_TYPE = 0x64;
 export const feePaid = ({ gasUsed, effectiveGasPrice, l1Fee }: RpcReceipt, gasPrice = '0') =>
   BigInt(gasUsed) * BigInt(effectiveGasPrice ?? gasPrice) + BigInt(l1Fee ?? 0);
 
+/** In the order of the block's transactions. Any that the node leaves out are asked for singly. */
 async function receiptsOf(rpc: Rpc, block: RpcBlock): Promise<(RpcReceipt | null)[]> {
-  try {
-    return (await rpc<RpcReceipt[] | null>('eth_getBlockReceipts', [block.number])) ?? [];
-  } catch (error) {
-    if (!isUnsupported(error)) throw error;
-    return Promise.all(
-      block.transactions.map(({ hash }) =>
-        rpc<RpcReceipt | null>('eth_getTransactionReceipt', [hash]),
-      ),
-    );
-  }
+  const together = await rpc<RpcReceipt[] | null>('eth_getBlockReceipts', [block.number]).catch(
+    (error) => {
+      if (!isUnsupported(error)) throw error;
+      return null;
+    },
+  );
+  const byHash = new Map(together?.map((receipt) => [receipt.transactionHash, receipt]));
+  return Promise.all(
+    block.transactions.map(
+      ({ hash }) => byHash.get(hash) ?? rpc<RpcReceipt | null>('eth_getTransactionReceipt', [hash]),
+    ),
+  );
 }
 
 function toTransaction(
   chain: EvmChain,
-  { hash, type, from, to, nonce, value, gasPrice }: RpcTransaction,
+  { hash, type, from, to, nonce, value, gasPrice, input }: RpcTransaction,
   receipt: RpcReceipt,
   inner: ChainTransfer[] = [],
 ): ChainTransaction {
@@ -69,6 +74,7 @@ function toTransaction(
     hash,
     sender,
     target: to ? getAddress(to) : undefined,
+    hasData: input !== '0x',
     consumes: madeByChain ? [] : [nonceSlot(sender, Number(nonce))],
     transfers: failed ? [] : [...coin, ...transfersInLogs(receipt.logs), ...inner],
     failed,
@@ -76,7 +82,7 @@ function toTransaction(
   };
 }
 
-/** Three requests, whatever is watched. Receipts take the place of log queries, which nodes limit. */
+/** Three requests, whatever is watched. Receipts stand in for log queries, which nodes limit. */
 export async function readBlock(chain: EvmChain, rpc: Rpc, height: number): Promise<ChainBlock> {
   const block = await rpc<RpcBlock | null>('eth_getBlockByNumber', [blockTag(height), true]);
   if (!block) throw new NodeFault(chain, `block ${height} is missing`);
@@ -84,10 +90,14 @@ export async function readBlock(chain: EvmChain, rpc: Rpc, height: number): Prom
   const header = { height, hash, parentHash, time: new Date(Number(block.timestamp) * SECOND) };
   if (block.transactions.length === 0) return { ...header, transactions: [] };
 
-  const [receipts, inner] = await Promise.all([receiptsOf(rpc, block), innerTransfers(rpc, block)]);
-  const receiptOf = new Map(receipts.map((receipt) => [receipt?.transactionHash, receipt]));
-  const transactions = block.transactions.map((transaction) => {
-    const receipt = receiptOf.get(transaction.hash);
+  const receipts = await receiptsOf(rpc, block);
+  // Plain payments run no code, and some chains give no trace of their own gasless transactions.
+  const ranCode = receipts.some(
+    (receipt) => ![0n, PLAIN_TRANSFER_GAS].includes(BigInt(receipt?.gasUsed ?? 0)),
+  );
+  const inner = ranCode ? await innerTransfers(rpc, block) : undefined;
+  const transactions = block.transactions.map((transaction, index) => {
+    const receipt = receipts[index];
     if (receipt?.blockHash !== hash) throw new NodeFault(chain, `block ${height} lacks a receipt`);
     return toTransaction(chain, transaction, receipt, inner?.get(transaction.hash));
   });

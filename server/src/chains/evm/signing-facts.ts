@@ -98,13 +98,18 @@ export function signingFacts(chain: EvmChain, rpc: Rpc, reads: ContractReads) {
     return percentOf(dataFee[0] + (operatorFee?.[0] ?? 0n), L1_RESERVE_PERCENT);
   }
 
+  // Some nodes default to the pending state, and old ones take no block at all.
+  const estimateGas = (request: object) =>
+    rpc<string>('eth_estimateGas', [request, 'latest'])
+      .catch((error) => {
+        if (!nodeSaid(error, /too many arguments/)) throw error;
+        return rpc<string>('eth_estimateGas', [request]);
+      })
+      .then(BigInt, refuseDryRun);
+
   async function callFacts(from: string, call: EvmCall, knownGas?: bigint): Promise<EvmFacts> {
     const [gas, nonce, balance, prices] = await Promise.all([
-      knownGas ??
-        rpc<string>('eth_estimateGas', [asRequest(from, call), 'latest']).then(
-          BigInt,
-          refuseDryRun,
-        ),
+      knownGas ?? estimateGas(asRequest(from, call)),
       rpc<string>('eth_getTransactionCount', [from, 'pending']).then(Number),
       rpc<string>('eth_getBalance', [from, 'latest']).then(BigInt),
       gasPrices(chain, rpc),

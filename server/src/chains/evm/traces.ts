@@ -48,6 +48,7 @@ const gethTracer: Tracer = async (rpc, block) => {
     'debug_traceBlockByHash',
     [block.hash, { tracer: 'callTracer' }],
   );
+  if (traces.length === 0) throw new Error(`${block.hash} is not traced yet`);
   return new Map(
     traces.map(({ txHash, result, error }, index) => {
       if (!result) throw new Error(`A transaction in ${block.hash} was not traced: ${error}`);
@@ -59,7 +60,9 @@ const gethTracer: Tracer = async (rpc, block) => {
 const parityTracer: Tracer = async (rpc, block) => {
   const found: InnerTransfers = new Map();
   let undone = 'nothing';
-  for (const trace of await rpc<FlatTrace[]>('trace_block', [block.number])) {
+  const traces = await rpc<FlatTrace[] | null>('trace_block', [block.number]);
+  if (!traces?.length) throw new Error(`${block.hash} is not traced yet`);
+  for (const trace of traces) {
     const { transactionHash: hash, traceAddress: path, action } = trace;
     if (trace.blockHash !== block.hash)
       throw new Error(`${block.hash} was replaced as it was read`);

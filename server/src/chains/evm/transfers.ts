@@ -59,6 +59,7 @@ export function decodeSigned(chain: EvmChain, signed: string): ChainTransaction 
     hash,
     sender: from,
     target: call.to,
+    hasData: call.data !== '0x',
     consumes: [nonceSlot(from, nonce)],
     transfers: [...coin, ...tokenTransfersInCall(from, call)],
   };
