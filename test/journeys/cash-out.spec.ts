@@ -25,6 +25,13 @@ async function see(page: Page, words: string | RegExp, screen: string) {
   await shoot(page, screen);
 }
 
+async function takeSelfie(page: Page) {
+  await page
+    .locator('video')
+    .evaluate((preview) => new Promise((shown) => preview.requestVideoFrameCallback(shown)));
+  await tap(page, 'Take selfie');
+}
+
 async function submitIdentity(page: Page) {
   await see(page, 'What you need', 'kyc-start');
   await tap(page, 'Start');
@@ -50,7 +57,7 @@ async function submitIdentity(page: Page) {
   await tap(page, /^Back of ID/);
   await pickFile(page, 'Choose a file', 'back.jpg', await samplePhoto('back'));
   await tap(page, 'Continue');
-  await tap(page, 'Take selfie');
+  await takeSelfie(page);
   await see(page, 'Retake', 'kyc-selfie');
   await tap(page, 'Submit for review');
   await see(page, 'We are checking', 'kyc-pending');
@@ -235,7 +242,9 @@ test('a rejected user reads why, starts from their old answers, and is helped to
   await tap(page, 'Continue');
   await see(page, 'Open Settings with the button below.', 'kyc-camera-denied');
   await page.context().grantPermissions(['camera']);
-  for (const step of ['Retry', 'Take selfie', 'Submit for review']) await tap(page, step);
+  await tap(page, 'Retry');
+  await takeSelfie(page);
+  await tap(page, 'Submit for review');
   await expect(text(page, 'We are checking')).toBeVisible();
 });
 

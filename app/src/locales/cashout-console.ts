@@ -46,6 +46,8 @@ export const cashOutConsoleWords = defineWords('cashout-console', {
   ],
   termsEmpty: ['Turn a currency on to set its fee.', '启用币种后即可设置费用。'],
   termsRow: ['From {{minimum}}', '{{minimum}} 起'],
+  days_one: ['{{count}} day', '{{count}} 天'],
+  days_other: ['{{count}} days', '{{count}} 天'],
   minimum: ['Minimum', '最低金额'],
   businessDays: ['Business days to arrive', '到账所需工作日'],
   businessDaysInvalid: ['Enter a whole number from 1 to 30.', '请输入 1 至 30 的整数。'],

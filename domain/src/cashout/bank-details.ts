@@ -1,6 +1,6 @@
 import type { BankDetails } from '../api/cashout';
 
-export const numberOf = (details: BankDetails) =>
+const numberOf = (details: BankDetails) =>
   details.kind === 'iban' ? details.iban : details.accountNumber;
 
 export const bankCodeOf = (details: BankDetails) =>

@@ -1,7 +1,7 @@
 import { type CashOutBatch, cashOutError, cashOutUpdated } from '@sycee/domain/api/cashout';
 import { requestError } from '@sycee/domain/api/request-errors';
-import { withMinorUnits } from '@sycee/domain/cashout/minor-units';
 import { currencyOf } from '@sycee/domain/money/currency';
+import { withMinorUnits } from '@sycee/domain/money/minor-units';
 import { toDecimal } from '@sycee/domain/money/units';
 import { sql } from 'kysely';
 import { newId, newReference } from '../db/ids';

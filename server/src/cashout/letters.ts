@@ -1,5 +1,5 @@
 import type { CashOut } from '@sycee/domain/api/cashout';
-import { withMinorUnits } from '@sycee/domain/cashout/minor-units';
+import { withMinorUnits } from '@sycee/domain/money/minor-units';
 import type { Letter } from '../mail/queue-mail';
 
 export const bankAccountAddedLetter = (account: string): Letter => ({

@@ -4,7 +4,6 @@ import { QueueScreen } from '@/components/console/QueueScreen';
 import { Notice } from '@/components/Notice';
 import { useApi } from '@/core/api/hooks';
 import { formatFiat } from '@/core/format/numbers';
-import { cashOutWords } from '@/locales/cashout';
 import { cashOutConsoleWords } from '@/locales/cashout-console';
 import { useWords } from '@/locales/use-words';
 import { useFeeText } from '../CashOut/hooks/use-fee-text';
@@ -12,7 +11,6 @@ import { TermsSheet } from './components/TermsSheet';
 
 export function CashOutTermsScreen() {
   const t = useWords(cashOutConsoleWords);
-  const userText = useWords(cashOutWords);
   const feeText = useFeeText();
   const { data, error, refetch } = useApi(listCashOutTerms);
   return (
@@ -26,7 +24,7 @@ export function CashOutTermsScreen() {
         title: id,
         subtitle: t('termsRow', { minimum: formatFiat(terms.minimum, id) }),
         value: feeText(terms),
-        note: userText('days', { count: terms.businessDays }),
+        note: t('days', { count: terms.businessDays }),
       })}
       sheet={({ terms }, close) => <TermsSheet terms={terms} onClose={close} />}
     />

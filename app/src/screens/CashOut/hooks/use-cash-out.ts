@@ -7,10 +7,10 @@ import {
 } from '@sycee/domain/api/cashout';
 import { getBalances, ledgerError } from '@sycee/domain/api/ledger';
 import { maskedNumber } from '@sycee/domain/cashout/bank-details';
-import { withMinorUnits } from '@sycee/domain/cashout/minor-units';
 import { priceCashOut } from '@sycee/domain/cashout/price-cash-out';
 import { orRefusal, SyceeError } from '@sycee/domain/errors';
 import { currencyOf } from '@sycee/domain/money/currency';
+import { withMinorUnits } from '@sycee/domain/money/minor-units';
 import { parseAmount } from '@sycee/domain/money/parse-amount';
 import { toDecimal } from '@sycee/domain/money/units';
 import { useState } from 'react';

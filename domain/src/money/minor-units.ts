@@ -1,4 +1,4 @@
-import { currencyOf } from '../money/currency';
+import { currencyOf } from './currency';
 
 /** `457.7` as a bank writes it: `457.70`. */
 export function withMinorUnits(amount: string, currency: string): string {
