@@ -18,10 +18,6 @@ contract Multicall {
     function getEthBalance(address owner) external view returns (uint256) {
         return owner.balance;
     }
-
-    function getCurrentBlockTimestamp() external view returns (uint256) {
-        return block.timestamp;
-    }
 }
 
 /// Quotes a rollup's L1 data fee by size. anvil does not charge it.

@@ -26,7 +26,7 @@ const listedChainSchema = z.discriminatedUnion('family', [
   }),
   commonFields.extend({ family: z.enum(['utxo', 'tron']) }),
 ]);
-export type ListedChain = z.infer<typeof listedChainSchema>;
+type ListedChain = z.infer<typeof listedChainSchema>;
 
 export const getChains = endpoint({
   method: 'GET',
