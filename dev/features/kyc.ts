@@ -1,10 +1,6 @@
 import { uploadScreeningList } from '@sycee/domain/api/aml';
-import {
-  createBatch,
-  decideCashOut,
-  requestCashOut,
-  settleCashOut,
-} from '@sycee/domain/api/cashout';
+import { requestCashOut } from '@sycee/domain/api/cashout';
+import { createBatch, decideCashOut, settleCashOut } from '@sycee/domain/api/cashout-console';
 import { convert, quoteConversion } from '@sycee/domain/api/convert';
 import { addSampleBankAccount } from '../kyc/sample-bank-account';
 import { approveKyc, submitSampleKyc } from '../kyc/sample-identity';

@@ -1,5 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
-import { decideCashOut, requestCashOut } from '@sycee/domain/api/cashout';
+import { requestCashOut } from '@sycee/domain/api/cashout';
+import { decideCashOut } from '@sycee/domain/api/cashout-console';
 import { decideKyc } from '@sycee/domain/api/kyc';
 import { deposit } from '../../dev/custody/faucet';
 import { addSampleBankAccount, SAMPLE_IBAN } from '../../dev/kyc/sample-bank-account';

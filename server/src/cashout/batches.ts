@@ -1,4 +1,5 @@
-import { type CashOutBatch, cashOutError, cashOutUpdated } from '@sycee/domain/api/cashout';
+import { cashOutError, cashOutUpdated } from '@sycee/domain/api/cashout';
+import type { CashOutBatch } from '@sycee/domain/api/cashout-console';
 import { requestError } from '@sycee/domain/api/request-errors';
 import { currencyOf } from '@sycee/domain/money/currency';
 import { withMinorUnits } from '@sycee/domain/money/minor-units';

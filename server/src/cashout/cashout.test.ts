@@ -1,4 +1,5 @@
 import * as api from '@sycee/domain/api/cashout';
+import * as consoleApi from '@sycee/domain/api/cashout-console';
 import { convert, quoteConversion } from '@sycee/domain/api/convert';
 import { getTransaction, sendTransfer } from '@sycee/domain/api/ledger';
 import { getWaitingCounts, listAuditLog, setAccountFrozen } from '@sycee/domain/api/operator';
@@ -43,15 +44,16 @@ async function customer(currency = 'EUR', profile = {}) {
 }
 
 const decide = (params, decision, note = '', by = operator) =>
-  by.call(api.decideCashOut, { params, body: { decision, note } });
+  by.call(consoleApi.decideCashOut, { params, body: { decision, note } });
 const settle = (params, outcome, note = 'TRF-1', by = operator) =>
-  by.call(api.settleCashOut, { params, body: { outcome, note } });
+  by.call(consoleApi.settleCashOut, { params, body: { outcome, note } });
 const exportBatch = (currency, options) =>
-  operator.call(api.createBatch, { body: { currency } }, options);
+  operator.call(consoleApi.createBatch, { body: { currency } }, options);
 const setTerms = (currency, minimum, fee) =>
-  operator.call(api.setCashOutTerms, { body: { currency, minimum, fee, businessDays: 3 } });
+  operator.call(consoleApi.setCashOutTerms, { body: { currency, minimum, fee, businessDays: 3 } });
 const rowsOf = (file) => Papa.parse(file.toString(), { header: true, skipEmptyLines: true }).data;
-const batchRows = async (params) => rowsOf(await operator.call(api.getBatchFile, { params }));
+const batchRows = async (params) =>
+  rowsOf(await operator.call(consoleApi.getBatchFile, { params }));
 
 describe('a bank account', () => {
   const iban = { kind: 'iban', iban: ' iban: de89 3704-0044\u00a00532 0130 00' };
@@ -250,7 +252,7 @@ describe('batches', () => {
       body: { frozen: true, note: 'Fraud report' },
     });
     expect(await outcomeOf(decide(undecided, 'approve'))).toBe('cashout_owner_blocked');
-    expect(await operator.call(api.listExportable)).toContainEqual({
+    expect(await operator.call(consoleApi.listExportable)).toContainEqual({
       currency: 'DKK',
       count: 4,
       total: '100',

@@ -1,4 +1,5 @@
 import * as api from '@sycee/domain/api/cashout';
+import * as consoleApi from '@sycee/domain/api/cashout-console';
 import { HOUR, MINUTE } from '@sycee/domain/time';
 import { asCsvDownload } from '../files/write-table';
 import { limitRate } from '../http/rate-limit';
@@ -55,24 +56,28 @@ const userRoutes = [
 ];
 
 const operatorRoutes = [
-  route(api.listCashOutCases, (ctx, { query }) => readCases(ctx, query)),
-  route(api.decideCashOut, (ctx, { user, params, body }) => decide(ctx, user, params.id, body)),
-  route(api.settleCashOut, (ctx, { user, params, body }) => settle(ctx, user, params.id, body)),
+  route(consoleApi.listCashOutCases, (ctx, { query }) => readCases(ctx, query)),
+  route(consoleApi.decideCashOut, (ctx, { user, params, body }) =>
+    decide(ctx, user, params.id, body),
+  ),
+  route(consoleApi.settleCashOut, (ctx, { user, params, body }) =>
+    settle(ctx, user, params.id, body),
+  ),
 
-  route(api.listExportable, readExportable),
-  route(api.createBatch, (ctx, { user, claim, body }) =>
+  route(consoleApi.listExportable, readExportable),
+  route(consoleApi.createBatch, (ctx, { user, claim, body }) =>
     openBatch(ctx, user.id, claim, body.currency),
   ),
-  route(api.listBatches, (ctx, { query }) => readBatches(ctx, query)),
-  route(api.getBatch, (ctx, { params }) => readBatch(ctx, params.id)),
-  route(api.getBatchFile, async (ctx, { user, params, reply }) => {
+  route(consoleApi.listBatches, (ctx, { query }) => readBatches(ctx, query)),
+  route(consoleApi.getBatch, (ctx, { params }) => readBatch(ctx, params.id)),
+  route(consoleApi.getBatchFile, async (ctx, { user, params, reply }) => {
     const { reference, file } = await writeBatchFile(ctx, user.id, params.id);
     asCsvDownload(reply, reference);
     return file;
   }),
 
-  route(api.listCashOutTerms, listTerms),
-  route(api.setCashOutTerms, (ctx, { user, body }) => setTerms(ctx, user.id, body)),
+  route(consoleApi.listCashOutTerms, listTerms),
+  route(consoleApi.setCashOutTerms, (ctx, { user, body }) => setTerms(ctx, user.id, body)),
 ];
 
 export const cashoutFeature: Feature = {

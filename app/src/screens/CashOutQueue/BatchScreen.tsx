@@ -4,7 +4,7 @@ import {
   listBatches,
   listCashOutCases,
   settleCashOut,
-} from '@sycee/domain/api/cashout';
+} from '@sycee/domain/api/cashout-console';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import { Button } from '@/components/Button';

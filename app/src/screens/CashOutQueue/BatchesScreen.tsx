@@ -4,7 +4,7 @@ import {
   listBatches,
   listCashOutCases,
   listExportable,
-} from '@sycee/domain/api/cashout';
+} from '@sycee/domain/api/cashout-console';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';

@@ -1,10 +1,10 @@
+import { cashOutError } from '@sycee/domain/api/cashout';
 import {
   type CashOutCase,
-  cashOutError,
   decideCashOut,
   listCashOutCases,
   listExportable,
-} from '@sycee/domain/api/cashout';
+} from '@sycee/domain/api/cashout-console';
 import { useState } from 'react';
 import { Avatar } from '@/components/Avatar';
 import { Segmented } from '@/components/choices';

@@ -1,4 +1,4 @@
-import { listCashOutTerms } from '@sycee/domain/api/cashout';
+import { listCashOutTerms } from '@sycee/domain/api/cashout-console';
 import { CoinLogo } from '@/components/CoinLogo';
 import { QueueScreen } from '@/components/console/QueueScreen';
 import { Notice } from '@/components/Notice';

@@ -1,4 +1,4 @@
-import type { CashOutCase } from '@sycee/domain/api/cashout';
+import type { CashOutCase } from '@sycee/domain/api/cashout-console';
 import { AccountRow } from '@/components/console/AccountRow';
 import { Hero } from '@/components/Hero';
 import { Notice } from '@/components/Notice';

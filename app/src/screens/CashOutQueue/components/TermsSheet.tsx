@@ -1,11 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  type CashOutTerms,
-  cashOutTermsSchema,
-  getCashOutTerms,
-  listCashOutTerms,
-  setCashOutTerms,
-} from '@sycee/domain/api/cashout';
+import { type CashOutTerms, cashOutTermsSchema, getCashOutTerms } from '@sycee/domain/api/cashout';
+import { listCashOutTerms, setCashOutTerms } from '@sycee/domain/api/cashout-console';
 import { orRefusal, SyceeError } from '@sycee/domain/errors';
 import { currencyOf } from '@sycee/domain/money/currency';
 import { parseAmount } from '@sycee/domain/money/parse-amount';
