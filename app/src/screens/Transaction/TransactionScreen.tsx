@@ -13,6 +13,8 @@ import { OnChainStatus } from './components/OnChainStatus';
 import { Receipt } from './components/Receipt';
 import { WithdrawalStatus } from './components/WithdrawalStatus';
 
+const COUNT_BLOCKS_EVERY_MS = 5000;
+
 export function TransactionScreen({ params: { id, accountId = '' } }: ScreenProps<'Transaction'>) {
   const t = useWords(activityWords);
   const { back } = useNavigator();
@@ -20,7 +22,10 @@ export function TransactionScreen({ params: { id, accountId = '' } }: ScreenProp
   const own = useApi(
     getWalletTransaction,
     { params: { id, accountId } },
-    { enabled: Boolean(accountId) },
+    {
+      enabled: Boolean(accountId),
+      refetchInterval: ({ state }) => (state.data?.confirmations ? COUNT_BLOCKS_EVERY_MS : false),
+    },
   );
   return (
     <Screen title={t('transaction')} footer={<Button label={t('done')} onPress={back} />}>
