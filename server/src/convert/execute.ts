@@ -59,12 +59,12 @@ const commitConversion = onceBatched(async (tx, plans: Plan[]) => {
 });
 
 export async function executeQuote(ctx: Context, user: Customer, quoteId: string) {
-  const quote = fromQuoteId(ctx, user.id, quoteId);
+  const { deal, expiresAt } = fromQuoteId(ctx, user.id, quoteId);
   // The quote is its own idempotency key, in a namespace that no user's key can reach.
-  const claim = { key: `quote:${quote.id}`, fingerprint: '' };
+  const claim = { key: `quote:${deal.id}`, fingerprint: '' };
   return commitConversion(ctx, claim, async () => {
-    if (ctx.clock.now().getTime() >= quote.expiresAt) throw convertError('quote_expired');
-    if (quote.side === 'sell') await requireEnabledCurrency(ctx, quote.fiat);
-    return planOf(user, await requireActiveAsset(ctx, quote.asset), quote);
+    if (ctx.clock.now() >= expiresAt) throw convertError('quote_expired');
+    if (deal.side === 'sell') await requireEnabledCurrency(ctx, deal.fiat);
+    return planOf(user, await requireActiveAsset(ctx, deal.asset), deal);
   });
 }

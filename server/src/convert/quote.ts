@@ -5,7 +5,7 @@ import {
   type QuoteRequest,
 } from '@sycee/domain/api/convert';
 import { priceError } from '@sycee/domain/api/prices';
-import { priceDeal, cashValue } from '@sycee/domain/convert/deal';
+import { cashValue, priceDeal } from '@sycee/domain/convert/deal';
 import type { ConvertPolicy } from '@sycee/domain/convert/policy';
 import { crossRate, quotedRate, RATE_ONE } from '@sycee/domain/convert/rates';
 import type { Asset } from '@sycee/domain/money/asset';
@@ -44,8 +44,7 @@ async function pricedCurrency(ctx: Context, code: string) {
   const perDollar = crossRate(RATE_ONE, price.mid);
   const fromCents = (cents: number | bigint) =>
     atRate(BigInt(cents), USD_DECIMALS, perDollar, currency.decimals, 'down');
-  const write = (cents: number | bigint) =>
-    toDecimal(fromCents(cents), currency.decimals);
+  const write = (cents: number | bigint) => toDecimal(fromCents(cents), currency.decimals);
   return { currency, price, fromCents, write };
 }
 type PricedCurrency = Awaited<ReturnType<typeof pricedCurrency>>;
@@ -117,12 +116,12 @@ export async function quoteConversion(
   ]);
   const limitLeft = limitLeftOf(user, policy, standing.tallies) - deal.usdCents;
   return {
-    ...viewOf(deal, asset),
-    quoteId: toQuoteId(ctx, { ...deal, userId: user.id, expiresAt: expiresAt.getTime() }),
+    quoteId: toQuoteId(ctx, user.id, deal, expiresAt),
     expiresAt: expiresAt.toISOString(),
     validForMs: QUOTE_LIFE_MS,
     limitLeft: cash.write(greatest(0n, limitLeft)),
     obstacle: obstacleTo(plan, standing)?.refusal ?? null,
+    ...viewOf(deal, asset),
   };
 }
 
