@@ -1,5 +1,6 @@
 import { HOUR } from '@sycee/domain/time';
 import { idempotencyMigration } from '../http/idempotency';
+import { outboundSettings } from '../http/outbound';
 import { forgetEndedWindows, rateLimitMigration } from '../http/rate-limit';
 import { statusRoutes } from '../http/status-routes';
 import { mailJob } from '../mail/queue-mail';
@@ -9,7 +10,7 @@ import { serverSettings } from './server-settings';
 export const platformFeature: Feature = {
   name: 'platform',
   migrations: { '0001_idempotency': idempotencyMigration, '0002_rate_limits': rateLimitMigration },
-  settings: [serverSettings],
+  settings: [serverSettings, outboundSettings],
   routes: statusRoutes,
   jobs: [mailJob],
   loops: () => [{ name: 'rate-limits.forget', everyMs: HOUR, run: forgetEndedWindows }],
