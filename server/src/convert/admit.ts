@@ -1,6 +1,6 @@
 import { convertError } from '@sycee/domain/api/convert';
 import { ledgerError } from '@sycee/domain/api/ledger';
-import { legsOf, cashValue } from '@sycee/domain/convert/deal';
+import { cashValue, legsOf } from '@sycee/domain/convert/deal';
 import type { ConvertPolicy } from '@sycee/domain/convert/policy';
 import type { SyceeError } from '@sycee/domain/errors';
 import type { Denomination } from '@sycee/domain/money/asset';
@@ -26,6 +26,20 @@ export interface Plan {
 }
 
 /** Each side goes through the house's reserve, so every move is in one asset. */
+export function createExchangeMoves(
+  userId: string,
+  pay: Money,
+  receive: Money,
+  fee: Money,
+): Move[] {
+  const [paid, received] = [pay.asset.id, receive.asset.id];
+  return [
+    { from: userAccount(userId, paid), to: reserveAccount(paid), amount: pay.amount },
+    { from: reserveAccount(received), to: userAccount(userId, received), amount: receive.amount },
+    { from: reserveAccount(fee.asset.id), to: feeAccount(fee.asset.id), amount: fee.amount },
+  ];
+}
+
 export function planOf(user: Customer, asset: Denomination, deal: DealRecord): Plan {
   const currency = currencyOf(deal.fiat);
   const money = {
@@ -34,16 +48,10 @@ export function planOf(user: Customer, asset: Denomination, deal: DealRecord): P
   };
   const legs = legsOf(deal.side);
   const [pay, receive] = [money[legs.pay], money[legs.receive]];
-  const [paid, received] = [pay.asset.id, receive.asset.id];
-  const moves: Move[] = [
-    { from: userAccount(user.id, paid), to: reserveAccount(paid), amount: pay.amount },
-    { from: reserveAccount(received), to: userAccount(user.id, received), amount: receive.amount },
-    { from: reserveAccount(deal.fiat), to: feeAccount(deal.fiat), amount: deal.fee },
-  ];
   const posting: Posting = {
     kind: `convert.${deal.side}`,
     reference: deal.id,
-    moves,
+    moves: createExchangeMoves(user.id, pay, receive, { asset: currency, amount: deal.fee }),
     activity: [
       {
         id: deal.id,
@@ -86,6 +94,15 @@ export interface Standing {
   balanceOf(account: Account): bigint;
 }
 
+/** Whether the deal would take the house's net position in its asset past the daily cap. */
+export function exceedsPositionCap(
+  { side, asset, usdCents }: Pick<DealRecord, 'side' | 'asset' | 'usdCents'>,
+  { policy, tallies }: Pick<Standing, 'policy' | 'tallies'>,
+): boolean {
+  const position = tallies.get(positionKey(asset)) ?? 0n;
+  return (side === 'sell' ? position : -position) + usdCents > policy.positionCap;
+}
+
 /** The one judge of a conversion: a quote asks it unlocked, and the conversion under its locks. */
 export function obstacleTo(plan: Plan, standing: Standing): SyceeError | undefined {
   const { user, deal, asset, pay, receive } = plan;
@@ -99,8 +116,7 @@ export function obstacleTo(plan: Plan, standing: Standing): SyceeError | undefin
     const left = inDealCash(deal, limitLeft);
     return convertError('convert_limit_reached', { left, fiat: deal.fiat });
   }
-  const position = tallies.get(positionKey(deal.asset)) ?? 0n;
-  if ((sells ? position : -position) + deal.usdCents > policy.positionCap) {
+  if (exceedsPositionCap(deal, standing)) {
     return convertError('convert_position_capped', { symbol: asset.symbol });
   }
   if (balanceOf(reserveAccount(receive.asset.id)) < receive.amount + (sells ? deal.fee : 0n)) {

@@ -7,7 +7,7 @@ import {
 import { priceError } from '@sycee/domain/api/prices';
 import { cashValue, priceDeal } from '@sycee/domain/convert/deal';
 import type { ConvertPolicy } from '@sycee/domain/convert/policy';
-import { crossRate, quotedRate, RATE_ONE } from '@sycee/domain/convert/rates';
+import { crossRate, RATE_ONE } from '@sycee/domain/convert/rates';
 import type { Asset } from '@sycee/domain/money/asset';
 import { currencyOf } from '@sycee/domain/money/currency';
 import { parsePositiveAmount } from '@sycee/domain/money/parse-amount';
@@ -34,6 +34,7 @@ import {
 import { convertPolicy } from './policy';
 import { toQuoteId } from './quote-id';
 import { viewOf } from './receipts';
+import { selectRate } from './select-rate';
 import type { DealRecord } from './tables';
 import { readTallies, turnoverKey } from './tallies';
 
@@ -57,11 +58,7 @@ async function strikeDeal(
   const { currency } = cash;
   const units = parsePositiveAmount(amount, (amountIn === 'asset' ? asset : currency).decimals);
   const coin = await requireUsdPrice(ctx, asset);
-  // Where sound sources differ one may be lagging, so the user gets the less favourable.
-  const rate =
-    side === 'sell'
-      ? quotedRate(crossRate(coin.low, cash.price.high), 'down')
-      : quotedRate(crossRate(coin.high, cash.price.low), 'up');
+  const rate = selectRate(side, coin, cash.price);
   if (rate === 0n) throw priceError('price_unavailable', { symbol: asset.symbol });
 
   const { feeBasisPoints, minimum } = policy;

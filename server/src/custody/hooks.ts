@@ -39,7 +39,12 @@ export interface Credit {
 export interface DepositReceiver {
   purpose: string;
   seen?(tx: Tx, deposits: Deposit[]): Promise<void>;
-  /** Replaced, or reorganised away, before it was final. */
+  /**
+   * The id of the user who is credited for `ownerId`. With this method, a deposit from a screened
+   * address is held for review as that user's case.
+   */
+  getBeneficiaryId?(ctx: Context, ownerId: string): Promise<string>;
+  /** Replaced or reorganised away before it was final, or rejected in review. */
   dropped?(tx: Tx, deposits: Deposit[]): Promise<void>;
   /** Says where each deposit is posted, in order. The money has arrived, so it never refuses. */
   final(tx: Tx, deposits: Deposit[]): Promise<Credit[]>;

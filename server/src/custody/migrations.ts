@@ -30,6 +30,7 @@ export const custodyMigrations = {
       logged numeric(78, 0) not null,
       amount numeric(78, 0) not null,
       sender text,
+      beneficiary_id uuid,
       consumes text[] not null,
       height bigint,
       status text not null,

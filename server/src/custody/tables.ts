@@ -21,6 +21,8 @@ interface DepositsTable extends AddressOwner {
   logged: bigint;
   amount: bigint;
   sender: string | null;
+  /** The user whose case it is, once it is held for review. */
+  beneficiaryId: string | null;
   /** Kept while it is in the mempool, to notice a replacement. */
   consumes: string[];
   /** Null while it is in no block. */

@@ -17,7 +17,7 @@ import { readHalts } from './incidents';
 import { requireWithinDailyLimit } from './limits';
 import { quotePayoutFee } from './payout-fee';
 import { refund } from './payout-steps';
-import { startPayout } from './payouts';
+import { type PayoutOrder, startPayout } from './payouts';
 import type { Payout } from './tables';
 
 const QUOTES_PER_MINUTE = 300;
@@ -29,7 +29,8 @@ interface Request {
   to: string;
 }
 
-async function termsOf(ctx: Context, user: User, request: Request) {
+/** Queries the chain node, so call it before opening a transaction. */
+export async function getWithdrawalTerms(ctx: Context, user: User, request: Request) {
   await limitRate(ctx, { key: `withdraw:${user.id}`, max: QUOTES_PER_MINUTE, perMs: MINUTE });
   const network = await requireNetwork(ctx, request.asset, request.chain);
   const fee = await quotePayoutFee(ctx, network, request.to);
@@ -42,7 +43,7 @@ export async function quoteFor(
   user: User,
   request: Request,
 ): Promise<WithdrawalQuote> {
-  const { network, fee, isOwn } = await termsOf(ctx, user, request);
+  const { network, fee, isOwn } = await getWithdrawalTerms(ctx, user, request);
   const { id, decimals } = network.asset;
   const balance = await readBalance(ctx, userAccount(user.id, id));
   const left = greatest(0n, balance - (fee.asset.id === id ? fee.amount : 0n));
@@ -58,42 +59,50 @@ export async function quoteFor(
   };
 }
 
-export async function withdraw(
-  ctx: Context,
+type WithdrawalRequest = Request & { amount: string; maxFee: string };
+
+/** Checks `request` against the quoted `terms` and the user's limits, then starts the payout. */
+export async function startWithdrawal(
+  tx: Tx,
   user: User,
-  claim: Claim,
-  request: Request & { amount: string; maxFee: string },
+  { network, fee, isOwn }: Awaited<ReturnType<typeof getWithdrawalTerms>>,
+  request: Pick<WithdrawalRequest, 'amount' | 'maxFee'> &
+    Pick<PayoutOrder, 'purpose' | 'reference'>,
 ) {
+  if (isOwn) throw custodyError('withdrawal_to_self');
+  const { asset } = network;
+  const amount = toLedgerUnits(network, parsePositiveAmount(request.amount, network.decimals));
+  const maxFee = parseAmount(request.maxFee, fee.asset.decimals);
+  const charged = { asset: fee.asset, amount: least(maxFee, fee.amount) };
+  const details = { fee: toDecimal(fee.amount, fee.asset.decimals), symbol: fee.asset.symbol };
+  if (maxFee < fee.floor) throw custodyError('withdrawal_fee_changed', details);
+  const feeAccount = userAccount(user.id, fee.asset.id);
+  if (fee.asset.id !== asset.id && charged.amount > (await readBalance(tx, feeAccount))) {
+    throw custodyError('withdrawal_fee_short', details);
+  }
+  const from = userAccount(user.id, asset.id);
+  if (amount > (await readBalance(tx, from))) throw ledgerError('insufficient_funds');
+  if (!fee.payee) await requireWithinDailyLimit(tx, user, { asset, amount });
+  return startPayout(tx, {
+    purpose: request.purpose,
+    reference: request.reference,
+    user,
+    from,
+    network,
+    to: fee.address,
+    amount,
+    fee: charged,
+  });
+}
+
+export async function withdraw(ctx: Context, user: User, claim: Claim, request: WithdrawalRequest) {
   // The node is asked outside the transaction, and its answer only read inside: a repeat of a
   // withdrawal that was accepted must get that answer, whatever the node says now.
-  const terms = termsOf(ctx, user, request);
+  const terms = getWithdrawalTerms(ctx, user, request);
   await Promise.allSettled([terms]);
   return once(ctx, claim, async (tx) => {
-    const { network, fee, isOwn } = await terms;
-    if (isOwn) throw custodyError('withdrawal_to_self');
-    const { asset } = network;
-    const amount = toLedgerUnits(network, parsePositiveAmount(request.amount, network.decimals));
-    const maxFee = parseAmount(request.maxFee, fee.asset.decimals);
-    const charged = { asset: fee.asset, amount: least(maxFee, fee.amount) };
-    const details = { fee: toDecimal(fee.amount, fee.asset.decimals), symbol: fee.asset.symbol };
-    if (maxFee < fee.floor) throw custodyError('withdrawal_fee_changed', details);
-    const feeAccount = userAccount(user.id, fee.asset.id);
-    if (fee.asset.id !== asset.id && charged.amount > (await readBalance(tx, feeAccount))) {
-      throw custodyError('withdrawal_fee_short', details);
-    }
-    const from = userAccount(user.id, asset.id);
-    if (amount > (await readBalance(tx, from))) throw ledgerError('insufficient_funds');
-    if (!fee.payee) await requireWithinDailyLimit(tx, user, { asset, amount });
-    const { id } = await startPayout(tx, {
-      purpose: 'withdrawal',
-      reference: user.id,
-      user,
-      from,
-      network,
-      to: fee.address,
-      amount,
-      fee: charged,
-    });
+    const withdrawal = { ...request, purpose: 'withdrawal', reference: user.id };
+    const { id } = await startWithdrawal(tx, user, await terms, withdrawal);
     return { transactionId: id };
   });
 }

@@ -12,7 +12,7 @@ import { audit } from '../../operator/audit';
 import { refuseOwnCase, requireNoteToReject } from '../../operator/cases';
 import { USD_DECIMALS, usdValue } from '../../prices/sound-prices';
 import type { Context, Tx } from '../../runtime/context';
-import { showDeposits, updateDeposits } from '../deposits/announce';
+import { announce, updateDeposits } from '../deposits/announce';
 import { creditDeposits } from '../deposits/credit';
 import { sendLoopName } from '../loop-names';
 import { refund } from '../payout-steps';
@@ -31,7 +31,7 @@ export const casesInReview = ({ db }: Context) =>
         review_reason as reason, hits, created_at
       from custody_payouts where status = 'review'
       union all
-      select id, 'deposit', owner_id::uuid, asset, chain, amount, sender, 'screening', hits, seen_at
+      select id, 'deposit', beneficiary_id, asset, chain, amount, sender, 'screening', hits, seen_at
       from custody_deposits where status = 'review')`.as('cases'),
   );
 
@@ -90,7 +90,7 @@ async function decideDeposit(tx: Tx, found: Case, { decision }: Decision) {
     .execute();
   const networks = await networksOn(tx, requireCustodyChain(tx, found.chain));
   if (decision === 'approve') await creditDeposits(tx, networks, networks.of(found.asset), rows);
-  else await showDeposits(tx, networks, rows, 'failed');
+  else await announce(tx, networks, rows, 'dropped');
   return rows.length > 0;
 }
 

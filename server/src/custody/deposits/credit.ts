@@ -60,12 +60,16 @@ export async function creditDeposits(
   wakeLoop(tx, sendLoopName(chain));
 }
 
-async function holdScreened(tx: Tx, rows: DepositRow[]): Promise<DepositRow[]> {
+async function holdScreened(tx: Tx, purpose: string, rows: DepositRow[]): Promise<DepositRow[]> {
+  const { getBeneficiaryId } = receiverOf(tx, purpose);
+  if (!getBeneficiaryId) return rows;
   const listed = await screenAddresses(tx, [...new Set(rows.flatMap((row) => row.sender ?? []))]);
-  for (const [sender, hits] of listed) {
-    const held = rows.filter((row) => row.sender === sender);
-    await updateDeposits(tx, held)
-      .set({ status: 'review', hits: JSON.stringify(hits) })
+  for (const row of rows) {
+    const hits = row.sender && listed.get(row.sender);
+    if (!hits) continue;
+    const beneficiaryId = await getBeneficiaryId(tx, row.ownerId);
+    await updateDeposits(tx, [row])
+      .set({ status: 'review', hits: JSON.stringify(hits), beneficiaryId })
       .execute();
   }
   return rows.filter(({ sender }) => !sender || !listed.has(sender));
@@ -126,7 +130,8 @@ export async function creditFinalDeposits(treasury: Treasury, finalHeight: numbe
         const amount = toDecimal(row.amount, network.asset.decimals);
         await updateActivity(tx, [row.id], { amount });
       }
-      if (purpose === USER) ready = await reachMinimum(tx, network, await holdScreened(tx, ready));
+      ready = await holdScreened(tx, purpose, ready);
+      if (purpose === USER) ready = await reachMinimum(tx, network, ready);
       await creditDeposits(tx, networks, network, ready);
     });
   }

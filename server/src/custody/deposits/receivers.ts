@@ -17,6 +17,7 @@ const insideReceipt = ({ id, ownerId, asset, amount, payer }: Deposit): Activity
 
 const userReceiver: DepositReceiver = {
   purpose: USER,
+  getBeneficiaryId: async (_ctx, ownerId) => ownerId,
   final: async (_tx, deposits) =>
     deposits.map((deposit) => ({
       to: userAccount(deposit.ownerId, deposit.asset.id),
