@@ -12,6 +12,16 @@ export const custodyWords = defineWords('custodyConsole', {
   screening: ['On a list', '命中名单'],
   large: ['Large', '大额'],
   unpriced: ['No price', '无价格'],
+  failing: ['Failed before', '曾经失败'],
+  repeat: ['Maybe paid', '可能已付'],
+  failingText: [
+    'A withdrawal from this account, or to this address, failed on chain in the last 24 hours. The reserve pays the gas of each failure.',
+    '该账户或该收款地址 24 小时内有提币在链上失败。每次失败的网络费都由储备金承担。',
+  ],
+  repeatText: [
+    'The database was missing a payment to this address. Check that it was not this one.',
+    '数据库曾缺少一笔转往该地址的付款记录，请确认那不是本笔提币。',
+  ],
   largeText: [
     'With this, the account’s withdrawals of the last 24 hours pass the review threshold.',
     '加上这一笔，该账户 24 小时内的提币总额已超过审核门槛。',
@@ -103,6 +113,10 @@ export const custodyWords = defineWords('custodyConsole', {
     '储备金缺少该链的原生币，无法支付网络费。',
   ],
   feeStall: ['The network fee is above its safety limit.', '网络费高于安全上限。'],
+  unminedStall: [
+    'The network has not mined it. The server’s log has the node’s answer.',
+    '网络迟迟未确认，节点的回复见服务器日志。',
+  ],
   fund: ['Deposit to the reserve', '充值储备金'],
   reserveAddress: ['Reserve address on {{chain}}', '{{chain}} 储备金地址'],
   fundText: [

@@ -27,7 +27,7 @@ export const custodyConsoleError = defineErrors({
 const idPageQuery = pageQuery.extend({ cursor: z.uuid().optional() });
 const assetParams = z.object({ id: assetId });
 
-export const reviewReasonSchema = z.enum(['screening', 'large', 'unpriced']);
+export const reviewReasonSchema = z.enum(['screening', 'large', 'unpriced', 'failing', 'repeat']);
 export type ReviewReason = z.infer<typeof reviewReasonSchema>;
 
 export const reviewSchema = z.object({
@@ -98,7 +98,7 @@ export const assetBooksSchema = assetSchema.extend({
   fees: decimalText,
   /** An open incident stops its withdrawals. */
   halted: z.boolean(),
-  /** Withdrawals that wait for funds, gas or a lower network fee. */
+  /** The count of withdrawals that have a `stallSchema` cause. */
   stalled: z.number(),
 });
 export type AssetBooks = z.infer<typeof assetBooksSchema>;
@@ -114,7 +114,7 @@ export const listAssetBooks = endpoint({
   }),
 });
 
-export const stallSchema = z.enum(['funds', 'gas', 'fee']);
+export const stallSchema = z.enum(['funds', 'gas', 'fee', 'unmined']);
 export type Stall = z.infer<typeof stallSchema>;
 
 export const chainHoldingsSchema = z.object({

@@ -9,6 +9,7 @@ import { readBalance, readTotals } from '../ledger/balances';
 import type { Context } from '../runtime/context';
 import { coldAddressesOf } from './addresses';
 import { openSends, sendsOn } from './sends/queries';
+import type { Send } from './tables';
 import type { Treasury } from './treasury';
 
 /** By the scheduled check and the console. `npm run reconcile` reads every address. */
@@ -39,6 +40,13 @@ export interface Holdings {
   isCurrent: boolean;
 }
 
+/** For a `found` send, only credits to custody addresses count. Its outflow is a shortfall. */
+function getAmountInTransit({ kind, effect, ...send }: Send, asset: string): bigint {
+  if (kind !== 'found') return send.asset === asset ? send.amount : 0n;
+  const changes = effect?.changes.filter((change) => change.asset === asset) ?? [];
+  return sum(changes.map(({ amount }) => greatest(0n, BigInt(amount))));
+}
+
 /** Starts counting the sends that are unbooked at any time from now until the count is asked for. */
 async function watchSends({ ctx, chain }: Treasury, { asset, contract }: Network) {
   const { last } = await ctx.db
@@ -53,7 +61,7 @@ async function watchSends({ ctx, chain }: Treasury, { asset, contract }: Network
       .execute();
     return sum(
       sends.flatMap((send) => [
-        send.asset === asset.id ? send.amount : 0n,
+        getAmountInTransit(send, asset.id),
         contract ? 0n : greatest(send.gasHeld, BigInt(send.effect?.fee ?? 0)),
       ]),
     );

@@ -1,5 +1,10 @@
 import { listNetworks } from '@sycee/domain/api/custody';
-import { closeIncident, listIncidents, setAssetLimits } from '@sycee/domain/api/custody-console';
+import {
+  closeIncident,
+  listIncidents,
+  listReviews,
+  setAssetLimits,
+} from '@sycee/domain/api/custody-console';
 import { transferCall } from '@sycee/domain/evm/calls';
 import { hexlify, parseEther, Transaction, toQuantity, Wallet } from 'ethers';
 import { afterEach, beforeAll, expect, test, vi } from 'vitest';
@@ -10,7 +15,10 @@ import type { TestUser } from '../../../dev/world/test-user';
 import { testWorld } from '../../../dev/world/test-world';
 import { requireNetwork } from '../assets/networks';
 import { nodeOf } from '../chains/chain-nodes';
+import { transact } from '../db/transact';
+import { reserveAccount } from '../ledger/accounts';
 import { hotAddressOf, signingKeysOf } from './addresses';
+import { startPayout } from './payouts';
 
 const chain = 'ethereum';
 const coldKey = new Wallet(`0x${'c0'.repeat(32)}`);
@@ -46,6 +54,11 @@ afterEach(async () => {
   expect(await holdingsOf(world, 'eth', chain)).toMatchObject({ surplus: '0' });
 });
 
+async function getHotWallet() {
+  const keyOf = await signingKeysOf(world.ctx, local().chain, [hot()]);
+  return new Wallet(hexlify(keyOf(hot())));
+}
+
 async function sendUsdt(key: Wallet, to: string, units: bigint) {
   const { contract } = await requireNetwork(world.ctx, 'usdt', chain);
   const signer = key.connect(local().provider);
@@ -75,8 +88,7 @@ test('an unknown spend pauses its asset, and the withdrawal whose nonce it took 
   vi.spyOn(nodeOf(world.ctx, chain), 'broadcast').mockResolvedValueOnce();
   await runCustody(world, chain);
 
-  const keyOf = await signingKeysOf(world.ctx, local().chain, [hot()]);
-  await sendUsdt(new Wallet(hexlify(keyOf(hot()))), to, 250_000_000n);
+  await sendUsdt(await getHotWallet(), to, 250_000_000n);
   await runCustody(world, chain);
   expect([await paused(), (await state()).status]).toEqual([['usdt'], 'sent']);
   await settle();
@@ -93,6 +105,38 @@ test('an unknown spend pauses its asset, and the withdrawal whose nonce it took 
   await expect.poll(mails).toEqual(['USDT withdrawals are paused']);
   await worker.stop();
   await closeAll();
+});
+
+/** Sends 40 USDT with no database record, then starts a payout of `amount` to the same address. */
+async function replayPayout(amount: string) {
+  const user = await world.signUp();
+  const network = await requireNetwork(world.ctx, 'usdt', chain);
+  const recipient = await newRecipient(world, chain);
+  const to = recipient.address;
+  await sendUsdt(await getHotWallet(), to, 40_000_000n);
+  await settle();
+  const order = { purpose: 'replay', reference: to, user, from: reserveAccount('usdt'), network };
+  await transact(world.ctx, (tx) => startPayout(tx, { ...order, to, amount: parseEther(amount) }));
+  await settle();
+  return recipient;
+}
+
+test('a payout that is recreated after its transaction was scanned is not paid again', async () => {
+  const { payments } = await replayPayout('40');
+  expect(await incidents()).toMatchObject([{ amount: '0' }]);
+  await closeAll();
+  await settle();
+  expect(await payments('usdt')).toEqual(['40']);
+});
+
+test('a payout that is recreated with another amount goes to review', async () => {
+  const { payments } = await replayPayout('41');
+  await closeAll();
+  await settle();
+  expect(await payments('usdt')).toEqual(['40']);
+  expect((await operator.call(listReviews, { query: {} })).items).toMatchObject([
+    { amount: '41', reason: 'repeat' },
+  ]);
 });
 
 test('the scheduled check pauses an asset that is short', async () => {

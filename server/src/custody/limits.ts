@@ -57,6 +57,19 @@ export async function requireWithinDailyLimit(tx: Tx, user: Caller['user'], mone
   }
 }
 
+/** A mined revert is refunded with its fee, so unreviewed repeats would drain the gas reserve. */
+async function hasRecentRevert(tx: Tx, userId: string, to: string): Promise<boolean> {
+  const revertedPayout = await tx.db
+    .selectFrom('custodyPayouts as payout')
+    .innerJoin('custodySends', 'payoutId', 'payout.id')
+    .select('payout.id')
+    .where('refundReason', '=', 'reverted')
+    .where('createdAt', '>', fromNow(tx, -DAY))
+    .where((where) => where.or({ userId, 'payout.recipient': to }))
+    .executeTakeFirst();
+  return revertedPayout !== undefined;
+}
+
 /** Whether a payout waits for an operator. Several small ones count as one large one. */
 export async function assess(tx: Tx, userId: string, money: Money, to: string) {
   const hits = [...(await screenAddress(tx, to)), ...(await screenUser(tx, userId))];
@@ -66,6 +79,7 @@ export async function assess(tx: Tx, userId: string, money: Money, to: string) {
   const causes: [ReviewReason, boolean][] = [
     ['screening', hits.length > 0],
     ['large', sent + (value ?? 0n) > cents(reviewAbove)],
+    ['failing', await hasRecentRevert(tx, userId, to)],
     ['unpriced', value === null && !itemOf(money.asset.id)],
   ];
   const reviewReason = causes.find(([, applies]) => applies)?.[0] ?? null;

@@ -12,6 +12,7 @@ import { safeToSignSince } from './origin';
 import { auditChain } from './reconcile';
 import { openOutbox } from './sends/outbox';
 import { payQueued } from './sends/pay-out';
+import { matchReplayedPayouts } from './sends/replayed';
 import { resendDue } from './sends/resend';
 import { settleFinalSends } from './sends/settle';
 import { sweepDue } from './sends/sweep';
@@ -27,6 +28,7 @@ async function settle(treasury: Treasury): Promise<void> {
   await runEach(
     () => creditFinalDeposits(treasury, position.finalHeight),
     () => settleFinalSends(treasury, position.finalHeight),
+    () => matchReplayedPayouts(treasury),
     () => showConfirmations(ctx, networks, position),
   );
 }

@@ -93,6 +93,7 @@ export const custodyMigrations = {
       created_at timestamptz not null
     );
     create index on custody_payouts (user_id, created_at);
+    create index on custody_payouts (created_at) where refund_reason = 'reverted';
     create index on custody_payouts (status, chain, id) where status in ('review', 'queued', 'sent');
 
     create table custody_sends (

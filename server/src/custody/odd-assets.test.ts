@@ -126,6 +126,28 @@ test('a token that answers false is refunded, whether the dry run or the block s
   expect(await holdingsOf(world, 'eth', chain)).toMatchObject({ surplus: '0' });
 });
 
+test('after a mined revert, the next withdrawal of that account goes to review', async () => {
+  const user = await world.signUp();
+  await world.credit(user, 'eth', '1');
+  const request = { asset: 'eth', chain, amount: '0.1' };
+  const { address: revertingAddress } = await newRecipient(world, chain);
+  const reverted = await withdrawTo(user, { ...request, to: revertingAddress });
+  vi.spyOn(nodeOf(world.ctx, chain), 'broadcast').mockRejectedValueOnce(new Error('timed out'));
+  await runCustody(world, chain);
+  // 0xfe is the INVALID opcode.
+  await local().provider.send('anvil_setCode', [revertingAddress, '0xfe']);
+  world.clock.advance(MINUTE);
+  await settle();
+  expect(await reverted.state()).toMatchObject({ refundReason: 'reverted' });
+
+  const { address: to } = await newRecipient(world, chain);
+  const { id } = await withdrawTo(user, { ...request, to });
+  expect((await operator.call(listReviews, { query: {} })).items).toMatchObject([
+    { id, reason: 'failing' },
+  ]);
+  await decide(id, 'reject');
+});
+
 test('an ERC-721 item is deposited, and withdrawn for a fee in the coin', async () => {
   const { user, address } = await depositor();
   const contract = await odd.deployCollection(local(), { name: 'Lanterns', symbol: 'LAN' });

@@ -1,4 +1,5 @@
 import { listPendingDeposits } from '@sycee/domain/api/custody';
+import { getAssetHoldings } from '@sycee/domain/api/custody-console';
 import { getTransaction, listTransactions } from '@sycee/domain/api/ledger';
 import { HOUR, MINUTE } from '@sycee/domain/time';
 import { parseUnits, toQuantity } from 'ethers';
@@ -64,6 +65,19 @@ test('ethereum: a withdrawal that the market has left behind is bumped, and paid
   await mineUntilIdle(world, 'ethereum');
   expect(await hash()).not.toBe(firstHash);
   expect(await paid()).toEqual(['0.3']);
+});
+
+test('ethereum: a withdrawal is reported as stalled while it is unmined for over an hour', async () => {
+  const operator = await world.signUp({ role: 'operator' });
+  const readStalls = async () =>
+    (await operator.call(getAssetHoldings, { params: { id: 'eth' } })).chains[0].stalled;
+  await leaveWaiting('ethereum', '0.1');
+  await anHourLater('ethereum');
+  expect(await readStalls()).toEqual([]);
+  await anHourLater('ethereum');
+  expect(await readStalls()).toEqual([{ cause: 'unmined', count: 1, amount: '0.1' }]);
+  await mineUntilIdle(world, 'ethereum');
+  expect(await readStalls()).toEqual([]);
 });
 
 test('ethereum: a stuck sweep of the coin pays its higher fee out of what it moves', async () => {

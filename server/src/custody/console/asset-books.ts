@@ -21,7 +21,7 @@ export const readStalls = ({ db }: Context) =>
     .selectFrom('custodyPayouts')
     .select(['asset', 'chain', 'stall as cause'])
     .select([sql<number>`count(*)`.as('count'), sql<bigint>`sum(amount)`.as('amount')])
-    .where('status', '=', 'queued')
+    .where('status', 'in', ['queued', 'sent'])
     .where('stall', 'is not', null)
     .groupBy(['asset', 'chain', 'stall'])
     .$narrowType<{ cause: NotNull }>()

@@ -1,6 +1,6 @@
 import { SyceeError } from '@sycee/domain/errors';
 import { greatest } from '@sycee/domain/money/units';
-import { MINUTE, SECOND } from '@sycee/domain/time';
+import { HOUR, MINUTE, SECOND } from '@sycee/domain/time';
 import { fromNow } from '../../runtime/context';
 import { eachInTurn } from '../each-in-turn';
 import { markSent } from '../payout-steps';
@@ -8,7 +8,9 @@ import type { Send } from '../tables';
 import type { Outbox } from './outbox';
 import { sendsOn } from './queries';
 
-const PATIENCE_BLOCKS = 3;
+const BUMP_TIMEOUT_BLOCKS = 3;
+/** A payout that is still unmined this long after its bump timeout is reported as stalled. */
+const STALL_TIMEOUT_MS = HOUR;
 
 async function resend(outbox: Outbox, send: Send): Promise<void> {
   const { ctx, chain, rail } = outbox;
@@ -24,8 +26,17 @@ async function resend(outbox: Outbox, send: Send): Promise<void> {
   );
   if (!last?.signed) return;
 
-  const patience = Math.max(MINUTE, PATIENCE_BLOCKS * chain.blockSeconds * SECOND);
-  const isOverdue = !send.settled && last.createdAt <= fromNow(ctx, -patience);
+  const bumpTimeoutMs = Math.max(MINUTE, BUMP_TIMEOUT_BLOCKS * chain.blockSeconds * SECOND);
+  const stallCutoff = fromNow(ctx, -bumpTimeoutMs - STALL_TIMEOUT_MS);
+  if (send.payoutId && attempts.some(({ createdAt }) => createdAt <= stallCutoff)) {
+    await ctx.db
+      .updateTable('custodyPayouts')
+      .set({ stall: 'unmined' })
+      .where('id', '=', send.payoutId)
+      .where('status', '=', 'sent')
+      .execute();
+  }
+  const isOverdue = !send.settled && last.createdAt <= fromNow(ctx, -bumpTimeoutMs);
   try {
     const higher = isOverdue && (await rail.outbid(send, last.signed));
     if (higher) {

@@ -1,0 +1,111 @@
+import { MINUTE } from '@sycee/domain/time';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { type Fault, startFaultyNode } from '../../../dev/chains/evm/faulty-node';
+import { holdingsOf, mineUntilIdle, newRecipient, withdrawTo } from '../../../dev/custody/checks';
+import { depositAll, gasPayments } from '../../../dev/custody/faucet';
+import { testWorld } from '../../../dev/world/test-world';
+import { nodeSetting } from '../chains/settings';
+
+const ROUTES = [
+  { chain: 'ethereum', asset: 'usdt', amount: '25' },
+  { chain: 'bitcoin', asset: 'btc', amount: '0.001' },
+  { chain: 'tron', asset: 'trx', amount: '25' },
+];
+const world = testWorld({ chains: ROUTES.map(({ chain }) => chain), env: { ROLE: 'api' } });
+beforeAll(() =>
+  depositAll(world, [...gasPayments(world), ['reserve', 'usdt', '1000', 'ethereum']]),
+);
+
+/** Requests one withdrawal for each entry of `ROUTES`. */
+async function requestWithdrawals() {
+  const user = await world.signUp();
+  const withdrawals = await Promise.all(
+    ROUTES.map(async (route) => {
+      await world.credit(user, route.asset, '100');
+      const { address: to, payments } = await newRecipient(world, route.chain);
+      const { state } = await withdrawTo(user, { ...route, to });
+      return { ...route, payments, state, expectedBalance: await user.balance(route.asset) };
+    }),
+  );
+  const readStatuses = () =>
+    Promise.all(withdrawals.map(async ({ state }) => (await state()).status));
+  return { user, withdrawals, readStatuses };
+}
+
+/** Blocks a worker at one step of a withdrawal, so that the test can kill it there. */
+interface Breakpoint {
+  /** Settings that the worker needs in order to hit the breakpoint. */
+  env?: Record<string, string>;
+  /** True once the worker is blocked on every chain of `ROUTES`. */
+  isHit(): Promise<boolean>;
+  release?(): Promise<unknown>;
+}
+
+async function blockBroadcasts(fault: Fault): Promise<Breakpoint> {
+  const blockedChains = new Set<string>();
+  const env: Record<string, string> = {};
+  for (const { chain, url } of world.chains) {
+    const node = await startFaultyNode(url);
+    onTestFinished(node.stop);
+    env[nodeSetting(chain)] = node.url;
+    node.fail((method) => {
+      if (!/sendRawTransaction|broadcasthex/i.test(method)) return undefined;
+      blockedChains.add(chain.key);
+      return fault;
+    });
+  }
+  return { env, isHit: async () => blockedChains.size === ROUTES.length };
+}
+
+async function blockWrites(table: string): Promise<Breakpoint> {
+  const { pool } = world.ctx;
+  const connection = await pool.connect();
+  onTestFinished(() => connection.release(true));
+  await connection.query(`begin; lock table ${table} in exclusive mode`);
+  const waitersQuery = `select from pg_locks where relation = '${table}'::regclass and not granted
+    and database = (select oid from pg_database where datname = current_database())`;
+  return {
+    isHit: async () => (await pool.query(waitersQuery)).rowCount === ROUTES.length,
+    release: () => connection.query('rollback'),
+  };
+}
+
+async function blockSettlement(): Promise<Breakpoint> {
+  for (const localChain of world.chains) {
+    await world.runLoop(`custody.send.${localChain.chain.key}`);
+    await localChain.finalize();
+  }
+  return blockWrites('ledger_entries');
+}
+
+async function killWorkerAt(breakpoint: Breakpoint): Promise<void> {
+  // A worker delays TRON withdrawals created before it started, so its clock is set back.
+  const CLOCK_AHEAD_MS = String(world.clock.aheadMs - 10 * MINUTE);
+  const worker = await world.spawnServer({ ...breakpoint.env, ROLE: 'worker', CLOCK_AHEAD_MS });
+  onTestFinished(worker.kill);
+  await expect.poll(breakpoint.isHit).toBe(true);
+  await worker.kill();
+  await breakpoint.release?.();
+}
+
+test.each([
+  ['signed and not yet stored', 'queued', () => blockWrites('custody_attempts')],
+  ['stored and not yet broadcast', 'sent', () => blockBroadcasts('hang')],
+  ['broadcast, with the reply lost', 'sent', () => blockBroadcasts('lose-reply')],
+  ['final and not yet posted', 'sent', blockSettlement],
+])('a withdrawal %s when its worker is killed is paid once', async (_, status, setBreakpoint) => {
+  const { user, withdrawals, readStatuses } = await requestWithdrawals();
+  await killWorkerAt(await setBreakpoint());
+  expect(await readStatuses()).toEqual([status, status, status]);
+
+  world.clock.advance(2 * MINUTE);
+  await Promise.all(ROUTES.map(({ chain }) => mineUntilIdle(world, chain)));
+
+  expect(await readStatuses()).toEqual(['paid', 'paid', 'paid']);
+  for (const { chain, asset, amount, payments, expectedBalance } of withdrawals) {
+    expect(await payments(asset)).toEqual([amount]);
+    expect(await user.balance(asset)).toBe(expectedBalance);
+    expect(await holdingsOf(world, asset, chain)).toMatchObject({ surplus: '0' });
+  }
+  expect(await world.mismatches()).toEqual([]);
+});
