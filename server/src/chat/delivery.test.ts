@@ -3,6 +3,7 @@ import { getConversation, listConversations, listMembers } from '@sycee/domain/a
 import {
   getAttachment,
   listMessages,
+  messageArrived,
   sendMessage,
   uploadAttachment,
 } from '@sycee/domain/api/chat-messages';
@@ -174,6 +175,26 @@ test('a repeat is stored once, on any server, and nobody else can use its id', a
   // The copy was sealed for another id, so it does not open.
   await expect.poll(() => textsOn(desk, id)).toEqual(['first', null]);
   await other.stop();
+});
+
+test('a frame cannot set the sender, sequence number or record of its message', async () => {
+  const { shop: sender, desk: recipient, id } = await pair();
+  await sender.say(id, 'first');
+  await sender.sent();
+  const [envelope] = await stored(sender.user, id);
+  const forgedFields = { senderId: recipient.user.id, seq: 99, record: { amount: '1' } };
+  const recipientSocket = await recipient.user.openSocket();
+  const senderSocket = await sender.user.openSocket();
+
+  await senderSocket.send(sendMessage, { ...envelope, ...forgedFields, id: randomUUID() });
+
+  await expect
+    .poll(() => recipientSocket.received(messageArrived))
+    .toMatchObject([{ senderId: sender.user.id, seq: 2 }]);
+  const rows = world.ctx.db.selectFrom('messages').select(['senderId', 'record']);
+  expect(await rows.where('conversationId', '=', id).where('seq', '=', 2).execute()).toEqual([
+    { senderId: sender.user.id, record: null },
+  ]);
 });
 
 test('a phone that was long away gets the newest page, and older ones on demand', async () => {

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { messageArrived } from '@sycee/domain/api/chat-messages';
 import { claimPacket, getPacket } from '@sycee/domain/api/chat-money';
 import { hasCode } from '@sycee/domain/errors';
 import fc from 'fast-check';
@@ -87,6 +88,17 @@ test('with sockets cut and a process killed, every message shows once, in order,
   expect([await payer.user.balance('usdt'), await payee.user.balance('usdt')]).toEqual(['92', '8']);
   expect(await world.mismatches()).toEqual([]);
 }, 120_000);
+
+test('a message larger than one NOTIFY payload is pushed by another server', async () => {
+  const sender = await phone(undefined, { via: await world.addServer() });
+  const recipient = await phone();
+  const socket = await recipient.user.openSocket();
+  const id = await sender.openDirect(recipient.user.publicId);
+  const text = '茶'.repeat(4000);
+  await sender.say(id, text);
+  await expect.poll(() => socket.received(messageArrived)).toHaveLength(1);
+  await expect.poll(() => textsOn(recipient, id)).toEqual([text]);
+});
 
 test('a message that was stored but never announced is found', async () => {
   const mute = await world.addServer();

@@ -19,7 +19,8 @@ const socketHandlers = [
   onCommand(sendMessage, async (ctx, request) => {
     admitMessage(ctx, request);
     const { user, data } = request;
-    const draft = { ...data, senderId: user.id, senderName: user.displayName };
+    // `sendMessage.data` strips unknown keys, so `data` cannot override the sender's fields.
+    const draft = { senderId: user.id, senderName: user.displayName, ...data };
     const { seq, createdAt } = await appendBatched(ctx, draft);
     return { state: 'sent' as const, seq, createdAt };
   }),

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { authorize } from '../auth/caller';
 import { toRefusal } from '../http/to-refusal';
 import { type Context, perServer } from '../runtime/context';
+import type { SendFrame } from './frame-sender';
 import type { SocketRequest } from './socket-handler';
 
 const MAX_UNANSWERED = 256;
@@ -31,19 +32,20 @@ function readValid<Value>(read: () => Value): Value {
 export function answerFrames(
   ctx: Context,
   socket: WebSocket,
+  sendFrame: SendFrame,
   token: string,
   follow: SocketRequest<unknown>['follow'],
 ): void {
   let unanswered = 0;
-  const send = (frame: Frame) => socket.send(JSON.stringify(frame));
+  const send = (frame: Frame) => sendFrame(JSON.stringify(frame));
 
   async function run(frame: Frame): Promise<unknown> {
     if (unanswered > MAX_UNANSWERED) throw requestError('rate_limited', { seconds: 1 });
     const handler = handlersOf(ctx).get(frame.type);
     if (!handler) throw requestError('not_found');
-    const caller = await authorize(ctx, token, handler.command.access);
+    const { user, session } = await authorize(ctx, token, handler.command.access);
     const data = readValid(() => handler.command.data.parse(frame.data));
-    return handler.handle(ctx, { ...caller, data, follow });
+    return handler.handle(ctx, { user, session, data, follow });
   }
 
   socket.on('message', async (raw) => {

@@ -6,7 +6,7 @@ import { ownConnection } from '../db/own-connection';
 
 const CHANNEL = 'sycee';
 // A NOTIFY payload holds under 8,000 bytes.
-const PIECE = /.{1,7800}/g;
+const PIECE_LENGTH = 7800;
 const RETRY_MS = 500;
 
 /** Published when messages may have been lost. Whoever relies on them must catch up. */
@@ -35,8 +35,8 @@ export async function openBus(pool: Pool, log: Logger): Promise<Bus> {
     // The pieces of one batch commit together, so they arrive in order with nothing between.
     let pieces = '';
     client.on('notification', ({ payload = '' }) => {
-      const [origin, piecesLeft, piece] = payload.split(' ');
-      if (origin === self) return;
+      if (payload.startsWith(self)) return;
+      const [, piecesLeft, piece] = payload.split(' ');
       pieces += piece;
       if (piecesLeft !== '0') return;
       const batch: Message[] = JSON.parse(Buffer.from(pieces, 'base64').toString());
@@ -58,9 +58,11 @@ export async function openBus(pool: Pool, log: Logger): Promise<Bus> {
     await new Promise(setImmediate);
     while (outbox.length > 0) {
       const batch = Buffer.from(JSON.stringify(outbox.splice(0))).toString('base64');
-      const payloads = [...batch.matchAll(PIECE)].map(
-        ([piece], index, all) => `${self} ${all.length - 1 - index} ${piece}`,
-      );
+      const pieceCount = Math.ceil(batch.length / PIECE_LENGTH);
+      const payloads = Array.from({ length: pieceCount }, (_, index) => {
+        const piece = batch.slice(index * PIECE_LENGTH, (index + 1) * PIECE_LENGTH);
+        return `${self} ${pieceCount - 1 - index} ${piece}`;
+      });
       try {
         // A notice is worthless after a crash, so it need not wait for the disk.
         await (await sender.get()).query(

@@ -14,11 +14,11 @@ import { bearerOf } from '../http/mount-route';
 import type { Context } from '../runtime/context';
 import { answerFrames } from './answer-frames';
 import { BUS_GAP } from './bus';
+import { createFrameSender, type SendFrame } from './frame-sender';
 import { CLOSE_TOPIC, PUSH_TOPIC, type Push } from './push';
 import { createRooms } from './rooms';
 
 const HEARTBEAT_MS = 30_000;
-const MAX_BACKLOG_BYTES = 8 * 1024 * 1024;
 const MAX_SOCKETS_PER_SESSION = 4;
 const TRY_AGAIN = 1013;
 
@@ -47,14 +47,12 @@ function keepAlive(ctx: Context, socket: WebSocket, token: string): void {
 export async function mountSocket(http: FastifyInstance, ctx: Context): Promise<void> {
   await http.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
   const rooms = createRooms();
+  const frameSenders = new WeakMap<WebSocket, SendFrame>();
   const gauge = metricsOf(ctx).sockets;
 
   ctx.bus.subscribe<Push>(PUSH_TOPIC, (message) => {
     for (const room of message.rooms) {
-      for (const socket of rooms.socketsIn(room)) {
-        if (socket.bufferedAmount > MAX_BACKLOG_BYTES) socket.terminate();
-        else socket.send(message.frame);
-      }
+      for (const socket of rooms.socketsIn(room)) frameSenders.get(socket)?.(message.frame);
     }
   });
   ctx.bus.subscribe<string>(CLOSE_TOPIC, (sessionId) => {
@@ -74,6 +72,8 @@ export async function mountSocket(http: FastifyInstance, ctx: Context): Promise<
     (socket, request) => {
       if (!request.caller) return socket.terminate();
       const { user, session } = request.caller;
+      const sendFrame = createFrameSender(socket, request.socket);
+      frameSenders.set(socket, sendFrame);
       const follow = rooms.admit(socket);
       follow('user', user.id);
       follow('session', session.id);
@@ -83,7 +83,7 @@ export async function mountSocket(http: FastifyInstance, ctx: Context): Promise<
       gauge.inc();
       socket.on('close', () => gauge.dec());
       keepAlive(ctx, socket, tokenOf(request));
-      answerFrames(ctx, socket, tokenOf(request), follow);
+      answerFrames(ctx, socket, sendFrame, tokenOf(request), follow);
       socket.send(JSON.stringify({ type: socketReady.type, data: {} }));
     },
   );
