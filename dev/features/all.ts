@@ -8,6 +8,7 @@ import { merchantDev } from './merchant';
 import { nftsDev } from './nfts';
 import { otcDev } from './otc';
 import { pricesDev } from './prices';
+import { swapsDev } from './swaps';
 import { walletsDev } from './wallets';
 
 /** In the order in which they are seeded. */
@@ -23,4 +24,5 @@ export const devFeatures = {
   merchant: merchantDev,
   exchange: exchangeDev,
   dex: dexDev,
+  swaps: swapsDev,
 };

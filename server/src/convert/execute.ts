@@ -11,7 +11,7 @@ import { type Customer, obstacleTo, type Plan, planOf, tallyChanges, tallyKeys }
 import { convertPolicy } from './policy';
 import { fromQuoteId } from './quote-id';
 import type { DealRecord } from './tables';
-import { lockTallies, storeTallies } from './tallies';
+import { addToTally, lockTallies, storeTallies } from './tallies';
 import { addVolumes } from './volumes';
 
 function insertConversions(plans: Plan[], now: Date): Write {
@@ -39,9 +39,7 @@ const commitConversion = onceBatched(async (tx, plans: Plan[]) => {
     const obstacle = obstacleTo(plan, { policy, tallies, balanceOf: book.balanceOf });
     if (obstacle) return obstacle;
     book.post(plan.posting);
-    for (const [key, change] of tallyChanges(plan)) {
-      tallies.set(key, (tallies.get(key) ?? 0n) + change);
-    }
+    for (const [key, change] of tallyChanges(plan)) addToTally(tallies, key, change);
     accepted.push(plan);
     return { transactionId: plan.deal.id };
   });

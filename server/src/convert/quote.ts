@@ -12,11 +12,9 @@ import type { Asset } from '@sycee/domain/money/asset';
 import { currencyOf } from '@sycee/domain/money/currency';
 import { parsePositiveAmount } from '@sycee/domain/money/parse-amount';
 import { atRate, greatest, toDecimal } from '@sycee/domain/money/units';
-import { MINUTE } from '@sycee/domain/time';
 import { requireActiveAsset } from '../assets/listed-assets';
 import { batched } from '../db/batcher';
 import { newId } from '../db/ids';
-import { limitRate } from '../http/rate-limit';
 import { readBalances } from '../ledger/balances';
 import { accountsOf } from '../ledger/book';
 import { requireEnabledCurrency } from '../prices/currencies';
@@ -31,7 +29,7 @@ import {
   type Standing,
   tallyKeys,
 } from './admit';
-import { convertPolicy } from './policy';
+import { convertPolicy, limitQuoteRate } from './policy';
 import { toQuoteId } from './quote-id';
 import { viewOf } from './receipts';
 import { selectRate } from './select-rate';
@@ -109,7 +107,7 @@ export async function quoteConversion(
   const plan = planOf(user, asset, deal);
   const [standing] = await Promise.all([
     readStanding(ctx, plan),
-    limitRate(ctx, { key: `quote:${user.id}`, max: policy.quotesPerMinute, perMs: MINUTE }),
+    limitQuoteRate(ctx, user.id, policy),
   ]);
   const limitLeft = limitLeftOf(user, policy, standing.tallies) - deal.usdCents;
   return {

@@ -9,6 +9,10 @@ export type Tallies = Map<string, bigint>;
 export const turnoverKey = (userId: string) => `user/${userId}`;
 export const positionKey = (asset: string) => `house/${asset}`;
 
+export function addToTally(tallies: Tallies, key: string, usdCents: bigint): void {
+  tallies.set(key, (tallies.get(key) ?? 0n) + usdCents);
+}
+
 const today = ({ clock }: Context) => Math.floor(clock.now().getTime() / DAY);
 
 const toTallies = (rows: { key: string; usdCents: bigint }[]): Tallies =>

@@ -47,6 +47,10 @@ const register = (ctx: Context, rows: ReturnType<typeof deriveRows>) =>
     .returning('address')
     .execute();
 
+/** The address that `allocateAddress` will return for `owner`. It is not watched until then. */
+export const deriveAddress = (ctx: Context, chain: Chain, owner: AddressOwner) =>
+  addressOfPublicKey(publicKeyOf(ctx, owner), chain);
+
 /** The same owner always gets the same address, and it is watched from now on. */
 export async function allocateAddress(ctx: Context, chainKey: string, owner: AddressOwner) {
   const chain = requireCustodyChain(ctx, chainKey);

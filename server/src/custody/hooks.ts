@@ -46,6 +46,8 @@ export interface DepositReceiver {
   getBeneficiaryId?(ctx: Context, ownerId: string): Promise<string>;
   /** Replaced or reorganised away before it was final, or rejected in review. */
   dropped?(tx: Tx, deposits: Deposit[]): Promise<void>;
+  /** Follows `dropped` when the cause is a rejection in review. */
+  rejected?(tx: Tx, owner: AddressOwner): Promise<void>;
   /** Says where each deposit is posted, in order. The money has arrived, so it never refuses. */
   final(tx: Tx, deposits: Deposit[]): Promise<Credit[]>;
   /** Follows `final` in the same transaction, once the money is in those accounts. */

@@ -13,6 +13,7 @@ import { toPage } from '../db/paging';
 import type { Context } from '../runtime/context';
 import { toToken } from '../tokens/catalogue';
 import { freshen } from './freshen';
+import { applyLabels } from './labels';
 import type { Wallet } from './tables';
 
 const MAX_RECIPIENTS = 500;
@@ -133,12 +134,13 @@ export async function readWalletHistory(ctx: Context, wallet: Wallet, filter: Fi
     await freshen(ctx, wallet, 'changed');
   }
   const [rows, scans] = await Promise.all([query.execute(), scanStates(ctx)]);
-  return toPage(
+  const page = toPage(
     rows,
     limit,
     ({ createdAt, seq }) => `${createdAt.getTime()}-${seq}`,
     (row) => toTransaction(ctx, scans, row),
   );
+  return { ...page, items: await applyLabels(ctx, wallet.userId, page.items) };
 }
 
 export async function readWalletTransaction(ctx: Context, wallet: Wallet, id: string) {
@@ -146,6 +148,17 @@ export async function readWalletTransaction(ctx: Context, wallet: Wallet, id: st
   if (!row) throw requestError('not_found');
   return toTransaction(ctx, await scanStates(ctx), row);
 }
+
+/** The newest pending or mined payment to `address` from any of the user's accounts. */
+export const findSendTo = ({ db }: Context, userId: string, chain: string, address: string) =>
+  db
+    .selectFrom('walletHistory')
+    .innerJoin('wallets', 'wallets.id', 'walletId')
+    .select(['hash', 'height'])
+    .where((where) => where.and({ userId, chain, party: address, origin: 'paid' }))
+    .where('status', '<>', 'failed')
+    .orderBy('seq', 'desc')
+    .executeTakeFirst();
 
 export async function readRecipients(ctx: Context, wallet: Wallet, chainKey: string) {
   const chain = chainByKey(chainKey, ctx.chains.known);

@@ -14,6 +14,7 @@ import { USD_DECIMALS, usdValue } from '../../prices/sound-prices';
 import type { Context, Tx } from '../../runtime/context';
 import { announce, updateDeposits } from '../deposits/announce';
 import { creditDeposits } from '../deposits/credit';
+import { receiverOf } from '../hooks';
 import { sendLoopName } from '../loop-names';
 import { refund } from '../payout-steps';
 import { refuseRefundAfterRestore } from '../withdrawals';
@@ -89,8 +90,12 @@ async function decideDeposit(tx: Tx, found: Case, { decision }: Decision) {
     .returningAll()
     .execute();
   const networks = await networksOn(tx, requireCustodyChain(tx, found.chain));
-  if (decision === 'approve') await creditDeposits(tx, networks, networks.of(found.asset), rows);
-  else await announce(tx, networks, rows, 'dropped');
+  if (decision === 'approve') {
+    await creditDeposits(tx, networks, networks.of(found.asset), rows);
+  } else {
+    await announce(tx, networks, rows, 'dropped');
+    for (const row of rows) await receiverOf(tx, row.purpose).rejected?.(tx, row);
+  }
   return rows.length > 0;
 }
 
