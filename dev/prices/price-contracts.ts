@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { findVerified } from '@sycee/domain/tokens/verified';
 import { Interface, parseUnits, toBeHex } from 'ethers';
 import type { Pool } from '../../server/src/prices/chain/sources';
+import { deployAt } from '../chains/evm/deploy-at';
 import type { LocalEvmChain } from '../chains/evm/local-evm-chain';
 import { compileSolidity } from '../chains/evm/solidity';
 
@@ -57,15 +58,12 @@ export async function priceContracts(local: LocalEvmChain) {
     local.send({ to, data: calls.encodeFunctionData(name, args) });
   const trader = await local.deploy(artifact('PoolTrader'));
 
-  // The factory remembers its own address, so its constructor is run in place.
   const factory = require('@uniswap/sdk-core').V3_CORE_FACTORY_ADDRESSES[local.chain.chainId];
   const build = require('@uniswap/v3-core/artifacts/contracts/UniswapV3Factory.sol/UniswapV3Factory.json');
-  await local.place(factory, build.bytecode);
-  const runtime = await local.provider.call({ to: factory });
-  await local.send({ to: factory });
-  await local.place(factory, runtime);
+  await deployAt(local, factory, build);
 
-  const unitOf = (contract: string) => 10 ** Number(findVerified(local.chain.key, contract)?.decimals);
+  const unitOf = (contract: string) =>
+    10 ** Number(findVerified(local.chain.key, contract)?.decimals);
   const rootPriceOf = ({ token, quoteToken }: Pool, price: number) =>
     Math.sqrt((price * unitOf(quoteToken)) / unitOf(token));
   const poolPriceOf = (pool: Pool, price: number) => {

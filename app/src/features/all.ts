@@ -5,6 +5,7 @@ import { chatFeature } from './chat';
 import { consoleFeature } from './console';
 import { convertFeature } from './convert';
 import { custodyFeature } from './custody';
+import { dexFeature } from './dex';
 import { exchangeFeature } from './exchange';
 import { kycFeature } from './kyc';
 import { marketsFeature } from './markets';
@@ -23,6 +24,7 @@ export const appFeatures: readonly AppFeature[] = [
   kycFeature,
   custodyFeature,
   exchangeFeature,
+  dexFeature,
   swapFeature,
   nftsFeature,
   otcFeature,

@@ -25,6 +25,10 @@ contract L1FeeOracle {
     function getL1Fee(bytes calldata transaction) external pure returns (uint256) {
         return (transaction.length + 68) * 0.05 gwei;
     }
+
+    function getOperatorFee(uint256) external pure returns (uint256) {
+        return 0;
+    }
 }
 
 /// Pays from inside a contract, as an exchange's batch or a multisig does.

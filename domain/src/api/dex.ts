@@ -8,45 +8,61 @@ import { socketEvent } from './socket';
 import { tokenIdText } from './tokens';
 
 const side = z.enum(['buy', 'sell']);
-const word = z.string().regex(/^0x[\da-f]{64}$/);
 const accountId = z.string().max(80);
-/** A self-custody account, and the ids of two tokens on one chain. */
-const trade = z.object({ accountId, from: tokenIdText, to: tokenIdText });
+const salt = z.string().regex(/^0x[\da-f]{24}$/);
+const signature = z.string().regex(/^0x[\da-f]{130}$/);
+/** The order protocol's EIP-712 name and version. */
+const signingDomain = z.object({ name: z.string(), version: z.string() });
+export type SigningDomain = z.infer<typeof signingDomain>;
 
-const dexQuoteSchema = z.object({
+/** A self-custody account, and the ids of two tokens on one chain. */
+const tradeSchema = z.object({ accountId, from: tokenIdText, to: tokenIdText });
+
+const fundsSchema = z.object({
+  /** The account's balance of the `from` token. */
+  balance: baseUnits,
+  /** Null while a pending transaction may change the allowance. */
+  allowance: baseUnits.nullable(),
+  facts: evmFactsSchema,
+});
+
+const dexQuoteSchema = fundsSchema.extend({
   amountIn: baseUnits,
   amountOut: baseUnits,
   route: routeSchema,
-  /** How far the trade moves the price, the pools' fees aside. */
+  /** The output's shortfall against the spot price, excluding pool fees. */
   priceImpactBps: z.number().int(),
-  /** Of the token paid: what the account holds, and what the router may take. */
-  balance: baseUnits,
-  allowance: baseUnits,
-  facts: evmFactsSchema,
 });
 export type DexQuote = z.infer<typeof dexQuoteSchema>;
 
 export const quoteDex = endpoint({
   method: 'POST',
   path: '/dex/quote',
-  summary: 'The best direct or two-hop route; `amount` is paid or, with `of: "to"`, received',
+  summary: 'The best direct or two-hop route; `amount` is in the token that `fixedSide` names',
   access: 'user',
-  body: trade.extend({ amount: amountText, of: z.enum(['from', 'to']).default('from') }),
+  body: tradeSchema.extend({
+    amount: amountText,
+    fixedSide: z.enum(['from', 'to']).default('from'),
+  }),
   reply: dexQuoteSchema,
 });
+
+/** With an order's terms, these fields let the device recompute its hash and verify its signer. */
+const orderSigningSchema = z.object({ domain: signingDomain, filler: evmAddress, salt, signature });
+export type OrderSigning = z.infer<typeof orderSigningSchema>;
 
 const dexOrderSchema = z.object({
   id: z.string(),
   accountId: z.string(),
   chain: z.string(),
   kind: z.enum(['market', 'limit']),
-  /** Null for a swap, which has no base. */
+  /** Null for a swap, which has no base asset. */
   side: side.nullable(),
   /** A market order is open until it is mined. Only market orders fail. */
   status: z.enum(['open', 'filled', 'cancelled', 'expired', 'failed']),
-  /** The keeper has let go of it, and the chain has yet to record that. */
+  /** The keeper no longer fills the order, but no cancel transaction is mined yet. */
   cancelling: z.boolean(),
-  /** The account no longer holds or allows what the order would pay. */
+  /** The maker's balance or allowance is below `pay`. */
   unfunded: z.boolean(),
   from: tokenSchema,
   to: tokenSchema,
@@ -54,8 +70,8 @@ const dexOrderSchema = z.object({
   expected: decimalText,
   minimum: decimalText,
   received: decimalText.nullable(),
-  /** A limit order's identity in the protocol, from which a cancel is built. */
-  signedAs: z.object({ hash: word, traits: baseUnits }).nullable(),
+  /** Null for a market order. */
+  signing: orderSigningSchema.nullable(),
   /** A market order's row in the account's history. */
   transactionId: z.string().nullable(),
   txHash: z.string().nullable(),
@@ -65,14 +81,14 @@ const dexOrderSchema = z.object({
 });
 export type DexOrder = z.infer<typeof dexOrderSchema>;
 
-export const announceDexTrade = endpoint({
+export const registerDexTrade = endpoint({
   method: 'POST',
   path: '/dex/trades',
-  summary: 'Follow a signed swap that is about to be broadcast; safe to repeat',
+  summary: 'Track a signed swap that is about to be broadcast; idempotent',
   access: 'user',
-  body: trade.extend({
+  body: tradeSchema.extend({
     side: side.nullable(),
-    txHash: word,
+    txHash: z.string().regex(/^0x[\da-f]{64}$/),
     pay: amountText,
     expected: amountText,
     minimum: amountText,
@@ -80,48 +96,44 @@ export const announceDexTrade = endpoint({
   reply: dexOrderSchema,
 });
 
-const orderFactsSchema = z.object({
-  /** The protocol's EIP-712 name and version. */
-  domain: z.object({ name: z.string(), version: z.string() }),
-  /** The keeper's contract, which alone may fill the order. */
+const orderFactsSchema = fundsSchema.extend({
+  domain: signingDomain,
+  /** The keeper's contract, which is the only sender allowed to fill the order. */
   filler: evmAddress,
-  /** Of the token paid, or the wrapped coin: held, allowed, and needed by open orders. */
-  balance: baseUnits,
-  allowance: baseUnits,
+  /** The part of `balance` that open orders need. For a native coin, both are of its wrapper. */
   committed: baseUnits,
-  facts: evmFactsSchema,
 });
 export type OrderFacts = z.infer<typeof orderFactsSchema>;
 
 export const getOrderFacts = endpoint({
   method: 'POST',
   path: '/dex/order-facts',
-  summary: 'What signing a limit order needs',
+  summary: 'The balance, allowance, fees and signing domain for a limit order',
   access: 'user',
-  body: trade,
+  body: tradeSchema,
   reply: orderFactsSchema,
 });
 
 export const placeDexOrder = endpoint({
   method: 'POST',
   path: '/dex/orders',
-  summary: 'Hand a signed limit order to the keeper; safe to repeat',
+  summary: 'Submit a signed limit order to the keeper; idempotent',
   access: 'user',
-  body: trade.extend({
+  body: tradeSchema.extend({
     side,
     pay: amountText,
     minimum: amountText,
     expiresAt: instant,
-    salt: z.string().regex(/^0x[\da-f]{24}$/),
-    signature: z.string().regex(/^0x[\da-f]{130}$/),
+    salt,
+    signature,
   }),
   reply: dexOrderSchema,
 });
 
-export const withdrawDexOrder = endpoint({
+export const requestDexCancel = endpoint({
   method: 'POST',
-  path: '/dex/orders/:id/withdraw',
-  summary: 'Stop the keeper filling an order; it is cancelled once its maker’s cancel is mined',
+  path: '/dex/orders/:id/cancel-request',
+  summary: 'Stop the keeper filling an order; it is cancelled once the cancel transaction is mined',
   access: 'user',
   params: idParams,
   reply: dexOrderSchema,
@@ -135,7 +147,11 @@ export const listDexOrders = endpoint({
   query: pageQuery.extend({
     accountId: accountId.optional(),
     state: z.enum(['open', 'closed']).optional(),
-    kind: z.enum(['market', 'limit']).optional(),
+    /** Only orders that pay or receive this asset. */
+    asset: z
+      .string()
+      .regex(/^[\w.-]{1,40}$/)
+      .optional(),
   }),
   reply: pageOf(dexOrderSchema),
 });

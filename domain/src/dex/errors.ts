@@ -2,7 +2,7 @@ import { defineErrors } from '../errors';
 
 export const dexError = defineErrors({
   dex_not_on_chain: { en: 'There is no DEX on {{chain}}.', zh: '{{chain}} 上暂无 DEX。' },
-  dex_bad_pair: {
+  dex_pair_invalid: {
     en: 'Pick two different tokens on one chain.',
     zh: '请选择同一条链上的两种不同代币。',
   },
@@ -11,29 +11,34 @@ export const dexError = defineErrors({
     en: 'No pools can trade this amount of {{from}} for {{to}}. Try another amount or token.',
     zh: '没有资金池能按此数量将 {{from}} 换成 {{to}}，请更换数量或代币。',
   },
-  dex_quote_false: {
-    en: 'The server quoted another trade than you asked for, so nothing was signed.',
+  dex_quote_mismatch: {
+    en: 'The server’s quote does not match your trade, so nothing was signed.',
     zh: '服务器返回的报价与你的请求不符，未进行签名。',
   },
-  dex_terms_moved: {
+  dex_fee_changed: {
     status: 409,
-    en: 'The price moved past your slippage, so nothing was sent. Check the new quote.',
-    zh: '价格变动已超出滑点，未发送任何交易，请查看新的报价。',
+    en: 'The network fee went up, so nothing was sent. Go back and review the new fee.',
+    zh: '网络手续费已上涨，未发送任何交易，请返回核对新的手续费。',
   },
-  dex_orders_off: {
+  dex_price_changed: {
+    status: 409,
+    en: 'The price moved past your slippage, so nothing was sent. Go back for a new quote.',
+    zh: '价格变动已超出滑点，未发送任何交易，请返回获取新的报价。',
+  },
+  dex_orders_disabled: {
     status: 409,
     en: 'Limit orders are not offered on {{chain}} just now.',
     zh: '{{chain}} 上暂不提供限价单。',
   },
-  dex_order_unverified: {
+  dex_order_token_unverified: {
     en: 'Limit orders are for verified tokens only.',
     zh: '限价单仅支持已验证的代币。',
   },
-  dex_order_signature: {
+  dex_order_signature_invalid: {
     en: 'This order was not signed by this account.',
     zh: '该订单并非由此账户签名。',
   },
-  dex_order_expiry: {
+  dex_order_expiry_invalid: {
     en: 'An order must expire within the next 30 days.',
     zh: '订单须在未来 30 天内到期。',
   },

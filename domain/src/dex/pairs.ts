@@ -12,7 +12,7 @@ export interface DexPair {
 }
 
 /** One pair for each chain that has a DEX and both assets. */
-export const dexPairs = (chains: Chain[], baseAsset: string, quoteAsset: string): DexPair[] =>
+export const listDexPairs = (chains: Chain[], baseAsset: string, quoteAsset: string): DexPair[] =>
   chains.filter(hasDex).flatMap((chain) => {
     const [base, quote] = [baseAsset, quoteAsset].map((id) =>
       verifiedOn(chain).find(({ asset }) => asset === id),
@@ -20,5 +20,5 @@ export const dexPairs = (chains: Chain[], baseAsset: string, quoteAsset: string)
     return base && quote && baseAsset !== quoteAsset ? [{ chain, base, quote }] : [];
   });
 
-export const tokensOf = ({ base, quote }: DexPair, side: TradeSide) =>
+export const getTradeTokens = ({ base, quote }: DexPair, side: TradeSide) =>
   side === 'buy' ? { from: quote, to: base } : { from: base, to: quote };

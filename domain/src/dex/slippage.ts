@@ -11,14 +11,14 @@ const slippageError = defineErrors({
 export const DEFAULT_SLIPPAGE_BPS = 50;
 export const slippageSchema = z.number().int().min(10).max(500);
 
-/** A typed percentage, as basis points. */
+/** Parses a percentage into basis points. */
 export function parseSlippage(text: string): number {
-  const typed = orRefusal(() => Number(parseAmount(text.replace(/[%％]\s*$/, ''), 2)));
-  const { data } = slippageSchema.safeParse(typed);
+  const basisPoints = orRefusal(() => Number(parseAmount(text.replace(/[%％]\s*$/, ''), 2)));
+  const { data } = slippageSchema.safeParse(basisPoints);
   if (data === undefined) throw slippageError('slippage_out_of_range');
   return data;
 }
 
-/** Rounded up, so that it is never nothing. */
-export const minimumOutput = (expected: bigint, slippageBps: number) =>
+/** Rounds up, so the result is positive whenever `expected` is. */
+export const getMinimumOutput = (expected: bigint, slippageBps: number) =>
   divide(expected * (BASIS_POINTS - BigInt(slippageBps)), BASIS_POINTS, 'up');

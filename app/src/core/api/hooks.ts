@@ -69,6 +69,7 @@ export function usePages<E extends Endpoint>(
     data: useMemo(() => pages.data?.pages.flatMap((page) => page.items), [pages.data]),
     error: pages.error,
     refetch: pages.refetch,
+    hasMore: pages.hasNextPage,
     loadMore: () => void (pages.hasNextPage && !pages.isFetching && pages.fetchNextPage()),
   };
 }

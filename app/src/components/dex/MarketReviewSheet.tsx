@@ -1,0 +1,61 @@
+import type { DexOrder } from '@sycee/domain/api/dex';
+import type { MarketTrade } from '@sycee/domain/dex/market-trade';
+import type { TradeSide } from '@sycee/domain/dex/pairs';
+import { toDecimal } from '@sycee/domain/money/units';
+import { useActiveAccount } from '@/core/accounts/use-accounts';
+import { formatUnits } from '@/core/dex/format';
+import { signMarketTrade } from '@/core/dex/submissions';
+import { useDexSubmission } from '@/core/dex/use-dex-submission';
+import { useWorth } from '@/core/wallet/use-worth';
+import { dexWords } from '@/locales/dex';
+import { useWords } from '@/locales/use-words';
+import { walletWords } from '@/locales/wallet';
+import { CoinLogo } from '../CoinLogo';
+import { Hero } from '../Hero';
+import { Notice } from '../Notice';
+import { Sheet } from '../sheet/Sheet';
+import { FeeBreakdown } from './FeeDetails';
+import { RoutePanel } from './RoutePanel';
+import { SubmitFooter } from './SubmitFooter';
+
+interface MarketReviewSheetProps {
+  /** Must not change while the sheet is open: these are the terms that get signed. */
+  trade: MarketTrade;
+  /** Null for a swap. */
+  side: TradeSide | null;
+  onSent(order: DexOrder): void;
+  onClose(): void;
+}
+
+export function MarketReviewSheet({ trade, side, onSent, onClose }: MarketReviewSheetProps) {
+  const t = useWords(dexWords);
+  const unverifiedWarning = useWords(walletWords)('unverifiedWarning');
+  const formatWorth = useWorth();
+  const submission = useDexSubmission(useActiveAccount(), onSent);
+  const { from, to } = trade;
+  const summary = t('marketSummary', {
+    pay: formatUnits(trade.amountIn, from),
+    minimum: formatUnits(trade.minimumOut, to),
+  });
+  const footer = (
+    <SubmitFooter
+      submission={submission}
+      label={t('confirm')}
+      blockingError={trade.fundsError}
+      onPress={() => submission.start(summary, (context) => signMarketTrade(context, trade, side))}
+    />
+  );
+  const title = t(`title_${side ?? 'swap'}`, { from: from.symbol, to: to.symbol });
+  return (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      <Hero
+        picture={<CoinLogo asset={to.asset} symbol={to.symbol} chain={to.chain} size={48} />}
+        figure={formatUnits(trade.amountOut, to)}
+        caption={formatWorth(to.asset, toDecimal(trade.amountOut, to.decimals))}
+      />
+      {!(from.verified && to.verified) && <Notice tone="warn">{unverifiedWarning}</Notice>}
+      <RoutePanel trade={trade} showsInput showsNetworkFee={false} />
+      <FeeBreakdown cost={trade} paidToken={from} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import type { DexOrder } from '@sycee/domain/api/dex';
+import { getDisplayStatus, getOrderLegs } from '@/core/dex/format';
+import { formatAmount } from '@/core/format/numbers';
+import { dexWords } from '@/locales/dex';
+import { useWords } from '@/locales/use-words';
+
+const STATUS_TONES = {
+  pending: 'warn',
+  open: 'accent',
+  cancelling: 'warn',
+  unfunded: 'warn',
+  filled: 'up',
+  cancelled: 'muted',
+  expired: 'muted',
+  failed: 'down',
+} as const;
+
+/** The localised strings that an order's row, receipt and cancel sheet share. */
+export function useOrderText(order: DexOrder) {
+  const t = useWords(dexWords);
+  const legs = getOrderLegs(order);
+  const { asset, symbol, chain } = legs.base.token;
+  const status = getDisplayStatus(order);
+  const amount = `${formatAmount(legs.base.amount)} ${symbol}`;
+  const total = `${formatAmount(legs.quote.amount)} ${legs.quote.token.symbol}`;
+  const price = `${formatAmount(legs.price)} ${legs.quote.token.symbol}`;
+  return {
+    title: t(`title_${order.side ?? 'swap'}`, { from: order.from.symbol, to: order.to.symbol }),
+    terms: order.side ? t('amountAtPrice', { amount, price }) : `${amount} › ${total}`,
+    amount,
+    price,
+    badge: { label: t(`status_${status}`), tone: STATUS_TONES[status] },
+    logo: { asset, symbol, chain },
+  };
+}

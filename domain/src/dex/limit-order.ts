@@ -1,0 +1,126 @@
+import { hexlify, SigningKey } from 'ethers';
+import type { DexOrder, OrderFacts } from '../api/dex';
+import type { EvmChain } from '../chains/chain';
+import { evmError } from '../evm/errors';
+import type { EvmFacts } from '../evm/facts';
+import type { PrivateKeyAt } from '../keys/account-keys';
+import { amountError, parseAmount } from '../money/parse-amount';
+import { atRate, least, toDecimal } from '../money/units';
+import { DAY } from '../time';
+import { checkToken } from '../tokens/verified';
+import { getErc20Address, ORDER_PROTOCOL } from './contracts';
+import { dexError } from './errors';
+import {
+  buildCancelCall,
+  hashOrder,
+  type LimitOrder,
+  type OrderTerms,
+  verifyOrderSignature,
+} from './order-protocol';
+import { type DexPair, getTradeTokens, type TradeSide } from './pairs';
+import {
+  buildApprovalSteps,
+  buildWrapStep,
+  type PricedSteps,
+  priceSteps,
+  SIMPLE_CALL_GAS,
+  type Step,
+} from './steps';
+
+export const MAX_ORDER_LIFETIME_MS = 30 * DAY;
+export const ORDER_SALT_BYTES = 12;
+
+export interface LimitRequest {
+  pair: DexPair;
+  side: TradeSide;
+  /** In base units of `pair.base`. */
+  amount: bigint;
+  /** Of one `pair.base` in `pair.quote`, with `RATE_DECIMALS` decimals. */
+  price: bigint;
+  maker: string;
+  expiresAt: Date;
+}
+
+/** An unsigned order and the transactions that fund it, as the user reviews them. */
+export interface PreparedLimitOrder extends PricedSteps {
+  order: LimitOrder;
+}
+
+/** Rounds the quote amount in the maker's favour, so the signed price is never worse than `price`. */
+export function getOrderTerms(request: LimitRequest): OrderTerms {
+  const { pair, side, amount, price, maker, expiresAt } = request;
+  const rounding = side === 'buy' ? 'down' : 'up';
+  const total = atRate(amount, pair.base.decimals, price, pair.quote.decimals, rounding);
+  const amounts =
+    side === 'buy' ? { pay: total, minimum: amount } : { pay: amount, minimum: total };
+  return { chain: pair.chain, maker, expiresAt, ...getTradeTokens(pair, side), ...amounts };
+}
+
+/** Open orders share one allowance, so the approval covers `facts.committed` plus `pay`. */
+function buildFundingSteps({ chain, from, pay }: OrderTerms, facts: OrderFacts): Step[] {
+  const requiredAmount = BigInt(facts.committed) + pay;
+  const shortfall = requiredAmount - BigInt(facts.balance);
+  if (from.contract && pay > BigInt(facts.balance)) throw evmError('insufficient_funds');
+  if (from.contract && shortfall > 0n) throw dexError('dex_funds_committed');
+  const contract = getErc20Address(chain, from);
+  return [
+    ...(shortfall > 0n ? [buildWrapStep(chain, least(shortfall, pay))] : []),
+    ...buildApprovalSteps(contract, ORDER_PROTOCOL, requiredAmount, facts.allowance),
+  ];
+}
+
+export function prepareLimitOrder(
+  request: LimitRequest,
+  facts: OrderFacts,
+  salt: Uint8Array,
+): PreparedLimitOrder {
+  const terms = getOrderTerms(request);
+  if (terms.pay <= 0n || terms.minimum <= 0n) throw amountError('amount_zero');
+  const pricedSteps = priceSteps(
+    { chain: terms.chain, from: terms.maker, facts: facts.facts, speed: 'normal' },
+    buildFundingSteps(terms, facts),
+  );
+  const order = { ...terms, domain: facts.domain, filler: facts.filler, salt: hexlify(salt) };
+  return { ...pricedSteps, order };
+}
+
+/** Returns the signed order as fields of the `placeDexOrder` request. */
+export function signLimitOrder(order: LimitOrder, privateKeyAt: PrivateKeyAt) {
+  const { from, to } = order;
+  return {
+    from: from.id,
+    to: to.id,
+    pay: toDecimal(order.pay, from.decimals),
+    minimum: toDecimal(order.minimum, to.decimals),
+    expiresAt: order.expiresAt.toISOString(),
+    salt: order.salt,
+    signature: new SigningKey(privateKeyAt({ family: 'evm' })).sign(hashOrder(order)).serialized,
+  };
+}
+
+/**
+ * Rebuilds the order from the terms that the user sees and verifies that `maker` signed them, so
+ * the server cannot direct the cancellation at another order hash.
+ */
+export function prepareCancellation(
+  { from, to, signing, ...terms }: DexOrder,
+  { chain, maker, facts }: { chain: EvmChain; maker: string; facts: EvmFacts },
+): PricedSteps {
+  if (!signing) throw dexError('dex_order_closed');
+  checkToken(chain, from);
+  checkToken(chain, to);
+  const order = {
+    ...signing,
+    chain,
+    maker,
+    from,
+    to,
+    pay: parseAmount(terms.pay, from.decimals),
+    minimum: parseAmount(terms.minimum, to.decimals),
+    expiresAt: new Date(terms.expiresAt),
+  };
+  verifyOrderSignature(order, signing.signature);
+  return priceSteps({ chain, from: maker, facts, speed: 'fast' }, [
+    { kind: 'cancel', call: buildCancelCall(order), amount: 0n, estimatedGas: SIMPLE_CALL_GAS },
+  ]);
+}
