@@ -3,11 +3,7 @@ import { testWorld } from '../../dev/world/test-world';
 import { createSoakContext } from './context';
 import { faults } from './faults';
 import { runSoak } from './run-soak';
-import { createChatWorkloads } from './workloads/chat';
-import { createConversionWorkload } from './workloads/conversions';
-import { createDepositWorkload } from './workloads/deposits';
-import { createTransferWorkload } from './workloads/transfers';
-import { createWithdrawalWorkload } from './workloads/withdrawals';
+import { createWorkloads } from './workloads/all';
 
 const isShortRun = !process.env.SOAK_OPERATIONS;
 const options = {
@@ -21,19 +17,13 @@ const world = testWorld({
   chains: ['ethereum'],
   env: { ROLE: 'api', CHAT_MESSAGES_PER_MINUTE: '1000000' },
 });
-let context;
-let workloads;
-let report;
+let context: Awaited<ReturnType<typeof createSoakContext>>;
+let workloads: Awaited<ReturnType<typeof createWorkloads>>;
+let report: Awaited<ReturnType<typeof runSoak>>;
 
 beforeAll(async () => {
   context = await createSoakContext(world, { isShortRun });
-  workloads = {
-    transfers: createTransferWorkload(context),
-    conversions: await createConversionWorkload(context),
-    deposits: createDepositWorkload(context),
-    withdrawals: createWithdrawalWorkload(context),
-    ...(await createChatWorkloads(context)),
-  };
+  workloads = await createWorkloads(context);
   report = await runSoak(context, workloads, options);
   if (!isShortRun) console.info(options, report);
 }, TIMEOUT_MS);
