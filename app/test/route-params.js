@@ -9,6 +9,8 @@ const known = {
   }),
   Explorer: ({ serverUrl }) => ({ url: serverUrl }),
   Coin: () => ({ id: 'btc' }),
+  Trade: () => ({ asset: 'eth' }),
+  TradeHistory: () => ({ venue: 'cex' }),
   ConsoleRate: () => ({ id: 'btc' }),
   RecordCash: () => ({ fiat: 'USD' }),
 };

@@ -9,14 +9,18 @@ declare module '@/navigation/routes' {
   interface Routes {
     Markets: undefined;
     Coin: { id: string };
-    Trade: { asset?: string } | undefined;
     ConsoleRates: undefined;
     ConsoleRate: { id: string };
   }
 }
 
 export const marketsFeature: AppFeature = {
-  tab: { name: 'Markets', title: { en: 'Markets', zh: '行情' }, icon: ChartLine, Screen: MarketsScreen },
+  tab: {
+    name: 'Markets',
+    title: { en: 'Markets', zh: '行情' },
+    icon: ChartLine,
+    Screen: MarketsScreen,
+  },
   screens: { Coin: CoinScreen, ConsoleRates: RatesScreen, ConsoleRate: RateScreen },
   ConsoleRows: RatesConsoleRow,
 };

@@ -31,6 +31,8 @@ import type { AppFeature } from './app-feature';
 interface SendPreset {
   side?: Side;
   tokenId?: string;
+  /** The chain that a custodial asset leaves on. */
+  chainKey?: string;
   /** An address, a Sycee ID or a payment request. */
   recipient?: string;
   amount?: string;

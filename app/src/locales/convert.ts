@@ -78,32 +78,10 @@ export const convertWords = defineWords('convert', {
     'Coins are converted in your custodial account. Move them there first; you see the rate and fee before anything is converted.',
     '兑换在托管账户中进行。请先转入；兑换前你会看到汇率和手续费。',
   ],
-  stepMove: ['Move to your custodial account', '转入托管账户'],
-  stepConfirm: ['Network confirmations', '等待网络确认'],
   stepQuote: ['Get your quote', '获取报价'],
-  seenOf: ['{{seen}} of {{needed}}', '{{seen}} / {{needed}}'],
   chooseCoin: ['Choose a coin', '选择币种'],
   nothingToMove: ['This account holds no coin that can be converted.', '该账户没有可兑换的币种。'],
   receive: ['Receive', '收款'],
-  onItsWay: ['On its way', '转入中'],
-  notMoved: ['Not moved', '未转入'],
-  canLeave: [
-    'You can leave this screen. The Wallet tab shows when it is ready.',
-    '你可以离开此页面，到账后钱包页会提示。',
-  ],
-  underMinimum: [
-    'This is under the minimum deposit. It is credited once more arrives.',
-    '金额低于最低充值额，累计达到后才会入账。',
-  ],
-  underReview: [
-    'This deposit is being reviewed before it is credited.',
-    '该笔充值正在审核，通过后入账。',
-  ],
-  moveFailed: [
-    'The transfer did not go through. The coins are still in your wallet.',
-    '转账未成功，资产仍在你的钱包中。',
-  ],
-  viewTransfer: ['View the transfer', '查看转账'],
   moveOther: ['Move other coins', '转入其他资产'],
   notNow: ['Not now', '暂不兑换'],
   movingNotice: [

@@ -11,13 +11,13 @@ import {
   requireMinTotal,
 } from '@sycee/domain/exchange/pair';
 import { least } from '@sycee/domain/money/units';
-import { SECOND } from '@sycee/domain/time';
+import { addSeconds } from 'date-fns';
 import { requireActiveAsset } from '../assets/listed-assets';
 import { newId } from '../db/ids';
 import { type Claim, onceBatched } from '../http/idempotency';
 import { userAccount } from '../ledger/accounts';
 import { readBalance } from '../ledger/balances';
-import { type Context, fromNow } from '../runtime/context';
+import type { Context } from '../runtime/context';
 import { executeOrders, type Submission } from './execute-orders';
 import { exchangePolicy, getMarketPrice, type Pair, requirePair } from './pairs';
 import type { Order } from './tables';
@@ -75,6 +75,7 @@ export async function prepareSubmission(
   const amount = parseOrderAmount(pair, request.amount);
   const limitPrice = resolveLimitPrice(pair, request, marketPrice, priceGuardBps);
   requireMinTotal(pair, amount, limitPrice);
+  const createdAt = ctx.clock.now();
   const order: Order = {
     id: newId(),
     pairId: pair.id,
@@ -89,8 +90,8 @@ export async function prepareSubmission(
     filledTotal: 0n,
     fee: 0n,
     makerFeeBps,
-    createdAt: ctx.clock.now(),
-    expiresAt: fromNow(ctx, request.lifetimeSeconds * SECOND),
+    createdAt,
+    expiresAt: addSeconds(createdAt, request.lifetimeSeconds),
   };
   await precheckFunds(ctx, pair, order, marketPrice ?? limitPrice);
   return { pair, order, takerFeeBps };

@@ -3,8 +3,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useEffect } from 'react';
 import { Notice } from '@/components/Notice';
 import type { MoveOver } from '@/core/convert/convert-store';
-import { useMoveOver, useMoveProgress } from '@/core/convert/use-move-over';
+import { useMoveOver } from '@/core/convert/use-move-over';
 import { formatMoney } from '@/core/format/numbers';
+import { useSideTransfer } from '@/core/wallet/use-side-transfer';
 import { convertWords } from '@/locales/convert';
 import { useWords } from '@/locales/use-words';
 import { useNavigator } from '@/navigation/use-navigator';
@@ -12,21 +13,21 @@ import { useNavigator } from '@/navigation/use-navigator';
 function Progress({ move, onForget }: { move: MoveOver; onForget(): void }) {
   const t = useWords(convertWords);
   const { go } = useNavigator();
-  const { sent, credited, spent } = useMoveProgress(move).data ?? {};
+  const { sent, arrived, isSpent } = useSideTransfer({ ...move, from: 'self' }).data ?? {};
   // Coins that were used some other way leave nothing to offer.
-  const over = useIsFocused() && spent;
+  const over = useIsFocused() && isSpent;
   useEffect(() => {
     if (over) onForget();
   }, [over, onForget]);
   if (!sent || sent.status === 'failed') return null;
-  const amount = formatMoney(credited?.amount ?? sent.amount, sent);
+  const amount = formatMoney(arrived?.amount ?? sent.amount, sent);
   return (
     <Notice
-      tone={credited ? 'up' : 'accent'}
-      icon={credited ? undefined : Clock}
+      tone={arrived ? 'up' : 'accent'}
+      icon={arrived ? undefined : Clock}
       action={{ label: t('view'), onPress: () => go('ConvertFromWallet') }}
     >
-      {t(credited ? 'readyNotice' : 'movingNotice', { amount })}
+      {t(arrived ? 'readyNotice' : 'movingNotice', { amount })}
     </Notice>
   );
 }

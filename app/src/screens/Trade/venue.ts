@@ -1,6 +1,7 @@
 import type { OrderKind, OrderSide } from '@sycee/domain/exchange/order';
 
-export type VenueName = 'cex' | 'dex';
+export const VENUE_NAMES = ['cex', 'dex'] as const;
+export type VenueName = (typeof VENUE_NAMES)[number];
 
 export interface TradeAsset {
   /** An asset id, such as `eth`. */
@@ -74,3 +75,5 @@ export interface ReviewProps<State extends Venue> extends VenueProps<State> {
 
 export const getPaidAsset = ({ base, quote }: TradePair, side: OrderSide) =>
   side === 'buy' ? quote : base;
+
+export const formatPair = ({ base, quote }: TradePair) => `${base.symbol}/${quote.symbol}`;

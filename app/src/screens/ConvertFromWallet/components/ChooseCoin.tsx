@@ -5,6 +5,7 @@ import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { SideTransferSteps } from '@/components/wallet/SideTransferScreen';
 import { useActiveAccount } from '@/core/accounts/use-accounts';
 import { formatAmount, formatFiat } from '@/core/format/numbers';
 import { convertWords } from '@/locales/convert';
@@ -12,7 +13,6 @@ import { useDates, useWords } from '@/locales/use-words';
 import { useNavigator } from '@/navigation/use-navigator';
 import { CashOutHint } from '@/screens/Convert/components/CashOutHint';
 import { useMovable } from '../hooks/use-movable';
-import { Steps } from './Steps';
 
 export function ChooseCoin({ onSent }: { onSent(accountId: string, id: string): void }) {
   const t = useWords(convertWords);
@@ -21,13 +21,18 @@ export function ChooseCoin({ onSent }: { onSent(accountId: string, id: string): 
   const account = useActiveAccount();
   const movable = useMovable();
   const move = (tokenId: string) =>
-    go('Send', { side: 'self', tokenId, toOwnSide: true, onSent: ({ id }) => onSent(account.id, id) });
+    go('Send', {
+      side: 'self',
+      tokenId,
+      toOwnSide: true,
+      onSent: ({ id }) => onSent(account.id, id),
+    });
 
   const header = (
     <>
       <Freshness />
       <Text tone="muted">{t('howItWorks')}</Text>
-      <Steps />
+      <SideTransferSteps from="self" finalStep={t('stepQuote')} />
       <Text role="heading" aria-level={2} size="button" className="pt-1">
         {t('chooseCoin')}
       </Text>

@@ -1,77 +1,39 @@
-import { Button } from '@/components/Button';
-import { CoinLogo } from '@/components/CoinLogo';
-import { Freshness } from '@/components/Freshness';
-import { Hero } from '@/components/Hero';
-import { Badge, Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
-import { Loaded } from '@/components/states';
+import { Notice } from '@/components/Notice';
+import { SideTransferScreen } from '@/components/wallet/SideTransferScreen';
 import type { MoveOver } from '@/core/convert/convert-store';
-import { type MoveProgress, useMoveProgress } from '@/core/convert/use-move-over';
 import { formatMoney } from '@/core/format/numbers';
+import { type SideTransfer, useSideTransfer } from '@/core/wallet/use-side-transfer';
 import { convertWords } from '@/locales/convert';
 import { useWords } from '@/locales/use-words';
 import { useNavigator } from '@/navigation/use-navigator';
 import { ConvertScreen } from '@/screens/Convert/ConvertScreen';
-import { Steps } from './Steps';
-
-const WAITS = { confirmations: 'canLeave', minimum: 'underMinimum', review: 'underReview' } as const;
-
-function Waiting({ sent, deposit }: MoveProgress) {
-  const t = useWords(convertWords);
-  const failed = sent.status === 'failed';
-  const waitsFor = deposit?.waitsFor ?? 'confirmations';
-  return (
-    <>
-      <Hero
-        picture={<CoinLogo asset={sent.token.asset} symbol={sent.symbol} chain={sent.chain} size={72} />}
-        figure={formatMoney(sent.amount, sent)}
-      >
-        <Badge label={t(failed ? 'notMoved' : 'onItsWay')} tone={failed ? 'down' : 'warn'} />
-      </Hero>
-      <Steps sent={sent} deposit={deposit} />
-      {failed ? (
-        <Notice tone="down">{t('moveFailed')}</Notice>
-      ) : (
-        <Notice tone={waitsFor === 'confirmations' ? 'accent' : 'warn'}>{t(WAITS[waitsFor])}</Notice>
-      )}
-    </>
-  );
-}
 
 export function FollowMove({ move, onForget }: { move: MoveOver; onForget(): void }) {
   const t = useWords(convertWords);
-  const { go, back } = useNavigator();
-  const progress = useMoveProgress(move);
-  const credited = progress.data?.credited;
+  const { back } = useNavigator();
+  const transfer: SideTransfer = { ...move, from: 'self' };
+  const arrived = useSideTransfer(transfer).data?.arrived;
 
-  if (credited) {
-    const keep = () => {
-      back();
-      onForget();
-    };
-    const notice = (
-      <Notice tone="up" action={{ label: t('notNow'), onPress: keep }}>
-        {t('readyNotice', { amount: formatMoney(credited.amount, credited) })}
-      </Notice>
+  if (!arrived) {
+    return (
+      <SideTransferScreen
+        title={t('toCash')}
+        transfer={transfer}
+        finalStep={t('stepQuote')}
+        dismissAction={{ label: t('moveOther'), onPress: onForget }}
+      />
     );
-    const params = { asset: credited.tokenId, amount: credited.amount };
-    return <ConvertScreen params={params} notice={notice} onConverted={onForget} />;
   }
 
-  const footer = (
-    <>
-      <Button
-        kind="secondary"
-        label={t('viewTransfer')}
-        onPress={() => go('Transaction', { id: move.id, accountId: move.accountId })}
-      />
-      <Button small kind="plain" label={t('moveOther')} onPress={onForget} />
-    </>
+  const keepCoins = () => {
+    back();
+    onForget();
+  };
+  const notice = (
+    <Notice tone="up" action={{ label: t('notNow'), onPress: keepCoins }}>
+      {t('readyNotice', { amount: formatMoney(arrived.amount, arrived) })}
+    </Notice>
   );
-  return (
-    <Screen title={t('toCash')} footer={footer}>
-      <Freshness />
-      <Loaded from={progress}>{(data) => <Waiting {...data} />}</Loaded>
-    </Screen>
-  );
+  const params = { asset: arrived.tokenId, amount: arrived.amount };
+  return <ConvertScreen params={params} notice={notice} onConverted={onForget} />;
 }

@@ -12,6 +12,7 @@ export function useDraft(preset: Routes['Send']) {
   const [draft, setDraft] = useState<Draft>({
     side: preset?.side ?? homeSide,
     tokenId: preset?.tokenId,
+    chainKey: preset?.chainKey,
     recipient: '',
     toOwnSide: preset?.toOwnSide ?? false,
     amount: preset?.amount ?? '',

@@ -1,0 +1,27 @@
+import { orRefusal } from '@sycee/domain/errors';
+import { parseAmount } from '@sycee/domain/money/parse-amount';
+import { RATE_DECIMALS } from '@sycee/domain/money/units';
+import { formatAmount, formatExact } from '@/core/format/numbers';
+import type { TradeAsset } from './venue';
+
+/** The scale at which amounts from the ledger and from any chain are compared. */
+export const COMMON_DECIMALS = RATE_DECIMALS;
+
+/** `text` at `COMMON_DECIMALS`. Undefined if it is missing or not a valid amount. */
+export function parseCommonUnits(text: string | null | undefined): bigint | undefined {
+  const units = orRefusal(() => parseAmount(text ?? '', COMMON_DECIMALS));
+  return typeof units === 'bigint' ? units : undefined;
+}
+
+export const formatAssetAmount = (amount: string, { symbol }: TradeAsset) =>
+  `${formatAmount(amount)} ${symbol}`;
+
+export const formatExactAmount = (amount: string, { symbol }: TradeAsset) =>
+  `${formatExact(amount)} ${symbol}`;
+
+/** Pads `value` to the decimal places of `step`, so that a column of figures aligns. */
+export function formatToStep(value: string, step: string): string {
+  const [whole, fraction = ''] = value.split('.');
+  const [, stepFraction = ''] = step.split('.');
+  return formatExact(`${whole}.${fraction.padEnd(stepFraction.length, '0')}`);
+}

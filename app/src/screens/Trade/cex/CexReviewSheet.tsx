@@ -1,0 +1,99 @@
+import { getExchangeTerms, getOrderBook, placeExchangeOrder } from '@sycee/domain/api/exchange';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Button } from '@/components/Button';
+import { Card, Detail } from '@/components/Card';
+import { CoinLogo } from '@/components/CoinLogo';
+import { Hero } from '@/components/Hero';
+import { ErrorNotice, Notice } from '@/components/Notice';
+import { usePinPrompt } from '@/components/pin/PinPrompt';
+import { Sheet } from '@/components/sheet/Sheet';
+import { refresh } from '@/core/api/hooks';
+import { useServices } from '@/core/services-context';
+import { useWorth } from '@/core/wallet/use-worth';
+import { tradeWords } from '@/locales/trade';
+import { useDates, useWords } from '@/locales/use-words';
+import { useNavigator } from '@/navigation/use-navigator';
+import { formatExactAmount } from '../amounts';
+import type { ReviewProps } from '../venue';
+import { OrderTotals } from './CexPanel';
+import type { PricedOrder } from './evaluate-draft';
+import { ORDER_ENDPOINTS } from './use-cancel-order';
+import type { CexVenue } from './use-cex-venue';
+
+interface CexReviewProps extends ReviewProps<CexVenue> {
+  isFarPriceConfirmed: boolean;
+}
+
+function usePlaceOrder({ draft, venue, isFarPriceConfirmed, onPlaced }: CexReviewProps) {
+  const { api, queryClient } = useServices();
+  const { confirm } = usePinPrompt();
+  const { go } = useNavigator();
+  return useMutation({
+    mutationFn({ order, summary }: { order: PricedOrder; summary: string }) {
+      const body = {
+        pairId: venue.pairId,
+        side: draft.side,
+        kind: draft.kind,
+        amount: order.amount,
+        price: order.limitPrice,
+        lifetimeSeconds: draft.lifetimeSeconds,
+        farPriceConfirmed: isFarPriceConfirmed,
+      };
+      return confirm(summary, () => api.call(placeExchangeOrder, { body }));
+    },
+    onSuccess(placement) {
+      if (!placement) return;
+      refresh(queryClient, ORDER_ENDPOINTS);
+      onPlaced();
+      go('ExchangeOrder', { id: placement.id });
+    },
+    onError: () => void refresh(queryClient, [getExchangeTerms, getOrderBook]),
+  });
+}
+
+export function CexReviewSheet(props: CexReviewProps) {
+  const { pair, draft, venue, onClose } = props;
+  const t = useWords(tradeWords);
+  const dates = useDates();
+  const getFiatValue = useWorth();
+  const placement = usePlaceOrder(props);
+  // A snapshot: a retry must send the same body to reuse its idempotency key.
+  const [order] = useState(venue.order);
+  if (!order) return null;
+
+  const isLimit = draft.kind === 'limit';
+  const summary = t(`${draft.side}Asset`, { asset: formatExactAmount(order.amount, pair.base) });
+  const footer = (
+    <>
+      <ErrorNotice error={placement.error} />
+      <Button
+        needsConnection
+        label={t('placeOrder')}
+        busy={placement.isPending}
+        onPress={() => placement.mutate({ order, summary })}
+      />
+    </>
+  );
+  return (
+    <Sheet title={t('review')} onClose={onClose} footer={footer}>
+      <Hero
+        picture={<CoinLogo asset={pair.base.id} symbol={pair.base.symbol} size={64} />}
+        figure={summary}
+        caption={getFiatValue(order.netTotal, pair.quote.id)}
+      />
+      <Card>
+        <Detail label={t('order')} value={`${t(draft.kind)} · ${t('cex')}`} />
+        <Detail
+          label={t(isLimit ? 'limitPrice' : 'worstPrice')}
+          value={formatExactAmount(order.limitPrice, pair.quote)}
+        />
+        {isLimit && (
+          <Detail label={t('expiresAfter')} value={dates.duration(draft.lifetimeSeconds)} />
+        )}
+      </Card>
+      <OrderTotals pair={pair} draft={draft} order={order} />
+      <Notice>{t(isLimit ? 'holdNotice' : 'guardNotice')}</Notice>
+    </Sheet>
+  );
+}

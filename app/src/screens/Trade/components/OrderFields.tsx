@@ -1,0 +1,77 @@
+import { orderKindSchema, orderSideSchema } from '@sycee/domain/exchange/order';
+import { View } from 'react-native';
+import { Chips, Segmented } from '@/components/choices';
+import { Field } from '@/components/fields';
+import { Tap } from '@/components/Tap';
+import { Text } from '@/components/Text';
+import { formatAmount } from '@/core/format/numbers';
+import { tradeWords } from '@/locales/trade';
+import { useWords } from '@/locales/use-words';
+import { formatAssetAmount } from '../amounts';
+import { calculateShortfall } from '../route/plan-route';
+import { getPaidAsset, type PanelProps, type Venue } from '../venue';
+
+interface OrderFieldsProps extends PanelProps<Venue> {
+  /** A shortfall that a transfer can cover is not an error. */
+  canRoute: boolean;
+}
+
+export function OrderFields({ pair, draft, venue, canRoute, onChange }: OrderFieldsProps) {
+  const t = useWords(tradeWords);
+  const { balance, marketPrice, maxAmount, requiredAmount = '0' } = venue;
+  const paidAsset = getPaidAsset(pair, draft.side);
+  const isLimit = draft.kind === 'limit';
+  const fundsError =
+    calculateShortfall(venue) > 0n && !canRoute
+      ? t('needsAmount', { amount: formatAssetAmount(requiredAmount, paidAsset) })
+      : undefined;
+
+  const maxButton = maxAmount && maxAmount !== '0' && (
+    <Tap
+      onPress={() => onChange({ amount: maxAmount })}
+      className="min-h-11 min-w-11 items-center justify-center px-1"
+    >
+      <Text size="label" weight="semibold" tone="accent">
+        {t('max')}
+      </Text>
+    </Tap>
+  );
+
+  return (
+    <View className="min-w-0 flex-1 gap-2">
+      <Segmented
+        options={orderSideSchema.options.map((value) => ({ value, label: t(value) }))}
+        value={draft.side}
+        onChange={(side) => onChange({ side })}
+      />
+      <Chips
+        options={orderKindSchema.options.map((value) => ({ value, label: t(value) }))}
+        value={draft.kind}
+        onChange={(kind) => onChange({ kind })}
+      />
+      <Field
+        label={t('priceIn', { symbol: pair.quote.symbol })}
+        inputMode="decimal"
+        maxLength={30}
+        readOnly={!isLimit}
+        placeholder={isLimit ? formatAmount(marketPrice ?? '0') : t('atMarketPrice')}
+        value={isLimit ? draft.price : ''}
+        onChangeText={(price) => onChange({ price })}
+        error={isLimit ? venue.priceError : undefined}
+      />
+      <Field
+        label={t('amountIn', { symbol: pair.base.symbol })}
+        inputMode="decimal"
+        maxLength={30}
+        placeholder="0"
+        value={draft.amount}
+        onChangeText={(amount) => onChange({ amount })}
+        trailing={maxButton || undefined}
+        error={venue.amountError ?? fundsError}
+      />
+      <Text size="label" tone="muted" tabular>
+        {t('available', { amount: balance ? formatAssetAmount(balance, paidAsset) : '—' })}
+      </Text>
+    </View>
+  );
+}

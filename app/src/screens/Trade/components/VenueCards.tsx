@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { Badge } from '@/components/Notice';
+import { Tap } from '@/components/Tap';
+import { Text } from '@/components/Text';
+import { tradeWords } from '@/locales/trade';
+import { useWords } from '@/locales/use-words';
+import { formatAssetAmount } from '../amounts';
+import { findBetterVenue } from '../route/plan-route';
+import { type PanelProps, VENUE_NAMES, type Venue, type VenueName } from '../venue';
+
+const WALLET_SIDES = { cex: 'custodial', dex: 'selfCustody' } as const;
+
+type VenueCardsProps = Omit<PanelProps<Venue>, 'venue'> & { venues: Record<VenueName, Venue> };
+
+/** The venue selector. Each card shows the order's total after fees, or the price without one. */
+export function VenueCards({ pair, draft, venues, onChange }: VenueCardsProps) {
+  const t = useWords(tradeWords);
+  const betterVenue = findBetterVenue(draft.side, venues);
+  const isComparing = VENUE_NAMES.some((name) => venues[name].netTotal !== undefined);
+  return (
+    <View role="tablist" className="flex-row gap-2">
+      {VENUE_NAMES.map((name) => {
+        const { isOffered, netTotal, marketPrice } = venues[name];
+        const figure = isComparing ? netTotal : marketPrice;
+        const caption = netTotal ? t(`${draft.side}AfterFees`) : t(WALLET_SIDES[name]);
+        const isSelected = name === draft.venue;
+        return (
+          <Tap
+            key={name}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange({ venue: name })}
+            className={`min-w-0 flex-1 rounded-2xl border-2 bg-card px-3 py-2 ${isSelected ? 'border-accent' : 'border-edge'}`}
+          >
+            <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-1">
+              <Text weight="semibold" tone={isSelected ? 'accent' : 'ink'}>
+                {t(name)}
+              </Text>
+              {name === betterVenue && <Badge label={t('best')} tone="up" />}
+            </View>
+            <Text size="caption" tone="muted">
+              {isOffered === false ? t('notOffered') : caption}
+            </Text>
+            <Text size="label" weight="semibold" tabular>
+              {figure ? formatAssetAmount(figure, pair.quote) : '—'}
+            </Text>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}

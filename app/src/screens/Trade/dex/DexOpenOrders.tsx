@@ -1,0 +1,3 @@
+import type { TradePair } from '../venue';
+
+export const DexOpenOrders = (_props: { pair: TradePair }) => null;

@@ -1,0 +1,3 @@
+import type { DexVenue, ReviewProps } from '../venue';
+
+export const DexReviewSheet = (_props: ReviewProps<DexVenue>) => null;
