@@ -36,7 +36,8 @@ async function start(): Promise<void> {
   console.log('Starting the chains and the server…');
   const world = await startWorld({
     chains: DEV_CHAINS,
-    env: { PORT: String(settings.PORT) },
+    // A shop under development receives its webhooks on loopback.
+    env: { PORT: String(settings.PORT), OUTBOUND_ALLOWED_HOSTS: '127.0.0.1' },
     kept: { databaseUrl: settings.DATABASE_URL, stateDir },
   });
   stops.push(world.stop);

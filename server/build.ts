@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { cpSync, readFileSync } from 'node:fs';
 import { build } from 'esbuild';
 
 const dependenciesOf = (manifest: string) =>
@@ -17,3 +17,5 @@ await build({
     .flatMap(dependenciesOf)
     .filter((name) => name !== '@sycee/domain'),
 });
+
+cpSync('src/merchant/checkout/checkout-assets', 'dist/checkout-assets', { recursive: true });

@@ -1,0 +1,228 @@
+import { uploadScreeningList } from '@sycee/domain/api/aml';
+import { cancelWithdrawal, quoteWithdrawal } from '@sycee/domain/api/custody';
+import { decideReview, listReviews } from '@sycee/domain/api/custody-console';
+import {
+  keepPayment,
+  type RefundDestination,
+  refundPayment,
+} from '@sycee/domain/api/merchant-orders';
+import { MINUTE } from '@sycee/domain/time';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { localEvm } from '../../../dev/chains/evm/local-evm-chain';
+import { localUtxo } from '../../../dev/chains/utxo/start-utxo-chain';
+import { newRecipient, withdrawTo } from '../../../dev/custody/checks';
+import { depositAll, gasPayments, mineUntil, runCustody } from '../../../dev/custody/faucet';
+import { createPayer, createTestStore, sendOnChain } from '../../../dev/merchant/test-store';
+import { outcomeOf } from '../../../dev/world/outcome';
+import { testWorld } from '../../../dev/world/test-world';
+
+const world = testWorld({ chains: ['ethereum', 'bitcoin', 'tron'], env: { ROLE: 'api' } });
+const getFaucetAddress = () => localEvm(world.chain('ethereum')).faucet.address;
+
+beforeAll(() =>
+  depositAll(world, [...gasPayments(world), ['reserve', 'usdt', '1000', 'ethereum']]),
+);
+afterAll(async () => expect(await world.mismatches()).toEqual([]));
+
+async function createOrderOf50() {
+  const store = await createTestStore(world);
+  return { store, order: await store.createOrder({ amount: '50' }) };
+}
+
+describe('payments', () => {
+  test('each order has its own address', async () => {
+    const { store, order } = await createOrderOf50();
+    const second = await store.createOrder({ amount: '50' });
+    expect(order.depositAddress).toMatch(/^0x[0-9a-fA-F]{40}$/);
+    expect(second.depositAddress).not.toBe(order.depositAddress);
+  });
+
+  test('an order on TRON is paid', async () => {
+    const store = await createTestStore(world);
+    const order = await store.createOrder({ amount: '50', chain: 'tron' });
+    expect(await store.payOnChain(order)).toMatchObject({ status: 'paid', chain: 'tron' });
+  });
+
+  test('a payment in bitcoin is settled into the settlement asset', async () => {
+    const store = await createTestStore(world);
+    await store.payOnChain(await store.createOrder({ asset: 'btc', amount: '0.001' }));
+    expect(await store.owner.balance('usdt')).toBe('63.891935');
+  });
+
+  test('an order below the minimum deposit has no address', async () => {
+    const store = await createTestStore(world);
+    expect(await store.createOrder({ amount: '0.5' })).toMatchObject({ depositAddress: null });
+  });
+
+  test('49 of 50 is underpaid with 1 due, and 1 more makes it paid', async () => {
+    const { store, order } = await createOrderOf50();
+    expect(await store.payOnChain(order, '49')).toMatchObject({ status: 'underpaid', due: '1' });
+    expect(await store.payOnChain(order, '1')).toMatchObject({ status: 'paid', refundDue: false });
+    expect(await store.owner.balance('usdt')).toBe('50');
+  });
+
+  test('40 in time and 30 at minute 16 credits 70 and flags the late 30', async () => {
+    const { store, order } = await createOrderOf50();
+    await store.payOnChain(order, '40');
+    world.clock.advance(16 * MINUTE);
+    expect(await store.payOnChain(order, '30')).toMatchObject({
+      status: 'expired',
+      received: '40',
+      refundDue: true,
+      payments: [{ refund: null }, { refund: { reason: 'late', amount: '30', status: 'due' } }],
+    });
+    expect(await store.owner.balance('usdt')).toBe('70');
+  });
+
+  test('a payment seen in time pays the order when it confirms after the deadline', async () => {
+    const { store, order } = await createOrderOf50();
+    await sendOnChain(world, order);
+    await runCustody(world, 'ethereum');
+    world.clock.advance(30 * MINUTE);
+    await world.runLoop('merchant.expire');
+    expect(await store.readOrder(order)).toMatchObject({
+      status: 'awaiting',
+      pending: '50',
+      due: '0',
+    });
+    await world.chain('ethereum').finalize();
+    await runCustody(world, 'ethereum');
+    expect(await store.readOrder(order)).toMatchObject({ status: 'paid', pending: '0' });
+  });
+
+  test('an unconfirmed payment that is replaced is shown as seen and never credited', async () => {
+    const bitcoin = localUtxo(world.chain('bitcoin'));
+    const store = await createTestStore(world, { settlementAsset: 'btc' });
+    const order = await store.createOrder({ amount: '0.01' });
+    await bitcoin.setAutomine(false);
+    const txHash = await sendOnChain(world, order);
+    await world.runLoop('coins.mempool.bitcoin');
+    expect((await store.readOrder(order)).payments).toMatchObject([{ txHash, status: 'seen' }]);
+
+    await bitcoin.takeBack(txHash);
+    await bitcoin.setAutomine(true);
+    await bitcoin.finalize();
+    await runCustody(world, 'bitcoin');
+    expect(await store.readOrder(order)).toMatchObject({
+      status: 'awaiting',
+      due: '0.01',
+      payments: [{ txHash, status: 'dropped' }],
+    });
+    expect(await store.owner.balance('btc')).toBe('0');
+  });
+
+  test('another asset is credited and flagged, and does not pay the order', async () => {
+    const { store, order } = await createOrderOf50();
+    expect(await store.payOnChain(order, '50', 'dai')).toMatchObject({
+      status: 'awaiting',
+      payments: [{ refund: { reason: 'wrong_asset', amount: '50' } }],
+    });
+    expect(await store.owner.balance('dai')).toBe('50');
+  });
+});
+
+describe('refunds', () => {
+  /** An order of 50 that received 80 on chain. */
+  async function createOverpaidOrder() {
+    const { store, order } = await createOrderOf50();
+    const params = { id: String((await store.payOnChain(order, '80')).payments[0]?.id) };
+    const sendRefund = (destination: RefundDestination, caller = store.owner) =>
+      caller.call(refundPayment, { params, body: { destination } });
+    async function refundToAddress(address: string) {
+      const body = { asset: 'usdt', chain: 'ethereum', to: address };
+      const { fee } = await store.owner.call(quoteWithdrawal, { body });
+      return sendRefund({ kind: 'address', address, maxFee: fee });
+    }
+    const readRefund = async () => (await store.readOrder(order)).payments[0]?.refund;
+    return { store, order, params, sendRefund, refundToAddress, readRefund };
+  }
+
+  test('the excess is paid to the address that the payer supplied', async () => {
+    const { refundToAddress, readRefund } = await createOverpaidOrder();
+    const recipient = await newRecipient(world, 'ethereum');
+    await refundToAddress(recipient.address);
+    expect(await readRefund()).toMatchObject({ reason: 'excess', status: 'sending' });
+    await mineUntil(world, async () => (await readRefund())?.status === 'refunded');
+    expect(await recipient.payments('usdt')).toEqual(['30']);
+  });
+
+  test('the sending address is refused', async () => {
+    const { refundToAddress, sendRefund } = await createOverpaidOrder();
+    expect(await outcomeOf(refundToAddress(getFaucetAddress().toLowerCase()))).toBe(
+      'refund_to_sender',
+    );
+    expect(await outcomeOf(sendRefund({ kind: 'payer' }))).toBe('refund_destination_invalid');
+  });
+
+  test('a cancelled payout makes the refund due again', async () => {
+    const { store, refundToAddress, readRefund } = await createOverpaidOrder();
+    const { transactionId } = await refundToAddress(
+      (await newRecipient(world, 'ethereum')).address,
+    );
+    await store.owner.call(cancelWithdrawal, { params: { id: transactionId } });
+    expect([(await readRefund())?.status, await store.owner.balance('usdt')]).toEqual([
+      'due',
+      '80',
+    ]);
+  });
+
+  test('concurrent refunds to a Sycee ID pay once', async () => {
+    const { sendRefund } = await createOverpaidOrder();
+    const payer = await world.signUp();
+    const destination = { kind: 'account', publicId: payer.publicId } as const;
+    const outcomes = await Promise.all(
+      [sendRefund(destination), sendRefund(destination)].map(outcomeOf),
+    );
+    expect(outcomes.toSorted()).toEqual(['accepted', 'refund_not_due']);
+    expect(await payer.balance('usdt')).toBe('30');
+  });
+
+  test('another merchant cannot refund the payment', async () => {
+    const { sendRefund } = await createOverpaidOrder();
+    const { owner } = await createTestStore(world);
+    const refund = sendRefund({ kind: 'account', publicId: owner.publicId }, owner);
+    expect(await outcomeOf(refund)).toBe('not_found');
+  });
+
+  test('keeping the excess clears the flag', async () => {
+    const { store, order, params } = await createOverpaidOrder();
+    await store.owner.call(keepPayment, { params });
+    expect(await store.readOrder(order)).toMatchObject({
+      refundDue: false,
+      payments: [{ refund: { status: 'kept' } }],
+    });
+  });
+
+  test('the excess of a Sycee withdrawal to the address returns to that account', async () => {
+    const { store, order } = await createOrderOf50();
+    const payer = await createPayer(world, '60');
+    const to = String(order.depositAddress);
+    await withdrawTo(payer, { asset: 'usdt', chain: 'ethereum', to, amount: '60' });
+    const params = { id: String((await store.readOrder(order)).payments[0]?.id) };
+    await store.owner.call(refundPayment, { params, body: { destination: { kind: 'payer' } } });
+    expect([await payer.balance('usdt'), await store.owner.balance('usdt')]).toEqual(['10', '50']);
+  });
+});
+
+// Last, because it puts the faucet on a screening list.
+describe('a payment from a screened address', () => {
+  test.each([
+    ['approve', 'paid', '50'],
+    ['reject', 'awaiting', '0'],
+  ] as const)('waits for review; on %s the order is %s', async (decision, status, balance) => {
+    const operator = await world.signUp({ role: 'operator' });
+    const body = Buffer.from(`address\n${getFaucetAddress()}`);
+    await operator.call(uploadScreeningList, { query: { name: 'Watch' }, body });
+    const { store, order } = await createOrderOf50();
+    await sendOnChain(world, order);
+    const readReview = async () => (await operator.call(listReviews)).items[0];
+    await mineUntil(world, async () => (await readReview()) !== undefined);
+    const review = await readReview();
+    expect(review?.account.publicId).toBe(store.owner.publicId);
+
+    const params = { id: String(review?.id) };
+    await operator.call(decideReview, { params, body: { decision, note: 'Checked' } });
+    expect(await store.readOrder(order)).toMatchObject({ status, pending: '0' });
+    expect(await store.owner.balance('usdt')).toBe(balance);
+  });
+});

@@ -1,0 +1,56 @@
+import { requestError } from '@sycee/domain/api/request-errors';
+import { sql } from 'kysely';
+import { isAny } from '../../db/is-any';
+import type { Context, Tx } from '../../runtime/context';
+import type { OrderRow } from '../tables';
+
+/** An order with what is needed of its store. */
+export interface Order extends OrderRow {
+  storeName: string;
+  ownerId: string;
+  hasWebhook: boolean;
+  refundDue: boolean;
+}
+
+export const hasRefundDue = sql<boolean>`exists (
+  select from merchant_payments
+  where store_id = orders.store_id and order_id = orders.id and refund_status = 'due')`;
+
+// Literals, so that the planner can use the partial index on `expires_at`.
+export const isOpen = sql<boolean>`orders.status in ('awaiting', 'underpaid')`;
+
+export const selectOrders = ({ db }: Context) =>
+  db
+    .selectFrom('merchantOrders as orders')
+    .innerJoin('merchantStores as store', 'store.id', 'orders.storeId')
+    .selectAll('orders')
+    .select([
+      'store.name as storeName',
+      'store.ownerId',
+      sql<boolean>`store.webhook_url is not null`.as('hasWebhook'),
+      hasRefundDue.as('refundDue'),
+    ]);
+
+export async function requireOrder(ctx: Context, orderId: string): Promise<Order> {
+  const order = await selectOrders(ctx).where('orders.id', '=', orderId).executeTakeFirst();
+  if (!order) throw requestError('not_found');
+  return order;
+}
+
+export type LockedOrders = ReadonlyMap<string, Order>;
+
+/** Every change to an order, or credit of a payment, happens under this row lock. */
+export async function lockOrders(tx: Tx, orderIds: string[]): Promise<LockedOrders> {
+  const orders = await selectOrders(tx)
+    .where(isAny('orders.id', orderIds))
+    .orderBy('orders.id')
+    .forNoKeyUpdate('orders')
+    .execute();
+  return new Map(orders.map((order) => [order.id, order]));
+}
+
+export function getLockedOrder(orders: LockedOrders, orderId: string): Order {
+  const order = orders.get(orderId);
+  if (!order) throw requestError('not_found');
+  return order;
+}
