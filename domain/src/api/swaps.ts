@@ -135,6 +135,10 @@ const swapSchema = termsSchema.extend({
 export type Swap = z.infer<typeof swapSchema>;
 export type SwapFailure = NonNullable<Swap['failure']>;
 
+/** Whether the second leg returns the input in place of paying the output. */
+export const isRefund = ({ failure }: Pick<Swap, 'failure'>) =>
+  failure === 'slippage' || failure === 'unavailable';
+
 const legSchema = z.object({
   status: z.enum(['unsent', 'review', 'confirming', 'confirmed', 'failed']),
   txHash: z.string().nullable(),
@@ -147,6 +151,10 @@ const swapDetailSchema = swapSchema.extend({
   payBy: instant,
   payment: legSchema.nullable().describe('Null for a custodial swap'),
   payout: legSchema.nullable().describe('The output or the refund, once it is owed'),
+  walletTransaction: z
+    .object({ accountId: z.string(), id: z.string() })
+    .nullable()
+    .describe('The payment, if one of the caller’s self-custody accounts sent it'),
   credits: z
     .array(z.object({ asset: z.string(), symbol: z.string(), amount: decimalText }))
     .describe('Credited to the custodial account: unusable payments and undeliverable payouts'),

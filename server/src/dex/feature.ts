@@ -3,6 +3,7 @@ import { route } from '../http/route';
 import type { Feature } from '../runtime/feature';
 import { runKeeper } from './keeper';
 import { keeperCommand } from './keeper-command';
+import { labelOrderTransfers } from './labels';
 import { placeLimitOrder, readOrderFacts, requestCancel } from './limit-orders';
 import { registerMarketOrder, syncMarketOrders } from './market-orders';
 import { getDexLoopName, listOrders, requireOrder, toDexOrder } from './orders';
@@ -36,6 +37,7 @@ export const dexFeature: Feature = {
   migrations: dexMigrations,
   settings: [dexSettings],
   routes,
+  labelWalletTransactions: labelOrderTransfers,
   commands: [keeperCommand],
   loops(ctx) {
     const everyMs = dexSettings(ctx.env).DEX_INTERVAL_MS;

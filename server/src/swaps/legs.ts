@@ -37,13 +37,16 @@ async function toLeg(ctx: Context, chainKey: string, state: LegState): Promise<S
 export const listPendingPayments = (ctx: Context, { id, route, fromAsset }: OnChainSwap) =>
   listUncreditedDeposits(ctx, toAddressOwner(id), { chain: route.fromChain, asset: fromAsset });
 
+export const findWalletPayment = (ctx: Context, { userId, route }: OnChainSwap) =>
+  findSendTo(ctx, userId, route.fromChain, route.depositAddress);
+
 async function readPaymentState(ctx: Context, swap: OnChainSwap): Promise<LegState> {
   if (swap.fundedAt) return { status: 'confirmed', txHash: swap.paymentTxHash };
   if (swap.status === 'failed') return { status: 'failed', txHash: swap.paymentTxHash };
   const deposit = (await listPendingPayments(ctx, swap)).at(-1);
   if (deposit) return { ...deposit, status: deposit.status === 'review' ? 'review' : 'confirming' };
   // A send that the scanner has not read yet counts, so that the app does not pay again.
-  const send = await findSendTo(ctx, swap.userId, swap.route.fromChain, swap.route.depositAddress);
+  const send = await findWalletPayment(ctx, swap);
   const txHash = send?.hash ?? swap.paymentTxHash;
   return { status: txHash ? 'confirming' : 'unsent', txHash, height: send?.height };
 }

@@ -1,3 +1,4 @@
+import { isRefund } from '@sycee/domain/api/swaps';
 import { hasCode } from '@sycee/domain/errors';
 import { requireNetwork } from '../assets/networks';
 import { getUser } from '../auth/users';
@@ -7,8 +8,6 @@ import type { Tx } from '../runtime/context';
 import { creditAccount, getSwapHold } from './postings';
 import { lockSwap, SWAP_PURPOSE, updateSwap } from './records';
 import type { OnChainSwap } from './tables';
-
-const isRefund = ({ failure }: OnChainSwap) => failure === 'slippage' || failure === 'unavailable';
 
 /** What a funded swap sends: the output, or the whole input back at the operator's expense. */
 export function describePayout(swap: OnChainSwap) {

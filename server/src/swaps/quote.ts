@@ -5,7 +5,7 @@ import { type SwapQuote, type SwapRequest, swapError } from '@sycee/domain/api/s
 import type { Chain } from '@sycee/domain/chains/chain';
 import { chainError } from '@sycee/domain/chains/chains';
 import type { ConvertPolicy } from '@sycee/domain/convert/policy';
-import { minimumOutput } from '@sycee/domain/dex/slippage';
+import { getMinimumOutput } from '@sycee/domain/dex/slippage';
 import { parsePositiveAmount } from '@sycee/domain/money/parse-amount';
 import { roundToPlaces, toDecimal } from '@sycee/domain/money/units';
 import { toLedgerUnits } from '../assets/networks';
@@ -127,7 +127,7 @@ export async function createQuote(
   const rate = await requireRate(ctx, pair);
   const pricing = { amountIn, rate, feeBasisPoints: policy.feeBasisPoints, networkFee };
   const amounts = computeAmounts(pair, pricing);
-  const exactMinimum = minimumOutput(amounts.amountOut, onChain?.slippageBps ?? 0);
+  const exactMinimum = getMinimumOutput(amounts.amountOut, onChain?.slippageBps ?? 0);
   if (exactMinimum < dustLimit) throw swapError('swap_too_small');
   const minimumOut = roundToPlaces(exactMinimum, to.decimals, to.precision, 'up');
   const terms: SwapTerms = {

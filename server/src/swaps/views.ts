@@ -13,7 +13,7 @@ import { requireAsset } from '../assets/listed-assets';
 import { toPage } from '../db/paging';
 import type { Context } from '../runtime/context';
 import type { TransactionLabel } from '../wallets/labels';
-import { readPaymentLeg, readPayoutLeg } from './legs';
+import { findWalletPayment, readPaymentLeg, readPayoutLeg } from './legs';
 import { isOnChain, requireOwnSwap, selectUserSwaps } from './records';
 import type { SwapRow } from './tables';
 import type { SwapTerms } from './terms';
@@ -69,6 +69,7 @@ export async function readSwap(ctx: Context, userId: string, id: string): Promis
     payBy: swap.payBy.toISOString(),
     payment: isOnChain(swap) ? await readPaymentLeg(ctx, swap) : null,
     payout: isOnChain(swap) ? await readPayoutLeg(ctx, swap) : null,
+    walletTransaction: isOnChain(swap) ? ((await findWalletPayment(ctx, swap)) ?? null) : null,
     credits: await readCredits(ctx, id),
   };
 }

@@ -154,7 +154,7 @@ export const findSendTo = ({ db }: Context, userId: string, chain: string, addre
   db
     .selectFrom('walletHistory')
     .innerJoin('wallets', 'wallets.id', 'walletId')
-    .select(['hash', 'height'])
+    .select(['walletHistory.id', 'accountId', 'hash', 'height'])
     .where((where) => where.and({ userId, chain, party: address, origin: 'paid' }))
     .where('status', '<>', 'failed')
     .orderBy('seq', 'desc')

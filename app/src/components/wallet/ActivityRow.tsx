@@ -31,11 +31,11 @@ export function ActivityRow({
   const { id, direction, status, counter, toRef, chain, confirmations, createdAt } = transaction;
 
   function open() {
-    if (isOnChain(transaction)) return go('Transaction', { id, accountId: account.id });
     const ownScreen = features
       .map((feature) => feature.openTransaction?.(transaction))
       .find(Boolean);
-    return ownScreen ? go(...ownScreen) : go('Transaction', { id });
+    if (ownScreen) return go(...ownScreen);
+    go('Transaction', isOnChain(transaction) ? { id, accountId: account.id } : { id });
   }
 
   function subtitle() {

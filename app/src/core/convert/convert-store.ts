@@ -10,11 +10,9 @@ export interface MoveOver {
 }
 
 interface ConvertState {
-  /** A quote that was sent, and whose answer has not been seen. */
-  sentQuoteId: string | null;
   moving: MoveOver | null;
 }
 
 export const convertStoreOf = perApp(({ device }) =>
-  persistedStore<ConvertState>(device, 'convert', { sentQuoteId: null, moving: null }),
+  persistedStore<ConvertState>(device, 'convert', { moving: null }),
 );

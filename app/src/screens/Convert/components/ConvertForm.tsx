@@ -7,6 +7,7 @@ import { Section } from '@/components/Card';
 import { Freshness } from '@/components/Freshness';
 import { ListRow } from '@/components/ListRow';
 import { ErrorNotice, Notice } from '@/components/Notice';
+import { RateLock } from '@/components/RateLock';
 import { Screen } from '@/components/Screen';
 import { amountOf } from '@/core/convert/describe-deal';
 import type { Draft } from '@/core/convert/draft';
@@ -20,7 +21,6 @@ import { CashOutHint } from './CashOutHint';
 import { ConvertCards } from './ConvertCards';
 import { QuoteChange } from './QuoteChange';
 import { QuoteDetails } from './QuoteDetails';
-import { RateLock } from './RateLock';
 
 export interface ConvertFormProps {
   offer: Offer;
@@ -59,7 +59,7 @@ export function ConvertForm({ offer, initial, notice, onConverted }: ConvertForm
         needsConnection
         label={label()}
         disabled={!locked.acceptable || accepting.busy}
-        onPress={() => quote && accepting.accept(quote)}
+        onPress={model.confirmConversion}
       />
     </>
   );

@@ -2,17 +2,14 @@ import { View } from 'react-native';
 import { SideToggle } from '@/components/choices';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { PickerList } from '@/components/sheet/PickerSheet';
-import { PositionLogo, UnverifiedMark } from '@/components/wallet/PositionRow';
-import { formatAmount } from '@/core/format/numbers';
-import { railNames } from '@/core/wallet/positions';
-import { useWorth } from '@/core/wallet/use-worth';
+import { usePositionOption } from '@/components/wallet/PositionRow';
 import { sendWords } from '@/locales/send';
 import { useWords } from '@/locales/use-words';
 import type { Send } from '../hooks/use-send';
 
 export function TokenStep({ send: { draft, positions, requestError, change } }: { send: Send }) {
   const t = useWords(sendWords);
-  const worth = useWorth();
+  const toOption = usePositionOption();
   const options = positions.data
     ?.filter(
       ({ shelf, rails }) =>
@@ -20,15 +17,7 @@ export function TokenStep({ send: { draft, positions, requestError, change } }: 
         (!draft.switchedTo || rails.some(({ chain }) => chain.key === draft.chainKey)),
     )
     .sort((a, b) => Number(a.amount === '0') - Number(b.amount === '0'))
-    .map((position) => ({
-      id: position.tokenId,
-      title: position.symbol,
-      subtitle: railNames(position),
-      value: formatAmount(position.amount),
-      note: worth(position.asset, position.amount),
-      leading: <PositionLogo position={position} />,
-      mark: <UnverifiedMark position={position} />,
-    }));
+    .map(toOption);
   return (
     <>
       <View className="gap-3 px-5 pt-1 pb-3">

@@ -3,10 +3,10 @@ import { SECOND } from '@sycee/domain/time';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import { convertWords } from '@/locales/convert';
 import { useWords } from '@/locales/use-words';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 const ENDING_MS = 5 * SECOND;
 
