@@ -1,5 +1,5 @@
 import { getExchangeTerms } from '@sycee/domain/api/exchange';
-import { dexPairs } from '@sycee/domain/dex/pairs';
+import { listDexPairs } from '@sycee/domain/dex/pairs';
 import { QUOTE_ASSET } from '@sycee/domain/exchange/pair';
 import { useApi } from '@/core/api/hooks';
 import { useMarkets } from '@/core/prices/use-markets';
@@ -29,7 +29,7 @@ export function useTradePairs() {
   const data = [...symbols].map(([id, symbol]): ListedPair => {
     const venues: VenueName[] = [];
     if (cexSymbols.has(id)) venues.push('cex');
-    if (dexPairs(chains, id, QUOTE_ASSET.id).length > 0) venues.push('dex');
+    if (listDexPairs(chains, id, QUOTE_ASSET.id).length > 0) venues.push('dex');
     return { base: { id, symbol }, quote: QUOTE_ASSET, venues };
   });
   return { data, error, refetch };
