@@ -1,4 +1,8 @@
 import { ledgerUpdated } from '@sycee/domain/api/ledger';
+import {
+  ExchangeConsoleRow,
+  ExchangeConsoleScreen,
+} from '@/screens/ExchangeConsole/ExchangeConsoleScreen';
 import { ExchangeOrderScreen } from '@/screens/Trade/cex/ExchangeOrderScreen';
 import { ORDER_ENDPOINTS } from '@/screens/Trade/cex/use-cancel-order';
 import { PendingRouteNotice } from '@/screens/Trade/route/PendingRouteNotice';
@@ -14,6 +18,7 @@ declare module '@/navigation/routes' {
     TradeHistory: { venue: VenueName };
     TradeRoute: undefined;
     ExchangeOrder: { id: string };
+    ConsoleExchange: undefined;
   }
 }
 
@@ -23,8 +28,10 @@ export const exchangeFeature: AppFeature = {
     TradeHistory: TradeHistoryScreen,
     TradeRoute: TradeRouteScreen,
     ExchangeOrder: ExchangeOrderScreen,
+    ConsoleExchange: ExchangeConsoleScreen,
   },
   HomeNotice: PendingRouteNotice,
+  ConsoleRows: ExchangeConsoleRow,
   // Every change to an order also changes its owner's ledger accounts.
   refreshes: [{ on: ledgerUpdated, endpoints: ORDER_ENDPOINTS }],
   openTransaction: ({ type, chain, reference }) =>

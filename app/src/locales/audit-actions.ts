@@ -22,6 +22,7 @@ export const auditActions: WordBook = defineWords('audit', {
   'custody.halt': ['Withdrawals stopped', '自动暂停提币'],
   'deposit.approve': ['Deposit approved', '通过充值'],
   'deposit.reject': ['Deposit rejected', '驳回充值'],
+  'exchange.pair': ['Trading pair saved', '保存交易对'],
   'incident.close': ['Incident closed', '关闭异常事件'],
   'kyc.approve': ['Identity approved', '通过身份认证'],
   'kyc.reject': ['Identity rejected', '驳回身份认证'],

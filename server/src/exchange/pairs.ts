@@ -138,7 +138,7 @@ export async function savePair(
       )
       .execute();
     const subject = `${base.symbol}/${quote.symbol}`;
-    await audit(tx, { operatorId, action: 'pair.save', subject, details: terms });
+    await audit(tx, { operatorId, action: 'exchange.pair', subject, details: terms });
     pairCache.invalidate(tx);
   });
 }
