@@ -134,9 +134,14 @@ export async function createTrader(
       const facts = await user.call(api.getOrderFacts, {
         body: side === 'buy' ? buildTradeBody('usdt', coin) : buildTradeBody(coin, 'usdt'),
       });
-      const prepared = prepareLimitOrder(request, facts, randomBytes(ORDER_SALT_BYTES));
+      const prepared = prepareLimitOrder(request, facts);
       await sendSteps(prepared);
-      const body = { ...wallet.params, ...signLimitOrder(prepared.order, privateKeyAt), side };
+      const signedOrder = signLimitOrder(
+        prepared.order,
+        randomBytes(ORDER_SALT_BYTES),
+        privateKeyAt,
+      );
+      const body = { ...wallet.params, ...signedOrder, side };
       return { ...(await user.call(api.placeDexOrder, { body })), body };
     },
     sendCancellation: async (order: api.DexOrder) =>

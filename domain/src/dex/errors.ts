@@ -42,6 +42,10 @@ export const dexError = defineErrors({
     en: 'An order must expire within the next 30 days.',
     zh: '订单须在未来 30 天内到期。',
   },
+  dex_order_too_small: {
+    en: 'This order is too small. Enter a larger amount.',
+    zh: '订单金额过小，请输入更大的数量。',
+  },
   dex_order_closed: { status: 409, en: 'This order is no longer open.', zh: '该订单已结束。' },
   dex_funds_committed: {
     status: 409,

@@ -29,6 +29,8 @@ import {
 
 export const MAX_ORDER_LIFETIME_MS = 30 * DAY;
 export const ORDER_SALT_BYTES = 12;
+// The protocol multiplies the two amounts, so each must fit in 128 bits.
+const MAX_ORDER_UNITS = (1n << 128n) - 1n;
 
 export interface LimitRequest {
   pair: DexPair;
@@ -41,13 +43,16 @@ export interface LimitRequest {
   expiresAt: Date;
 }
 
+type ListedOrder = Pick<DexOrder, 'from' | 'to' | 'pay' | 'minimum' | 'expiresAt' | 'signing'>;
+type UnsignedOrder = Omit<LimitOrder, 'salt'>;
+
 /** An unsigned order and the transactions that fund it, as the user reviews them. */
 export interface PreparedLimitOrder extends PricedSteps {
-  order: LimitOrder;
+  order: UnsignedOrder;
 }
 
 /** Rounds the quote amount in the maker's favour, so the signed price is never worse than `price`. */
-export function getOrderTerms(request: LimitRequest): OrderTerms {
+function getOrderTerms(request: LimitRequest): OrderTerms {
   const { pair, side, amount, price, maker, expiresAt } = request;
   const rounding = side === 'buy' ? 'down' : 'up';
   const total = atRate(amount, pair.base.decimals, price, pair.quote.decimals, rounding);
@@ -60,8 +65,6 @@ export function getOrderTerms(request: LimitRequest): OrderTerms {
 function buildFundingSteps({ chain, from, pay }: OrderTerms, facts: OrderFacts): Step[] {
   const requiredAmount = BigInt(facts.committed) + pay;
   const shortfall = requiredAmount - BigInt(facts.balance);
-  if (from.contract && pay > BigInt(facts.balance)) throw evmError('insufficient_funds');
-  if (from.contract && shortfall > 0n) throw dexError('dex_funds_committed');
   const contract = getErc20Address(chain, from);
   return [
     ...(shortfall > 0n ? [buildWrapStep(chain, least(shortfall, pay))] : []),
@@ -69,23 +72,37 @@ function buildFundingSteps({ chain, from, pay }: OrderTerms, facts: OrderFacts):
   ];
 }
 
-export function prepareLimitOrder(
-  request: LimitRequest,
-  facts: OrderFacts,
-  salt: Uint8Array,
-): PreparedLimitOrder {
+/** A native coin has no such error: its shortfall is wrapped, which `priceSteps` checks. */
+function findTokenBalanceError({ from, pay }: OrderTerms, { balance, committed }: OrderFacts) {
+  if (!from.contract) return undefined;
+  if (pay > BigInt(balance)) return evmError('insufficient_funds');
+  return pay + BigInt(committed) > BigInt(balance) ? dexError('dex_funds_committed') : undefined;
+}
+
+export function prepareLimitOrder(request: LimitRequest, facts: OrderFacts): PreparedLimitOrder {
   const terms = getOrderTerms(request);
-  if (terms.pay <= 0n || terms.minimum <= 0n) throw amountError('amount_zero');
+  if (terms.pay <= 0n || terms.minimum <= 0n) throw dexError('dex_order_too_small');
+  if (terms.pay > MAX_ORDER_UNITS || terms.minimum > MAX_ORDER_UNITS) {
+    throw amountError('amount_too_large');
+  }
   const pricedSteps = priceSteps(
     { chain: terms.chain, from: terms.maker, facts: facts.facts, speed: 'normal' },
     buildFundingSteps(terms, facts),
   );
-  const order = { ...terms, domain: facts.domain, filler: facts.filler, salt: hexlify(salt) };
-  return { ...pricedSteps, order };
+  return {
+    ...pricedSteps,
+    order: { ...terms, domain: facts.domain, filler: facts.filler },
+    fundsError: findTokenBalanceError(terms, facts) ?? pricedSteps.fundsError,
+  };
 }
 
-/** Returns the signed order as fields of the `placeDexOrder` request. */
-export function signLimitOrder(order: LimitOrder, privateKeyAt: PrivateKeyAt) {
+/** Returns the signed order as fields of the `placeDexOrder` request. `salt` must be random. */
+export function signLimitOrder(
+  unsigned: UnsignedOrder,
+  salt: Uint8Array,
+  privateKeyAt: PrivateKeyAt,
+) {
+  const order = { ...unsigned, salt: hexlify(salt) };
   const { from, to } = order;
   return {
     from: from.id,
@@ -103,7 +120,7 @@ export function signLimitOrder(order: LimitOrder, privateKeyAt: PrivateKeyAt) {
  * the server cannot direct the cancellation at another order hash.
  */
 export function prepareCancellation(
-  { from, to, signing, ...terms }: DexOrder,
+  { from, to, signing, ...terms }: ListedOrder,
   { chain, maker, facts }: { chain: EvmChain; maker: string; facts: EvmFacts },
 ): PricedSteps {
   if (!signing) throw dexError('dex_order_closed');

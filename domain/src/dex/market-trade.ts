@@ -1,3 +1,4 @@
+import { MaxUint256 } from 'ethers';
 import type { DexQuote } from '../api/dex';
 import type { EvmChain } from '../chains/chain';
 import { evmError } from '../evm/errors';
@@ -65,8 +66,7 @@ function validateQuote(request: MarketRequest, quote: DexQuote): MarketTerms {
   const isWrapping = route.length === 0;
   const isValid =
     (fixedSide === 'from' ? amountIn : amountOut) === amount &&
-    amountIn > 0n &&
-    amountOut > 0n &&
+    [amountIn, amountOut].every((units) => units > 0n && units <= MaxUint256) &&
     (!isWrapping || amountIn === amountOut) &&
     isRouteAllowed(request, route);
   if (!isValid) throw dexError('dex_quote_mismatch');

@@ -5,7 +5,11 @@ import {
   registerDexTrade,
   requestDexCancel,
 } from '@sycee/domain/api/dex';
-import { type PreparedLimitOrder, signLimitOrder } from '@sycee/domain/dex/limit-order';
+import {
+  ORDER_SALT_BYTES,
+  type PreparedLimitOrder,
+  signLimitOrder,
+} from '@sycee/domain/dex/limit-order';
 import {
   type MarketTrade,
   planMarketTrade,
@@ -82,7 +86,12 @@ export async function signOrderPlacement(
   const { services, account } = context;
   const facts = await fetchAccountFacts(services, account, order.chain.key);
   const queue = signPlans(context, planSteps(sender, steps, facts));
-  const body = { ...signLimitOrder(order, context.privateKeyAt), accountId: account.id, side };
+  const salt = services.device.crypto.randomBytes(ORDER_SALT_BYTES);
+  const body = {
+    ...signLimitOrder(order, salt, context.privateKeyAt),
+    accountId: account.id,
+    side,
+  };
   return async () => {
     await broadcastQueue(services, queue);
     return services.api.call(placeDexOrder, { body });

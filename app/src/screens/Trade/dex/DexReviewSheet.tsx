@@ -1,3 +1,33 @@
-import type { DexVenue, ReviewProps } from '../venue';
+import type { DexOrder } from '@sycee/domain/api/dex';
+import { useState } from 'react';
+import { LimitReviewSheet } from '@/components/dex/LimitReviewSheet';
+import { MarketReviewSheet } from '@/components/dex/MarketReviewSheet';
+import { useSay } from '@/components/Toasts';
+import { dexWords } from '@/locales/dex';
+import { useWords } from '@/locales/use-words';
+import { useNavigator } from '@/navigation/use-navigator';
+import type { ReviewProps } from '../venue';
+import type { DexVenueState } from './use-dex-venue';
 
-export const DexReviewSheet = (_props: ReviewProps<DexVenue>) => null;
+export function DexReviewSheet({ draft, venue, onPlaced, onClose }: ReviewProps<DexVenueState>) {
+  const t = useWords(dexWords);
+  const showToast = useSay();
+  const { go } = useNavigator();
+  // A snapshot taken on mount, so a quote refresh cannot change the terms under review.
+  const [{ trade, limitOrder }] = useState(venue);
+
+  function openReceipt({ id }: DexOrder) {
+    onPlaced();
+    go('DexOrder', { id });
+  }
+
+  function confirmPlacement() {
+    onPlaced();
+    showToast(t('orderPlaced'));
+  }
+
+  const sheetProps = { side: draft.side, onClose };
+  if (trade) return <MarketReviewSheet {...sheetProps} trade={trade} onSent={openReceipt} />;
+  if (!limitOrder) return null;
+  return <LimitReviewSheet {...sheetProps} prepared={limitOrder} onPlaced={confirmPlacement} />;
+}
