@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineErrors } from '../errors';
+import { assetOrItemId } from '../money/asset';
 import { amountText, decimalText } from '../money/units';
 import { done, endpoint, idParams, instant } from './endpoint';
 
@@ -119,8 +120,7 @@ export const listHeldItems = endpoint({
 });
 
 const destination = z.object({
-  /** A listed asset's id, or an item's. */
-  asset: z.string().trim().toLowerCase().min(1).max(200),
+  asset: assetOrItemId,
   chain: chainKey,
   to: z.string().max(200),
 });

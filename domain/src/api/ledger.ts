@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineErrors } from '../errors';
-import { assetId, assetSchema } from '../money/asset';
+import { assetOrItemId, assetSchema } from '../money/asset';
 import { amountText, decimalText } from '../money/units';
 import { endpoint, idParams, instant, pageOf, pageQuery } from './endpoint';
 import { socketEvent } from './socket';
@@ -82,7 +82,7 @@ export const sendTransfer = endpoint({
   summary: 'Send to another Sycee ID, free',
   access: 'trusted',
   idempotent: true,
-  body: z.object({ to: z.string().max(40), asset: assetId, amount: amountText }),
+  body: z.object({ to: z.string().max(40), asset: assetOrItemId, amount: amountText }),
   reply: z.object({ transactionId: z.string() }),
 });
 

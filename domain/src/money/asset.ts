@@ -9,6 +9,8 @@ export interface Denomination {
 
 /** Crypto ids are lower case (`usdt`); cash ids are ISO 4217 codes (`EUR`). */
 export const assetId = z.string().trim().toLowerCase().min(1).max(40);
+/** A listed asset's id, or the id that `itemAsset` builds for an NFT. */
+export const assetOrItemId = z.string().trim().toLowerCase().min(1).max(200);
 
 export const assetSchema = z.object({
   id: z.string(),

@@ -6,11 +6,11 @@ import type { Finding } from '../runtime/feature';
 
 const OWNER_OF = 'function ownerOf(uint256) view returns (address)';
 
-export async function readItemOwners(node: EvmNode, items: Omit<Item, 'chain'>[]) {
+export async function readItemOwners(node: EvmNode, items: Omit<Item, 'chain'>[], height?: number) {
   const reads = items.map(({ contract, itemId }) => {
     return { to: contract, signature: OWNER_OF, args: [itemId] };
   });
-  return (await node.read(reads)).map((answer): string | undefined => answer?.[0]);
+  return (await node.read(reads, height)).map((answer): string | undefined => answer?.[0]);
 }
 
 /** Anyone can make a collection that takes its items back, so this informs and never fails. */

@@ -1,5 +1,6 @@
 import { ledgerError } from '@sycee/domain/api/ledger';
 import { orRefusal } from '@sycee/domain/errors';
+import { itemAsset, itemOf } from '@sycee/domain/money/item-asset';
 import { parsePositiveAmount } from '@sycee/domain/money/parse-amount';
 import { parsePublicId } from '@sycee/domain/public-id';
 import { requireActiveAsset } from '../assets/listed-assets';
@@ -57,7 +58,8 @@ export const transfer = (
   request: { to: string; asset: string; amount: string },
 ) =>
   commitTransfer(ctx, claim, async () => {
-    const asset = await requireActiveAsset(ctx, request.asset);
+    const item = itemOf(request.asset);
+    const asset = item ? itemAsset(item) : await requireActiveAsset(ctx, request.asset);
     const amount = parsePositiveAmount(request.amount, asset.decimals);
     const recipient = await findParty(ctx, parsePublicId(request.to));
     return transferPosting(sender, recipient, { asset, amount });

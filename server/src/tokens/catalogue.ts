@@ -25,14 +25,14 @@ export function toToken(row: Omit<Token, 'verified'>): Token {
 }
 
 // Control and direction marks would let a name rearrange the text around it.
-function tidy(text: string, maxLength: number): string {
+export function sanitizeText(text: string, maxLength: number): string {
   const plain = text.slice(0, 1000).replace(/\s+/g, ' ').replace(/\p{C}/gu, '');
   return [...plain.trim()].slice(0, maxLength).join('');
 }
 
 export function unverifiedRow(chain: string, contract: string, facts: TokenFacts) {
-  const symbol = tidy(facts.symbol, 32) || contract.slice(0, 8);
-  const name = tidy(facts.name, 80) || symbol;
+  const symbol = sanitizeText(facts.symbol, 32) || contract.slice(0, 8);
+  const name = sanitizeText(facts.name, 80) || symbol;
   const { decimals } = facts;
   return { id: tokenIdOf(chain, contract), chain, contract, symbol, name, decimals, asset: null };
 }
@@ -77,16 +77,14 @@ export async function requireToken(
 
 /** Brings the table in step with the list that this release ships. */
 export async function storeVerifiedTokens({ db, chains }: Context): Promise<void> {
-  const rows = chains.known
-    .flatMap(verifiedOn)
-    .map(
-      ({ verified: _, ...token }): TokenRow => ({
-        ...token,
-        standing: 'verified',
-        checked: true,
-        spam: false,
-      }),
-    );
+  const rows = chains.known.flatMap(verifiedOn).map(
+    ({ verified: _, ...token }): TokenRow => ({
+      ...token,
+      standing: 'verified',
+      checked: true,
+      spam: false,
+    }),
+  );
   const replaced = ['symbol', 'name', 'decimals', 'asset', 'standing', 'checked', 'spam'];
   await db
     .insertInto('tokens')

@@ -11,12 +11,7 @@ import { markChanged, noteTokens } from './holdings';
 declare module '../runtime/feature' {
   interface Feature {
     /** Tokens and items that an imported address once received. It may no longer hold them. */
-    onEarlierTransfers?(
-      tx: Tx,
-      chain: EvmChain,
-      owner: string,
-      transfers: ChainTransfer[],
-    ): Promise<void>;
+    onEarlierTransfers?(tx: Tx, chain: EvmChain, transfers: ChainTransfer[]): Promise<void>;
   }
 }
 
@@ -67,7 +62,7 @@ export async function searchEarlierTokens(ctx: Context, node: EvmNode): Promise<
     );
     await markChanged(tx, chain, [walletId]);
     for (const feature of tx.features)
-      await feature.onEarlierTransfers?.(tx, node.chain, keys.evm, transfers);
+      await feature.onEarlierTransfers?.(tx, node.chain, transfers);
   });
   wakeLoop(ctx, searchLoopName(chain));
 }

@@ -1,4 +1,7 @@
+import type { Item } from '@sycee/domain/money/item-asset';
+import { tokenIdOf } from '@sycee/domain/tokens/token';
 import type { Context } from '../runtime/context';
+import { SENT } from './tables';
 
 export const resendLoopName = (chain: string) => `wallets.resend.${chain}`;
 
@@ -25,3 +28,15 @@ export function firstFreeNonce(nodeCount: number, pending: PendingSend[]): numbe
   while (taken.has(nonce)) nonce += 1;
   return nonce;
 }
+
+export const findPendingItemSend = (
+  { db }: Context,
+  walletId: string,
+  { chain, contract, itemId }: Item,
+) =>
+  db
+    .selectFrom('walletHistory')
+    .select('id')
+    .where((row) => row.and({ walletId, chain, itemId, status: 'pending', position: SENT }))
+    .where('tokenId', '=', tokenIdOf(chain, contract))
+    .executeTakeFirst();

@@ -1,0 +1,9 @@
+import { z } from 'zod';
+import { defineSettings } from '../runtime/settings';
+
+export const nftSettings = defineSettings({
+  IPFS_GATEWAY_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform((url) => url.replace(/(\/ipfs)?\/?$/, ''))
+    .optional(),
+});
