@@ -1,5 +1,6 @@
 import { knownChains } from '@sycee/domain/chains/chains';
 import { isCurrency } from '@sycee/domain/money/currency';
+import { ITEM_PREFIX } from '@sycee/domain/money/item-asset';
 import { verifiedTokens } from '@sycee/domain/tokens/verified';
 import { memo, useId } from 'react';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import { SvgXml } from 'react-native-svg';
 import { CASH_GROUND, chainLogos, coinLogos } from '@/assets/logos';
 import { currencySign } from '@/core/format/numbers';
 import { Avatar } from './Avatar';
+import { NftLogo } from './nft/NftLogo';
 import { Text } from './Text';
 
 const Disc = memo(function Disc({ svg, name, size }: { svg?: string; name: string; size: number }) {
@@ -56,6 +58,7 @@ interface CoinLogoProps {
 
 export function CoinLogo({ asset, symbol, chain, size = 44 }: CoinLogoProps) {
   if (asset && isCurrency(asset)) return <CashLogo code={asset} size={size} />;
+  if (asset?.startsWith(ITEM_PREFIX)) return <NftLogo asset={asset} size={size} />;
   const ownChain = knownChains.find(({ coin }) => coin.asset === asset)?.key;
   const home = ownChain ?? verifiedTokens.find((token) => token.asset === asset)?.chain;
   const svg = coinLogos.get(asset ?? '') ?? chainLogos.get(ownChain ?? '');

@@ -12,13 +12,26 @@ interface ListProps<Item> {
   empty: EmptyStateProps;
   header?: ReactNode;
   footer?: ReactNode;
+  /** For a grid. `row` supplies the horizontal spacing between its cells. */
+  columnCount?: number;
+  /** Replaces the default skeleton of rows. */
+  skeleton?: ReactElement;
 }
 
 const Gap = () => <View className="h-2" />;
 const padding = { paddingHorizontal: 20, paddingBottom: 20 };
 
 /** A long list with its skeleton, error and empty states, pull to refresh and paging. */
-export function List<Item>({ from, keyOf, row, empty, header, footer }: ListProps<Item>) {
+export function List<Item>({
+  from,
+  keyOf,
+  row,
+  empty,
+  header,
+  footer,
+  columnCount,
+  skeleton,
+}: ListProps<Item>) {
   const { accent } = useColors();
   const [refreshing, setRefreshing] = useState(false);
   async function pull() {
@@ -29,12 +42,17 @@ export function List<Item>({ from, keyOf, row, empty, header, footer }: ListProp
   return (
     <FlashList
       data={from.data}
+      numColumns={columnCount}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => row(item, index)}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
       ListFooterComponent={footer ? <View className="gap-3 pt-3">{footer}</View> : null}
-      ListEmptyComponent={<Loaded from={from}>{() => <EmptyState {...empty} />}</Loaded>}
+      ListEmptyComponent={
+        <Loaded from={from} skeleton={skeleton}>
+          {() => <EmptyState {...empty} />}
+        </Loaded>
+      }
       refreshControl={
         from.refetch && (
           <RefreshControl

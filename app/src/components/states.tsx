@@ -74,15 +74,13 @@ export interface Source<Data> {
 /** The data if there is any, even old; otherwise the error with Retry, or a skeleton. */
 export function Loaded<Data>({
   from,
+  skeleton = <Skeleton />,
   children,
 }: {
   from: Source<Data>;
+  skeleton?: ReactNode;
   children(data: Data): ReactNode;
 }) {
   if (from.data !== undefined) return children(from.data);
-  return from.error ? (
-    <ErrorState error={from.error} onRetry={() => from.refetch?.()} />
-  ) : (
-    <Skeleton />
-  );
+  return from.error ? <ErrorState error={from.error} onRetry={() => from.refetch?.()} /> : skeleton;
 }

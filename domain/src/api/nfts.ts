@@ -23,6 +23,10 @@ export const nftError = defineErrors({
     en: 'This NFT belongs to another address.',
     zh: '该 NFT 属于其他地址。',
   },
+  nft_needs_custody: {
+    en: 'To send to a Sycee ID, move this NFT to custody first.',
+    zh: '如需转给元宝 ID，请先将该 NFT 转入托管账户。',
+  },
   nft_wrong_chain: {
     en: 'This recipient asks for {{requested}}, but this NFT is on {{chain}}.',
     zh: '收款方要求使用 {{requested}}，但该 NFT 在 {{chain}} 上。',

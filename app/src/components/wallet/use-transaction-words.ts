@@ -1,3 +1,5 @@
+import type { WalletTransaction } from '@sycee/domain/api/wallets';
+import { itemAsset } from '@sycee/domain/money/item-asset';
 import { useContacts } from '@/core/contacts/use-contacts';
 import { shortAddress } from '@/core/format/addresses';
 import { formatAmount, formatMoney } from '@/core/format/numbers';
@@ -14,6 +16,10 @@ function titleKey(transaction: AnyTransaction) {
   if (type !== 'send' && type !== 'receive' && type !== 'internal') return type;
   if (type === 'internal' || isOnChain(transaction)) return plain;
   return type === 'send' ? 'withdrawal' : 'deposit';
+}
+
+function getLogoAsset({ token: { chain, contract, asset }, itemId }: WalletTransaction) {
+  return contract && itemId ? itemAsset({ chain, contract, itemId: BigInt(itemId) }).id : asset;
 }
 
 /** How a transaction reads, in a list and on its receipt. */
@@ -36,7 +42,7 @@ export function useTransactionWords(transaction: AnyTransaction, format = format
     isContact: contactName !== undefined,
     party: contactName ?? partyName,
     logo: {
-      asset: own ? own.token.asset : transaction.tokenId,
+      asset: own ? getLogoAsset(own) : transaction.tokenId,
       symbol,
       chain: transaction.chain ?? undefined,
     },

@@ -44,11 +44,17 @@ export function useApi<E extends Endpoint>(
 
 type ItemOf<E extends Endpoint> = ReplyOf<E> extends { items: (infer Item)[] } ? Item : never;
 
+interface PagesOptions<Item> extends Keep {
+  enabled?: boolean;
+  /** The polling interval in milliseconds for the loaded items, or false for no polling. */
+  getRefetchInterval?(items: Item[]): number | false;
+}
+
 /** For an endpoint that replies `pageOf(…)`. `data` is every item loaded so far. */
 export function usePages<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
-  { keep, enabled }: Keep & { enabled?: boolean } = {},
+  { keep, enabled, getRefetchInterval }: PagesOptions<ItemOf<E>> = {},
 ) {
   const { api } = useServices();
   const pages = useInfiniteQuery({
@@ -63,6 +69,8 @@ export function usePages<E extends Endpoint>(
     },
     getNextPageParam: (page) => page.next ?? undefined,
     enabled,
+    refetchInterval: ({ state }) =>
+      getRefetchInterval?.(state.data?.pages.flatMap((page) => page.items) ?? []),
     ...keeping(keep),
   });
   return {

@@ -12,6 +12,9 @@ export interface Intent {
   max: boolean;
 }
 
+/** Disables the pricing hook of the side that is not sending. */
+export const EMPTY_INTENT: Intent = { max: false };
+
 /** Exactly what confirming would do. Amounts are decimals. */
 export interface Offer {
   amount: string;

@@ -15,9 +15,9 @@ import { useServices } from '@/core/services-context';
 import { sendWords } from '@/locales/send';
 import { useWords } from '@/locales/use-words';
 import { useKnownRecipients } from '../hooks/use-known-recipients';
-import type { Send } from '../hooks/use-send';
+import type { SendState } from '../hooks/use-send';
 
-export function RecipientField({ send }: { send: Send }) {
+export function RecipientField({ send }: { send: SendState }) {
   const t = useWords(sendWords);
   const { device } = useServices();
   const [opened, open] = useState<'scanner' | 'contacts'>();

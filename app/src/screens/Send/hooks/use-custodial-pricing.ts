@@ -6,7 +6,9 @@ import { parseAmount } from '@sycee/domain/money/parse-amount';
 import { toDecimal } from '@sycee/domain/money/units';
 import { usePinPrompt } from '@/components/pin/PinPrompt';
 import { useApi, useMe } from '@/core/api/hooks';
+import { formatAmount } from '@/core/format/numbers';
 import { useServices } from '@/core/services-context';
+import { useBalances } from '@/core/wallet/use-positions';
 import type { Intent, Offer, Pricing } from '../offer';
 
 const feeError = defineErrors({
@@ -32,6 +34,7 @@ export function useCustodialPricing({
   const { api } = useServices();
   const { confirm } = usePinPrompt();
   const me = useMe();
+  const balances = useBalances().data;
   const asset = position?.tokenId ?? '';
   const destination = { asset, chain: rail?.chain.key ?? '', to: address ?? '' };
   const user = useApi(
@@ -47,15 +50,18 @@ export function useCustodialPricing({
   if (!position) return { loading: false };
 
   const units = (text: string) => parseAmount(text, position.decimals);
-  const offerOf = (
+  const createOffer = (
     sent: string,
-    fee: string,
+    fee: Offer['fee'],
     call: () => Promise<{ transactionId: string }>,
   ): Offer => ({
     amount: sent,
-    fee: { amount: fee, symbol: position.symbol, asset },
+    fee,
     feeNotes: [],
-    balanceAfter: toDecimal(units(position.amount) - units(sent) - units(fee), position.decimals),
+    balanceAfter: toDecimal(
+      units(position.amount) - units(sent) - (fee.asset === asset ? units(fee.amount) : 0n),
+      position.decimals,
+    ),
     async send(summary) {
       try {
         const reply = await confirm(summary, call);
@@ -73,7 +79,7 @@ export function useCustodialPricing({
       return { loading: false, recipientError: ledgerError('transfer_to_self') };
     if (!user.data) return { loading: !user.error, recipientError: user.error };
     const offer = amount
-      ? offerOf(amount, '0', () =>
+      ? createOffer(amount, { amount: '0', symbol: position.symbol, asset }, () =>
           api.call(sendTransfer, { body: { to: publicId, asset, amount } }),
         )
       : undefined;
@@ -82,7 +88,7 @@ export function useCustodialPricing({
 
   if (!address || !rail) return { loading: false };
   if (!quote.data) return { loading: !quote.error, recipientError: quote.error };
-  const { route, fee, min } = quote.data;
+  const { route, fee, feeAsset, feeSymbol, min } = quote.data;
   if (route === 'own')
     return { loading: false, recipientError: custodyError('withdrawal_to_self') };
   const known = { loading: false, partyName: quote.data.partyName ?? undefined };
@@ -103,7 +109,13 @@ export function useCustodialPricing({
       ...known,
       amountError: custodyError('withdrawal_too_small', { min, symbol: position.symbol }),
     };
-  const offer = offerOf(sent, fee, () =>
+  const feeBalance = balances?.find(({ tokenId }) => tokenId === feeAsset)?.amount ?? '0';
+  const toCoinUnits = (text: string) => parseAmount(text, rail.chain.coin.decimals);
+  if (feeAsset !== asset && balances && toCoinUnits(fee) > toCoinUnits(feeBalance)) {
+    const details = { fee: formatAmount(fee), symbol: feeSymbol };
+    return { ...known, amountError: custodyError('withdrawal_fee_short', details) };
+  }
+  const offer = createOffer(sent, { amount: fee, symbol: feeSymbol, asset: feeAsset }, () =>
     api.call(withdraw, { body: { ...destination, amount: sent, maxFee: fee } }),
   );
   return {

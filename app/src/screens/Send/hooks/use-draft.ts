@@ -36,7 +36,7 @@ export function useDraft(preset: Routes['Send']) {
     draft,
     positions,
     requestError,
-    takeRequest,
+    takeRequest: (text: string) => takeRequest(text),
     change(changes: Partial<Draft>) {
       setDraft((before) => ({ ...before, ...changes }));
       if (changes.side && requestError) takeRequest(draft.recipient);

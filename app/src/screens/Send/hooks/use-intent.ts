@@ -1,6 +1,7 @@
 import { parseAddress } from '@sycee/domain/addresses/parse-address';
 import { ledgerError } from '@sycee/domain/api/ledger';
 import { defineErrors, orRefusal, SyceeError } from '@sycee/domain/errors';
+import { itemOf } from '@sycee/domain/money/item-asset';
 import { parseAmount, parsePositiveAmount } from '@sycee/domain/money/parse-amount';
 import { RATE_DECIMALS, toDecimal } from '@sycee/domain/money/units';
 import { parsePublicId } from '@sycee/domain/public-id';
@@ -36,9 +37,11 @@ export function useIntent(draft: Draft, position: Position | undefined) {
   const rail = railOf(position, draft.chainKey);
   const symbol = position?.symbol ?? '';
   const networks = useNetworks().data;
-  const depositing = toOwnSide && side === 'self';
+  // Custody accepts any NFT on a chain that it supports, with no minimum.
+  const isNft = itemOf(position?.tokenId ?? '') !== null;
+  const hasMinimum = toOwnSide && side === 'self' && !isNft;
   const network = networks?.find(
-    ({ chain, contract }) => chain === rail?.chain.key && contract === rail.contract,
+    ({ chain, contract }) => chain === rail?.chain.key && (isNft || contract === rail.contract),
   );
   const own = useOwnAddress(
     side === 'self' ? 'custodial' : 'self',
@@ -74,7 +77,7 @@ export function useIntent(draft: Draft, position: Position | undefined) {
     const units = (text: string) => parseAmount(text, position.decimals);
     if (position.amount === '0' || units(decimal) > units(position.amount))
       throw ledgerError('insufficient_funds');
-    if (depositing && network && units(decimal) < units(network.minDeposit)) {
+    if (hasMinimum && network && units(decimal) < units(network.minDeposit)) {
       throw intentError('below_minimum_deposit', { min: network.minDeposit, symbol });
     }
     return decimal;

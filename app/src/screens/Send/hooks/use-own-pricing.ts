@@ -12,9 +12,9 @@ import { isOutdated, type Plan, planSend } from '@/core/wallet/send-plan';
 import { useSignAndSend } from '@/core/wallet/use-sign-and-send';
 import type { Intent, Offer, Pricing } from '../offer';
 
-const REPRICE_EVERY_MS = 15_000;
+export const REPRICE_EVERY_MS = 15_000;
 
-function feeNotesOf(plan: Plan, decimals: number): Offer['feeNotes'] {
+export function listFeeNotes(plan: Plan, decimals: number): Offer['feeNotes'] {
   const costs = plan.family === 'tron' ? plan.costs : undefined;
   const parts = {
     ...costs,
@@ -68,7 +68,7 @@ export function useOwnPricing(
   const offer: Offer = {
     amount: toDecimal(plan.amount, token.decimals),
     fee: { ...chain.coin, amount: toDecimal(plan.fee, chain.coin.decimals) },
-    feeNotes: feeNotesOf(plan, chain.coin.decimals),
+    feeNotes: listFeeNotes(plan, chain.coin.decimals),
     seconds: plan.seconds,
     balanceAfter: toDecimal(
       greatest(0n, parseAmount(position.amount, token.decimals) - spent),
