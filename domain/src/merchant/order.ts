@@ -66,3 +66,6 @@ export type DisplayStatus = OrderStatus | 'confirming';
 /** For screens. `confirming` is an open order that its pending payments cover. */
 export const getDisplayStatus = (order: { status: OrderStatus; due: string }): DisplayStatus =>
   isOrderOpen(order) && order.due === '0' ? 'confirming' : order.status;
+
+export const isPayable = (status: DisplayStatus): status is 'awaiting' | 'underpaid' =>
+  status === 'awaiting' || status === 'underpaid';

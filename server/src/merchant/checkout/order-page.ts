@@ -1,7 +1,7 @@
 import type { PublicOrder } from '@sycee/domain/api/merchant-orders';
 import type { Language } from '@sycee/domain/errors';
 import { formatAppLink } from '@sycee/domain/merchant/links';
-import { getDisplayStatus } from '@sycee/domain/merchant/order';
+import { getDisplayStatus, isPayable } from '@sycee/domain/merchant/order';
 import { withMinorUnits } from '@sycee/domain/money/minor-units';
 import QRCode from 'qrcode';
 import { Html, html } from './html';
@@ -91,8 +91,7 @@ export async function renderOrderPage(checkout: Checkout, language: Language): P
   const { order, remainingMs, instructions } = checkout;
   const messages = messagesByLanguage[language];
   const status = getDisplayStatus(order);
-  const isPayable = status === 'awaiting' || status === 'underpaid';
-  const needsTopUp = isPayable && order.due !== order.amount;
+  const needsTopUp = isPayable(status) && order.due !== order.amount;
   const caption = formatCaption(order);
   const main = html`<main>
     <p id="offline" class="notice" hidden>${messages.noConnection}</p>
@@ -109,12 +108,12 @@ export async function renderOrderPage(checkout: Checkout, language: Language): P
         </div>
         <p class="badge ${status}">
           <span id="status">${messages.status[status]}</span>
-          ${isPayable && html`<span id="countdown" role="timer"></span>`}
+          ${isPayable(status) && html`<span id="countdown" role="timer"></span>`}
         </p>
         ${needsTopUp && html`<p class="notice">${messages.topUp(`${order.due} ${order.symbol}`)}</p>`}
-        ${isPayable ? await renderPaymentCode(checkout, language) : renderOutcome(status, messages)}
+        ${isPayable(status) ? await renderPaymentCode(checkout, language) : renderOutcome(status, messages)}
       </section>
-      ${isPayable && renderPaymentActions(checkout, messages)}
+      ${isPayable(status) && renderPaymentActions(checkout, messages)}
       ${renderDetails(order, messages)}
     </div>
   </main>`;
