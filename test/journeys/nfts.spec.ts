@@ -1,6 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 import { listCustodialNfts } from '@sycee/domain/api/nfts';
 import { deposit, fundGas, mineUntil } from '../../dev/custody/faucet';
+import { testLogins } from '../../dev/logins';
 import { quietPeaks } from '../../dev/nfts/artwork';
 import { deploySampleCollection, type MintedNft, syncNfts } from '../../dev/nfts/mint';
 import { seedWorld } from '../../dev/seed';
@@ -34,7 +35,8 @@ async function openWalletWithNft() {
 }
 
 test('the grid shows NFTs with their traits, and keeps spam and hidden ones apart', async () => {
-  const { holder } = await seedWorld(world, ['wallets', 'nfts']);
+  await openWallet(await world.signUp(testLogins.holder));
+  const { holder } = await seedWorld(world, ['nfts']);
   const page = await world.open(holder);
   await tap(page, 'NFTs');
   const card = getCard(page, 'Dusk Ridge #42');
@@ -68,7 +70,7 @@ test('an NFT is sent to an address', async () => {
   await field(page, 'To').fill(wallet.user.publicId);
   await expect(text(page, /move this NFT to custody first/)).toBeVisible();
   await field(page, 'To').fill(nft.contract);
-  await expect(sheet(page).getByRole('alert')).toContainText('dry run of this transaction failed');
+  await expect(sheet(page).getByRole('alert')).toContainText('This transfer would fail.');
   await expect(button(page, 'Review and confirm')).toBeDisabled();
   await shoot(page, 'nfts-send');
 
@@ -97,7 +99,9 @@ test('an NFT is moved to custody and withdrawn', async () => {
   await confirmSend(page);
   await tap(page, 'Done');
   await expect(text(page, 'No NFTs in this wallet yet.')).toBeVisible();
+  await expect(text(page, '1 NFT is on its way into custody.')).toBeVisible();
   await tab(page, 'Custodial').click();
+  await shoot(page, 'nfts-deposit-pending');
   await world.chain('ethereum').finalize();
 
   await card.click();

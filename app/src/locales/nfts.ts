@@ -42,6 +42,14 @@ export const nftWords = defineWords('nfts', {
   sendPending: ['Sent, and waiting for the network.', '已发送，正在等待网络确认。'],
   view: ['View', '查看'],
   moveToCustody: ['Move to custody', '转入托管'],
+  depositPending_one: [
+    '{{count}} NFT is on its way into custody.',
+    '{{count}} 个 NFT 正在转入托管账户。',
+  ],
+  depositPending_other: [
+    '{{count}} NFTs are on their way into custody.',
+    '{{count}} 个 NFT 正在转入托管账户。',
+  ],
   withdraw: ['Withdraw', '提取'],
   receive: ['Receive', '接收'],
   receiveTitle: ['Receive an NFT', '接收 NFT'],

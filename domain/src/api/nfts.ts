@@ -27,6 +27,10 @@ export const nftError = defineErrors({
     en: 'To send to a Sycee ID, move this NFT to custody first.',
     zh: '如需转给元宝 ID，请先将该 NFT 转入托管账户。',
   },
+  nft_transfer_reverts: {
+    en: 'This transfer would fail. The recipient may be a contract that cannot hold NFTs, or this NFT may not be transferable.',
+    zh: '这笔转账会失败。收款方可能是无法持有 NFT 的合约，或该 NFT 不可转让。',
+  },
   nft_wrong_chain: {
     en: 'This recipient asks for {{requested}}, but this NFT is on {{chain}}.',
     zh: '收款方要求使用 {{requested}}，但该 NFT 在 {{chain}} 上。',

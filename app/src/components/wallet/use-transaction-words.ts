@@ -1,5 +1,5 @@
 import type { WalletTransaction } from '@sycee/domain/api/wallets';
-import { itemAsset } from '@sycee/domain/money/item-asset';
+import { ITEM_PREFIX, itemAsset } from '@sycee/domain/money/item-asset';
 import { useContacts } from '@/core/contacts/use-contacts';
 import { shortAddress } from '@/core/format/addresses';
 import { formatAmount, formatMoney } from '@/core/format/numbers';
@@ -22,14 +22,19 @@ function getLogoAsset({ token: { chain, contract, asset }, itemId }: WalletTrans
   return contract && itemId ? itemAsset({ chain, contract, itemId: BigInt(itemId) }).id : asset;
 }
 
+/** `NFT #7` for an NFT transfer on either side; undefined for any other transaction. */
+function getItemLabel(transaction: AnyTransaction): string | undefined {
+  const { symbol, tokenId } = transaction;
+  if (!isOnChain(transaction)) return tokenId.startsWith(ITEM_PREFIX) ? symbol : undefined;
+  return transaction.itemId ? `${symbol} #${shortAddress(transaction.itemId)}` : undefined;
+}
+
 /** How a transaction reads, in a list and on its receipt. */
 export function useTransactionWords(transaction: AnyTransaction, format = formatAmount) {
   const t = useWords(activityWords);
   const { amount, direction, status, toRef, partyName, symbol } = transaction;
   const own = isOnChain(transaction) ? transaction : undefined;
-  const moved = own?.itemId
-    ? `${symbol} #${shortAddress(own.itemId)}`
-    : formatMoney(amount, transaction, format);
+  const moved = getItemLabel(transaction) ?? formatMoney(amount, transaction, format);
   const sign = amount === '0' ? '' : direction === 'in' ? '+' : '−';
   const cancelled =
     own?.failure === 'cancelled' ? 'cancelled' : own?.pending?.cancelling && 'cancelling';

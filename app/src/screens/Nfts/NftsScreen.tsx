@@ -3,7 +3,8 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
-import { Button, IconButton } from '@/components/Button';
+import { View } from 'react-native';
+import { IconButton } from '@/components/Button';
 import { SideToggle } from '@/components/choices';
 import { Freshness } from '@/components/Freshness';
 import { Screen } from '@/components/Screen';
@@ -13,6 +14,7 @@ import { nftWords } from '@/locales/nfts';
 import { useWords } from '@/locales/use-words';
 import { useNavigator } from '@/navigation/use-navigator';
 import { NftGrid } from './components/NftGrid';
+import { PendingDepositNotice } from './components/PendingDepositNotice';
 
 export function NftsScreen() {
   const t = useWords(nftWords);
@@ -31,24 +33,25 @@ export function NftsScreen() {
   const header = (
     <>
       <Freshness />
-      <SideToggle value={side} onChange={setSide} />
+      <View className="-mr-2.5 flex-row items-center gap-1">
+        <View className="flex-1">
+          <SideToggle value={side} onChange={setSide} />
+        </View>
+        <IconButton
+          icon={EyeOff}
+          tone="muted"
+          label={t('hiddenTitle')}
+          onPress={() => go('NftsHidden', { side })}
+        />
+      </View>
+      <PendingDepositNotice />
     </>
-  );
-  const footer = (
-    <Button
-      small
-      kind="plain"
-      icon={EyeOff}
-      label={t('hiddenTitle')}
-      onPress={() => go('NftsHidden', { side })}
-    />
   );
   return (
     <Screen title={t('title')} actions={actions} scroll={false}>
       <NftGrid
         from={nfts}
         header={header}
-        footer={nfts.data && footer}
         empty={{
           icon: ImageIcon,
           text: t(side === 'self' ? 'emptySelf' : 'emptyCustodial'),

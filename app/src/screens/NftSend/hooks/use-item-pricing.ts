@@ -1,5 +1,6 @@
+import { nftError } from '@sycee/domain/api/nfts';
 import { getCallFacts } from '@sycee/domain/api/wallets';
-import { orRefusal, SyceeError } from '@sycee/domain/errors';
+import { hasCode, orRefusal, SyceeError } from '@sycee/domain/errors';
 import { itemTransferCall } from '@sycee/domain/evm/calls';
 import type { EvmFacts, Speed } from '@sycee/domain/evm/facts';
 import { planEvmCall } from '@sycee/domain/evm/plan';
@@ -32,6 +33,10 @@ export function useItemPricing({ position, rail, address }: Intent, speed: Speed
     refetchInterval: REPRICE_EVERY_MS,
   });
   if (!call || chain?.family !== 'evm') return { loading: false };
+  // The revert reason is not shown: a spam contract controls its text.
+  if (hasCode(error, 'would_revert')) {
+    return { loading: false, amountError: nftError('nft_transfer_reverts') };
+  }
   if (!facts) return { loading: !error, amountError: error };
 
   const createPlan = (callFacts: EvmFacts) =>

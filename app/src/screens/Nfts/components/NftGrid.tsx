@@ -68,7 +68,6 @@ function GridSkeleton() {
 interface NftGridProps {
   from: ReturnType<typeof useNfts>;
   header: ReactNode;
-  footer?: ReactNode;
   empty: EmptyStateProps;
 }
 
