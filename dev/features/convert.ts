@@ -1,4 +1,9 @@
-import { convert, quoteConversion, recordCashReserve, setCurrency } from '@sycee/domain/api/convert';
+import {
+  convert,
+  quoteConversion,
+  recordCashReserve,
+  setCurrency,
+} from '@sycee/domain/api/convert';
 import type { DevFeature } from './dev-feature';
 
 const RESERVES = {

@@ -65,7 +65,11 @@ test('the operator sets rates, the fee and a new currency, and a user converts b
   async function upload(content: string) {
     const choosing = page.waitForEvent('filechooser');
     await tap(page, /^Upload a CSV file/);
-    await (await choosing).setFiles({ name: 'rates.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+    await (await choosing).setFiles({
+      name: 'rates.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(content),
+    });
   }
   await tab(page, 'Profile').click();
   await tap(page, /^Operator console/);

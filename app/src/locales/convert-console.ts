@@ -3,7 +3,10 @@ import { defineWords } from './words';
 export const convertConsoleWords = defineWords('convertConsole', {
   policy: ['Conversion terms', '兑换费率与限额'],
   minimum: ['Minimum', '最低金额'],
-  dailyLimits: ['Daily limit for each user, by identity status', '每位用户的每日限额（按认证状态）'],
+  dailyLimits: [
+    'Daily limit for each user, by identity status',
+    '每位用户的每日限额（按认证状态）',
+  ],
   none: ['Not verified', '未认证'],
   pending: ['In review', '审核中'],
   rejected: ['Rejected', '未通过'],
@@ -24,7 +27,10 @@ export const convertConsoleWords = defineWords('convertConsole', {
   bank: ['The bank should hold', '银行应有余额'],
   unpriced: ['No sound rate, so nothing converts.', '没有可靠汇率，无法兑换。'],
   setRate: ['Set rate', '设置汇率'],
-  emptyReserve: ['With no reserve, sales into {{fiat}} are refused.', '储备为零，无法兑换为 {{fiat}}。'],
+  emptyReserve: [
+    'With no reserve, sales into {{fiat}} are refused.',
+    '储备为零，无法兑换为 {{fiat}}。',
+  ],
   record: ['Record {{fiat}} in or out', '记录 {{fiat}} 收支'],
   add: ['Paid in', '存入'],
   remove: ['Taken out', '取出'],

@@ -6,7 +6,10 @@ export const marketWords = defineWords('markets', {
   all: ['All', '全部'],
   favourites: ['Favourites', '自选'],
   defi: ['DeFi', 'DeFi'],
-  noFavourites: ['Open a coin and tap its star to keep it here.', '打开币种并点亮星标，即可加入自选。'],
+  noFavourites: [
+    'Open a coin and tap its star to keep it here.',
+    '打开币种并点亮星标，即可加入自选。',
+  ],
   showAll: ['Show all coins', '查看全部币种'],
   addFavourite: ['Add to favourites', '加入自选'],
   removeFavourite: ['Remove from favourites', '移出自选'],

@@ -18,7 +18,10 @@ export const rateError = defineErrors({
     en: 'Far from the last price in dollars: {{moves}}. While sources disagree, conversions stop.',
     zh: '与上次的美元价格相差较大：{{moves}}。各来源不一致期间，兑换会暂停。',
   },
-  rate_repeated: { en: '{{symbol}} has two rates. Keep one.', zh: '{{symbol}} 有两个汇率，请只保留一个。' },
+  rate_repeated: {
+    en: '{{symbol}} has two rates. Keep one.',
+    zh: '{{symbol}} 有两个汇率，请只保留一个。',
+  },
   rate_given_twice: {
     en: 'Line {{line}} has a rate under both "usd" and "per usd". Keep one.',
     zh: '第 {{line}} 行的“usd”和“per usd”都有数值，请只保留一个。',

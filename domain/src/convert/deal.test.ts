@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { parseAmount } from '../money/parse-amount';
 import { pow10 } from '../money/units';
-import { priceDeal, cashValue } from './deal';
+import { cashValue, priceDeal } from './deal';
 import { crossRate, invertRate, quotedRate, RATE_ONE } from './rates';
 
 const usdt = { decimals: 6, precision: 6 };

@@ -1,8 +1,4 @@
-import {
-  type CashReserve,
-  convertError,
-  type recordCashReserve,
-} from '@sycee/domain/api/convert';
+import { type CashReserve, convertError, type recordCashReserve } from '@sycee/domain/api/convert';
 import type { ParsedInputOf } from '@sycee/domain/api/endpoint';
 import { currencies, currencyOf } from '@sycee/domain/money/currency';
 import { parsePositiveAmount } from '@sycee/domain/money/parse-amount';

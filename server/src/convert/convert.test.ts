@@ -28,7 +28,10 @@ test('credits exactly what was quoted, and the receipt keeps it when the price f
   await setPolicy({ feeBasisPoints: 200 });
   const params = { id: (await user.accept(quote)).transactionId };
   expect([await user.balance('eth'), await user.balance('USD')]).toEqual(['1', '2985']);
-  expect(await user.call(api.getConversion, { params })).toMatchObject({ ...deal, feePercent: '0.5' });
+  expect(await user.call(api.getConversion, { params })).toMatchObject({
+    ...deal,
+    feePercent: '0.5',
+  });
   expect(await user.call(getTransaction, { params })).toMatchObject({
     type: 'convert',
     amount: '1',
@@ -167,7 +170,10 @@ test('a pause or a freeze stops a quote that is already out', async () => {
 });
 
 test('the operator opens a currency, funds it, sees what is owed and closes it', async () => {
-  const [operator, user] = [await world.signUp({ role: 'operator' }), await customer({ usdt: '200' })];
+  const [operator, user] = [
+    await world.signUp({ role: 'operator' }),
+    await customer({ usdt: '200' }),
+  ];
   const turn = (enabled: boolean) =>
     operator.call(api.setCurrency, { params: { code: 'KWD' }, body: { enabled } });
   const record = (movement: 'add' | 'remove' | 'takeFees', amount: string, by = operator) =>
@@ -196,6 +202,8 @@ test('the operator opens a currency, funds it, sees what is owed and closes it',
   await expect(user.quote({ amount: '100', fiat: 'KWD' })).rejects.toMatchObject({
     code: 'currency_off',
   });
-  await user.accept(await user.quote({ side: 'buy', amountIn: 'fiat', amount: '30.447', fiat: 'KWD' }));
+  await user.accept(
+    await user.quote({ side: 'buy', amountIn: 'fiat', amount: '30.447', fiat: 'KWD' }),
+  );
   expect(await user.balance('KWD')).toBe('0');
 });

@@ -100,7 +100,14 @@ test('every unit is conserved across 0, 2 and 3-decimal cash and 6, 8 and 18-dec
   const user = await customer(holdings);
   const denominations = await denominationsOf(world.ctx);
   const decimalsOf = (id: string) => denominations.get(id)?.decimals ?? 0;
-  const aboutTenDollars = { trx: '80', btc: '0.0002', eth: '0.003', JPY: '1500', USD: '10', KWD: '3' };
+  const aboutTenDollars = {
+    trx: '80',
+    btc: '0.0002',
+    eth: '0.003',
+    JPY: '1500',
+    USD: '10',
+    KWD: '3',
+  };
   const orders = fc.record({
     asset: fc.constantFrom('trx', 'btc', 'eth'),
     fiat: fc.constantFrom('JPY', 'USD', 'KWD'),
@@ -112,7 +119,8 @@ test('every unit is conserved across 0, 2 and 3-decimal cash and 6, 8 and 18-dec
     fc.asyncProperty(orders, sizes, async (order, size) => {
       const typed = order[order.amountIn];
       const units = (parseAmount(aboutTenDollars[typed], decimalsOf(typed)) * size) / 10n ** 18n;
-      const [from, to] = order.side === 'sell' ? [order.asset, order.fiat] : [order.fiat, order.asset];
+      const [from, to] =
+        order.side === 'sell' ? [order.asset, order.fiat] : [order.fiat, order.asset];
       const accounts = [from, to].flatMap((id) => [
         userAccount(user.id, id),
         feeAccount(id),
@@ -125,7 +133,8 @@ test('every unit is conserved across 0, 2 and 3-decimal cash and 6, 8 and 18-dec
 
       const pay = parseAmount(quote.pay, decimalsOf(from));
       const receive = parseAmount(quote.receive, decimalsOf(to));
-      const feeIn = (id: string) => (id === order.fiat ? parseAmount(quote.fee, decimalsOf(id)) : 0n);
+      const feeIn = (id: string) =>
+        id === order.fiat ? parseAmount(quote.fee, decimalsOf(id)) : 0n;
       expect(typed === from ? pay : receive).toBe(units);
       expect(after.map((balance, index) => balance - (before[index] ?? 0n))).toEqual([
         ...[-pay, feeIn(from), pay - feeIn(from)],
@@ -142,7 +151,9 @@ test('a process killed halfway converts each quote once, on the retry or before 
   const attempts = quotes.map((quote) => user.accept(quote, second).catch((error) => error));
   await Promise.race(attempts);
   await second.kill();
-  expect((await Promise.all(attempts)).filter((answer) => answer instanceof SyceeError)).toEqual([]);
+  expect((await Promise.all(attempts)).filter((answer) => answer instanceof SyceeError)).toEqual(
+    [],
+  );
 
   await Promise.all(quotes.map((quote) => user.accept(quote)));
   expect([await user.balance('usdt'), await user.balance('USD')]).toEqual(['400', '597']);

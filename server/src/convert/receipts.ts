@@ -14,7 +14,10 @@ import type { ConversionRow, DealRecord } from './tables';
 /** A quote and its receipt are both written by this, so they cannot differ. */
 export function viewOf(deal: DealRecord, asset: Denomination): DealView {
   const cash = (units: bigint) => toDecimal(units, currencyOf(deal.fiat).decimals);
-  const amounts = { asset: toDecimal(deal.assetAmount, asset.decimals), fiat: cash(deal.fiatAmount) };
+  const amounts = {
+    asset: toDecimal(deal.assetAmount, asset.decimals),
+    fiat: cash(deal.fiatAmount),
+  };
   const legs = legsOf(deal.side);
   return {
     side: deal.side,

@@ -1,8 +1,8 @@
 import type { ChartRange } from '@sycee/domain/api/prices';
+import { groupBy } from '@sycee/domain/group-by';
 import { DAY, MINUTE } from '@sycee/domain/time';
 import { sql } from 'kysely';
 import { type Context, fromNow } from '../runtime/context';
-import { groupBy } from '@sycee/domain/group-by';
 
 export const RANGES = {
   '24h': { spanMs: DAY, stepMinutes: 10 },

@@ -61,7 +61,11 @@ beforeAll(async () => {
     await local.pay(contracts.trader, asset, amount);
   }
   await contracts.openPool(etherPool, { fee: 500, price: 2990, size: 300_000 });
-  await contracts.openPool(onEthereum(shipped.pools, 'link'), { fee: 3000, price: 0.004, size: 100 });
+  await contracts.openPool(onEthereum(shipped.pools, 'link'), {
+    fee: 3000,
+    price: 0.004,
+    size: 100,
+  });
   await contracts.openPool(onEthereum(shipped.pools, 'uni'), { fee: 3000, price: 0.01, size: 1 });
   world.clock.advance(HOUR);
   await setFeed('eth', '3000');
@@ -77,7 +81,11 @@ test('reads feeds and pools, and leaves out the stale, the thin and the senseles
   expect(await statusOf('eth')).toMatchObject({ feed: 'used', pool: 'used' });
   expect(await etherRates()).toEqual([expect.closeTo(2990, 0), 3000]);
   expect((await user.quote({ asset: 'usdc', amount: '10', fiat: 'EUR' })).rate).toBe('0.8');
-  expect(await statusOf('link')).toEqual({ usd: expect.closeTo(12), feed: 'unreadable', pool: 'used' });
+  expect(await statusOf('link')).toEqual({
+    usd: expect.closeTo(12),
+    feed: 'unreadable',
+    pool: 'used',
+  });
   expect(await statusOf('uni')).toEqual({ usd: 9, feed: 'used', pool: 'thin' });
   expect(await statusOf('bnb')).toEqual({ usd: null, feed: 'unreadable' });
   expect(await statusOf('btc')).toEqual({ usd: null, feed: 'stale' });
@@ -103,14 +111,21 @@ test('a pool held off price stops conversions, until a third source outvotes it'
   await operator.call(setRates, {
     body: { rates: [{ id: 'eth', rate: '3005', unit: 'usd' }], hours: 1, confirmed: true },
   });
-  expect(await statusOf('eth')).toMatchObject({ feed: 'used', operator: 'used', pool: 'disagrees' });
+  expect(await statusOf('eth')).toMatchObject({
+    feed: 'used',
+    operator: 'used',
+    pool: 'disagrees',
+  });
   expect(await etherRates()).toEqual([3000, 3005]);
 });
 
 test('a market cap uses the supply on the chain', async () => {
   await world.runLoop('prices.supplies');
   const { provider } = localEvm(world.chain('ethereum'));
-  const supply = await provider.call({ to: onEthereum(shipped.pools, 'uni').token, data: '0x18160ddd' });
+  const supply = await provider.call({
+    to: onEthereum(shipped.pools, 'uni').token,
+    data: '0x18160ddd',
+  });
   const markets = await world.call(getMarkets, { query: {} });
   const cap = markets.find(({ tokenId }) => tokenId === 'uni')?.marketCap;
   expect(Number(cap?.value) / (Number(supply) / 1e18)).toBeCloseTo(9);

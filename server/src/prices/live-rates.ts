@@ -53,7 +53,9 @@ async function readChain(ctx: Context, node: EvmNode, sources: ReturnType<typeof
 async function read(ctx: Context): Promise<Observation[]> {
   const settings = priceSettings(ctx.env);
   const sources = priceSources(settings);
-  const chains = await Promise.all(nodesOf(ctx, 'evm').map((node) => readChain(ctx, node, sources)));
+  const chains = await Promise.all(
+    nodesOf(ctx, 'evm').map((node) => readChain(ctx, node, sources)),
+  );
   const feeds = chains.flatMap((chain) => chain.feeds);
   const stored = [...(await observationCache.get(ctx)).values()].flat();
   // A pool's other token is never priced by a pool, so pools cannot prop each other up.

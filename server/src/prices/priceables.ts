@@ -32,7 +32,9 @@ export async function priceablesOf(ctx: Context): Promise<Map<string, Priceable>
 export function findPriceable(priceables: Map<string, Priceable>, text: string): Priceable {
   const name = toHalfWidth(text);
   const found =
-    priceables.get(name) ?? priceables.get(name.toLowerCase()) ?? priceables.get(name.toUpperCase());
+    priceables.get(name) ??
+    priceables.get(name.toLowerCase()) ??
+    priceables.get(name.toUpperCase());
   if (!found) throw rateError('rate_subject_unknown');
   return found;
 }

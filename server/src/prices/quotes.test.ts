@@ -45,7 +45,11 @@ test('a bridged copy is shown at its original’s price, but is never converted 
 
 test('each chart spans its range and ends at the current price', async () => {
   await seedHistory(world.ctx);
-  for (const [range, days] of [['24h', 1], ['7d', 7], ['30d', 30]] as const) {
+  for (const [range, days] of [
+    ['24h', 1],
+    ['7d', 7],
+    ['30d', 30],
+  ] as const) {
     const line = await world.call(getChart, { params: { id: 'btc' }, query: { range } });
     const times = line.map(({ time }) => time);
     expect(times).toEqual(times.toSorted((a, b) => a - b));
@@ -147,9 +151,11 @@ test('an uploaded file is set whole or not at all, and by operators only', async
   const apply = async (text: string) =>
     operator.call(rates.setRates, { body: { rates: await upload(text), hours: 24 } });
   await expect(upload('x', await world.signUp())).rejects.toMatchObject({ status: 403 });
-  await expect(apply('code,per usd,expires\nSEK,10.2,\nNOK,10.5,2020-01-31')).rejects.toMatchObject({
-    code: 'rate_expiry_out_of_range',
-  });
+  await expect(apply('code,per usd,expires\nSEK,10.2,\nNOK,10.5,2020-01-31')).rejects.toMatchObject(
+    {
+      code: 'rate_expiry_out_of_range',
+    },
+  );
   expect(await quoteOf('SEK')).toBeUndefined();
   await apply('code,per usd\nSEK,10.2\nNOK,10.5');
   expect((await quoteOf('usdt', 'NOK'))?.price).toBe(10.5);

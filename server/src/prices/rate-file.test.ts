@@ -21,7 +21,10 @@ test.each([
     'a title, notes, the dollar’s row and a repeat',
     'Desk rates\n\nNote\tSymbol\tPrice (USD)\tUnits per USD\n\tUSD\t\t1\nclose\t btc \t64 213\t\n\teth\t3120.5\t\n\tETH\t3120.50\t\n\tShib\t.00001234\t\n\tjpy\t\t151.237',
   ],
-  ['Chinese', '币种,美元价格,每美元\nＢＴＣ,６４２１３,\nETH,3120。5,\nSHIB,0.00001234,\nJPY,,151.237'],
+  [
+    'Chinese',
+    '币种,美元价格,每美元\nＢＴＣ,６４２１３,\nETH,3120。5,\nSHIB,0.00001234,\nJPY,,151.237',
+  ],
 ])('reads the same rates from a file that is %s', (_, text) => {
   expect(read(text).map(({ id, rate, unit }) => [id, rate, unit])).toEqual([
     ['btc', '64213', 'usd'],

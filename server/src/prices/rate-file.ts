@@ -37,7 +37,13 @@ export function readRateFile(file: Uint8Array, priceables: Map<string, Priceable
     const expiry = cells.expires
       ? readCell(row, 'expires', parseExpiry)
       : cells.hours && readCell(row, 'hours', inHours);
-    const entry = { id, symbol, rate, unit, ...(expiry && { expiresAt: expiry.toISOString() }) } as const;
+    const entry = {
+      id,
+      symbol,
+      rate,
+      unit,
+      ...(expiry && { expiresAt: expiry.toISOString() }),
+    } as const;
     if (JSON.stringify(entries.get(id) ?? entry) !== JSON.stringify(entry)) {
       throw rateError('rate_repeated', { symbol });
     }

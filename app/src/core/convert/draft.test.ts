@@ -2,8 +2,21 @@ import { currencyOf } from '@sycee/domain/money/currency';
 import { expect, test } from 'vitest';
 import { type Draft, estimateOf, flipped, requestOf, withShare } from './draft';
 
-const ether = { id: 'eth', symbol: 'ETH', name: 'Ether', decimals: 18, precision: 8, paused: false };
-const empty: Draft = { side: 'sell', asset: ether, fiat: currencyOf('EUR'), amountIn: 'asset', text: '' };
+const ether = {
+  id: 'eth',
+  symbol: 'ETH',
+  name: 'Ether',
+  decimals: 18,
+  precision: 8,
+  paused: false,
+};
+const empty: Draft = {
+  side: 'sell',
+  asset: ether,
+  fiat: currencyOf('EUR'),
+  amountIn: 'asset',
+  text: '',
+};
 
 test('Max stays exact through ten flips', () => {
   let draft = withShare(empty, '0.123456789', 100);

@@ -6,5 +6,10 @@ import { asOfQuotes, useLivePrices } from './use-quotes';
 export function useMarkets() {
   const fiat = useSettings((settings) => settings.fiat);
   const { data, error, refetch } = useApi(getMarkets, { query: { fiat } }, useLivePrices());
-  return { data, error, refetch, asOf: asOfQuotes(data?.flatMap(({ quote }) => quote ?? []) ?? []) };
+  return {
+    data,
+    error,
+    refetch,
+    asOf: asOfQuotes(data?.flatMap(({ quote }) => quote ?? []) ?? []),
+  };
 }

@@ -17,7 +17,9 @@ function firstDraft(offer: Offer, preset: Routes['Convert'] = {}): Draft | undef
     currencies.find(({ code }) => code === preset.fiat) ??
     currencies.find(({ code, enabled }) => (side === 'buy' ? balanceOf(code) !== '0' : enabled)) ??
     currencies[0];
-  return asset && currency && { side, asset, fiat: currencyOf(currency.code), amountIn: 'asset', text };
+  return (
+    asset && currency && { side, asset, fiat: currencyOf(currency.code), amountIn: 'asset', text }
+  );
 }
 
 export function ConvertScreen({
@@ -30,7 +32,9 @@ export function ConvertScreen({
   if (offer.data && draft) return <ConvertForm offer={offer.data} initial={draft} {...guide} />;
   return (
     <Screen title={t('convert')}>
-      <Loaded from={offer}>{() => <EmptyState icon={Banknote} text={t('nothingOffered')} />}</Loaded>
+      <Loaded from={offer}>
+        {() => <EmptyState icon={Banknote} text={t('nothingOffered')} />}
+      </Loaded>
     </Screen>
   );
 }

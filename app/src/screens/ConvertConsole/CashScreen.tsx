@@ -24,7 +24,12 @@ export function CashScreen() {
   const footer = (
     <>
       <ErrorNotice error={switching.error} />
-      <Button needsConnection icon={Plus} label={t('addCurrency')} onPress={() => setAdding(true)} />
+      <Button
+        needsConnection
+        icon={Plus}
+        label={t('addCurrency')}
+        onPress={() => setAdding(true)}
+      />
     </>
   );
   return (
@@ -32,7 +37,11 @@ export function CashScreen() {
       <Loaded from={reserves}>
         {(all) =>
           all.map((reserve) => (
-            <ReserveCard key={reserve.fiat} reserve={reserve} onSwitch={(on) => turn(reserve.fiat, on)} />
+            <ReserveCard
+              key={reserve.fiat}
+              reserve={reserve}
+              onSwitch={(on) => turn(reserve.fiat, on)}
+            />
           ))
         }
       </Loaded>

@@ -33,7 +33,13 @@ function PolicyForm({ policy }: { policy: ConvertPolicy }) {
       <Card>
         <Text weight="semibold">{t('dailyLimits')}</Text>
         {STATUSES.map((status) => (
-          <FormField key={status} {...number} name={`dailyLimit.${status}`} label={t(status)} trailing="USD" />
+          <FormField
+            key={status}
+            {...number}
+            name={`dailyLimit.${status}`}
+            label={t(status)}
+            trailing="USD"
+          />
         ))}
       </Card>
       <Card>

@@ -24,7 +24,9 @@ export function RecordCashSheet({ params: { fiat }, onClose }: SheetProps<'Recor
     <Sheet
       title={t('record', { fiat })}
       onClose={onClose}
-      footer={<Button needsConnection label={t('recordIt')} busy={recording.isPending} onPress={record} />}
+      footer={
+        <Button needsConnection label={t('recordIt')} busy={recording.isPending} onPress={record} />
+      }
     >
       <Text tone="muted">{t('recordHint')}</Text>
       <Segmented

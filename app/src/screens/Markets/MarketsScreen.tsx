@@ -14,7 +14,8 @@ import { FILTERS, useMarketList } from './hooks/use-market-list';
 export function MarketsScreen() {
   const t = useWords(marketWords);
   const { markets, search, setSearch, filter, setFilter } = useMarketList();
-  const action = filter === 'all' ? undefined : { label: t('showAll'), onPress: () => setFilter('all') };
+  const action =
+    filter === 'all' ? undefined : { label: t('showAll'), onPress: () => setFilter('all') };
   return (
     <TabScreen title={t('markets')} scroll={false}>
       <View className="gap-2 px-5 pb-2">

@@ -23,7 +23,9 @@ function Sources({ sources }: RateStatus) {
         <ListRow
           key={index}
           title={t(kind, { place })}
-          subtitle={kind === 'operator' ? t('until', { time: dateTime(expiresAt) }) : dateTime(observedAt)}
+          subtitle={
+            kind === 'operator' ? t('until', { time: dateTime(expiresAt) }) : dateTime(observedAt)
+          }
           value={usd === null ? undefined : formatPrice(usd, 'USD')}
           valueTone="ink"
           note={t(verdict)}
@@ -45,7 +47,11 @@ export function RateScreen({ params: { id } }: ScreenProps<'ConsoleRate'>) {
           <>
             <Hero
               figure={status.usd ? formatPrice(status.usd, 'USD') : t('noPrice')}
-              caption={status.usd && isCurrency(id) ? `$1 = ${formatPrice(1 / status.usd, id)}` : status.name}
+              caption={
+                status.usd && isCurrency(id)
+                  ? `$1 = ${formatPrice(1 / status.usd, id)}`
+                  : status.name
+              }
             />
             <Sources {...status} />
             <OwnRateForm {...status} />

@@ -35,7 +35,9 @@ export function RatesScreen() {
   const upload = useMutation({
     async mutationFn() {
       const file = await device.pickers.document({ kind: 'any', maxBytes: MAX_RATE_FILE_BYTES });
-      return file && { name: file.name, entries: await api.call(readRateFile, { body: file.bytes }) };
+      return (
+        file && { name: file.name, entries: await api.call(readRateFile, { body: file.bytes }) }
+      );
     },
   });
 
@@ -46,7 +48,12 @@ export function RatesScreen() {
   const header = !wanted && (
     <>
       <Section>
-        <ListRow icon={FileUp} title={t('upload')} subtitle={t('fileHint')} onPress={upload.mutate} />
+        <ListRow
+          icon={FileUp}
+          title={t('upload')}
+          subtitle={t('fileHint')}
+          onPress={upload.mutate}
+        />
       </Section>
       <ErrorNotice error={upload.error} />
     </>
@@ -70,7 +77,9 @@ export function RatesScreen() {
               title={symbol}
               subtitle={name}
               value={usd === null ? undefined : formatPrice(usd, 'USD')}
-              note={sources.length > 0 ? t('sourcesUsed', { used, all: sources.length }) : t('noSource')}
+              note={
+                sources.length > 0 ? t('sourcesUsed', { used, all: sources.length }) : t('noSource')
+              }
               noteTone={needed && usd === null ? 'down' : 'muted'}
               onPress={() => go('ConsoleRate', { id })}
             />

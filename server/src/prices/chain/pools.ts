@@ -44,7 +44,10 @@ export async function readPools(node: EvmNode, pools: Pool[]) {
   return pools.map(({ token, quoteToken }, index) => {
     const [history, base, quote] = answers.slice(index * 3, index * 3 + 3);
     if (!history || !base || !quote) return undefined;
-    const poolTick = medianWindow(history.ticks, (sum, seconds) => BigInt.asIntN(56, sum) / seconds);
+    const poolTick = medianWindow(
+      history.ticks,
+      (sum, seconds) => BigInt.asIntN(56, sum) / seconds,
+    );
     const liquidity = medianWindow(
       history.idleness,
       (sum, seconds) => (seconds << 128n) / greatest(1n, BigInt.asUintN(160, sum)),

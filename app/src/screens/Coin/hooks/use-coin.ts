@@ -3,18 +3,22 @@ import { type ChartRange, getChart } from '@sycee/domain/api/prices';
 import { requestError } from '@sycee/domain/api/request-errors';
 import type { Side } from '@sycee/domain/convert/deal';
 import { useState } from 'react';
-import { useBalances } from '@/core/wallet/use-positions';
 import { useApi } from '@/core/api/hooks';
 import { useMarkets } from '@/core/prices/use-markets';
 import { useLivePrices } from '@/core/prices/use-quotes';
 import { useSettings } from '@/core/services-context';
+import { useBalances } from '@/core/wallet/use-positions';
 
 export function useCoin(id: string) {
   const fiat = useSettings((settings) => settings.fiat);
   const [range, setRange] = useState<ChartRange>('24h');
   const [touched, setTouched] = useState<number>();
   const markets = useMarkets();
-  const chart = useApi(getChart, { params: { id }, query: { fiat, range } }, { ...useLivePrices(), keep: false });
+  const chart = useApi(
+    getChart,
+    { params: { id }, query: { fiat, range } },
+    { ...useLivePrices(), keep: false },
+  );
   const assets = useApi(getAssets, undefined, { keep: true }).data;
   const balances = useBalances().data;
 

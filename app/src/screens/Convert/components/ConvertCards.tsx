@@ -65,7 +65,9 @@ export function ConvertCards({ offer, model }: { offer: Offer; model: ConvertMod
             leading: <CoinLogo asset={id} symbol={symbol} />,
             value: formatAmount(balanceOf(id)),
           }))}
-          onPick={(picked) => edit({ asset: assets.find(({ id }) => id === picked) ?? draft.asset })}
+          onPick={(picked) =>
+            edit({ asset: assets.find(({ id }) => id === picked) ?? draft.asset })
+          }
           onClose={close}
         />
       )}

@@ -1,8 +1,8 @@
 import { getAssets } from '@sycee/domain/api/ledger';
 import { getCurrencies } from '@sycee/domain/api/prices';
-import { useBalances } from '@/core/wallet/use-positions';
 import { useApi } from '@/core/api/hooks';
 import { useQuotes } from '@/core/prices/use-quotes';
+import { useBalances } from '@/core/wallet/use-positions';
 
 export type Offer = NonNullable<ReturnType<typeof useOffer>['data']>;
 

@@ -12,7 +12,13 @@ import { useNavigator } from '@/navigation/use-navigator';
 
 const FIGURES = ['owed', 'reserve', 'fees', 'bank'] as const;
 
-export function ReserveCard({ reserve, onSwitch }: { reserve: CashReserve; onSwitch(on: boolean): void }) {
+export function ReserveCard({
+  reserve,
+  onSwitch,
+}: {
+  reserve: CashReserve;
+  onSwitch(on: boolean): void;
+}) {
   const t = useWords(convertConsoleWords);
   const { go } = useNavigator();
   const { fiat, enabled, priced } = reserve;
@@ -27,15 +33,25 @@ export function ReserveCard({ reserve, onSwitch }: { reserve: CashReserve; onSwi
       />
       <View role="group" aria-label={fiat} className="gap-3 px-4 pt-1 pb-3">
         {!priced && (
-          <Notice tone="warn" action={{ label: t('setRate'), onPress: () => go('ConsoleRate', { id: fiat }) }}>
+          <Notice
+            tone="warn"
+            action={{ label: t('setRate'), onPress: () => go('ConsoleRate', { id: fiat }) }}
+          >
             {t('unpriced')}
           </Notice>
         )}
-        {enabled && reserve.reserve === '0' && <Notice tone="warn">{t('emptyReserve', { fiat })}</Notice>}
+        {enabled && reserve.reserve === '0' && (
+          <Notice tone="warn">{t('emptyReserve', { fiat })}</Notice>
+        )}
         {FIGURES.map((figure) => (
           <Detail key={figure} label={t(figure)} value={formatFiat(reserve[figure], fiat)} />
         ))}
-        <Button small kind="secondary" label={t('record', { fiat })} onPress={() => go('RecordCash', { fiat })} />
+        <Button
+          small
+          kind="secondary"
+          label={t('record', { fiat })}
+          onPress={() => go('RecordCash', { fiat })}
+        />
       </View>
     </Section>
   );

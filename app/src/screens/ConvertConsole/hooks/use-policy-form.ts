@@ -13,7 +13,8 @@ import { useLanguage, useWords } from '@/locales/use-words';
 
 /** Basis points as a percentage, and cents as dollars. */
 const HUNDREDTHS = 2;
-const write = (units: number | null, decimals = HUNDREDTHS) => toDecimal(BigInt(units ?? 0), decimals);
+const write = (units: number | null, decimals = HUNDREDTHS) =>
+  toDecimal(BigInt(units ?? 0), decimals);
 
 export function usePolicyForm(policy: ConvertPolicy) {
   const t = useWords(convertConsoleWords);
@@ -37,7 +38,12 @@ export function usePolicyForm(policy: ConvertPolicy) {
       z.object({
         feeBasisPoints: typed(rules.feeBasisPoints),
         minimum: dollars,
-        dailyLimit: z.object({ none: dollars, pending: dollars, rejected: dollars, approved: dollars }),
+        dailyLimit: z.object({
+          none: dollars,
+          pending: dollars,
+          rejected: dollars,
+          approved: dollars,
+        }),
         positionCap: dollars,
         quotesPerMinute: typed(rules.quotesPerMinute, 0),
       }),
@@ -45,11 +51,18 @@ export function usePolicyForm(policy: ConvertPolicy) {
     defaultValues: {
       feeBasisPoints: write(policy.feeBasisPoints),
       minimum: write(policy.minimum),
-      dailyLimit: { none: write(none), pending: write(pending), rejected: write(rejected), approved: write(approved) },
+      dailyLimit: {
+        none: write(none),
+        pending: write(pending),
+        rejected: write(rejected),
+        approved: write(approved),
+      },
       positionCap: write(policy.positionCap),
       quotesPerMinute: write(policy.quotesPerMinute, 0),
     },
   });
-  const save = handleSubmit((body) => saving.mutate({ body }, { onSuccess: () => say(t('saved')) }));
+  const save = handleSubmit((body) =>
+    saving.mutate({ body }, { onSuccess: () => say(t('saved')) }),
+  );
   return { control, save, saving };
 }

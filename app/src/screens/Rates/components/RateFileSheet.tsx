@@ -22,7 +22,10 @@ interface RateFileSheetProps {
 export function RateFileSheet({ name, entries, onClose }: RateFileSheetProps) {
   const t = useWords(rateWords);
   const dates = useDates();
-  const setting = useSetRates(entries.map(({ id }) => id), onClose);
+  const setting = useSetRates(
+    entries.map(({ id }) => id),
+    onClose,
+  );
   const footer = (
     <>
       <ErrorNotice error={setting.error} />

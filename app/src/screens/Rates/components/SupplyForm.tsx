@@ -26,14 +26,23 @@ export function SupplyForm({ id, supply }: RateStatus) {
       <Field
         label={t('supply')}
         hint={
-          supply?.from === 'chain' ? t('supplyOnChain', { supply: formatExact(known) }) : t('supplyUnknown')
+          supply?.from === 'chain'
+            ? t('supplyOnChain', { supply: formatExact(known) })
+            : t('supplyUnknown')
         }
         inputMode="numeric"
         value={text}
         onChangeText={setText}
         error={saving.error}
       />
-      <Button small needsConnection kind="secondary" label={t('save')} busy={saving.isPending} onPress={save} />
+      <Button
+        small
+        needsConnection
+        kind="secondary"
+        label={t('save')}
+        busy={saving.isPending}
+        onPress={save}
+      />
     </Card>
   );
 }

@@ -36,14 +36,20 @@ export function useSetRates(ids: string[], onDone: () => void) {
   return {
     hours,
     setHours,
-    submit: (rates: RateEntry[]) => action.mutate({ body: { rates, hours } }, { onSuccess: finish }),
+    submit: (rates: RateEntry[]) =>
+      action.mutate({ body: { rates, hours } }, { onSuccess: finish }),
     busy: action.isPending,
     error: far ? null : action.error,
     question: far && {
       title: t('farTitle'),
       text: errorText(action.error) ?? '',
       confirmLabel: t('setAnyway'),
-      onConfirm: () => confirming.mutateAsync({ body: { rates: action.variables?.body.rates ?? [], hours, confirmed: true } }).then(finish),
+      onConfirm: () =>
+        confirming
+          .mutateAsync({
+            body: { rates: action.variables?.body.rates ?? [], hours, confirmed: true },
+          })
+          .then(finish),
       onClose: action.reset,
     },
   };
