@@ -15,6 +15,8 @@ const shippedAsEsModules = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  // The entry that Metro resolves. Worklets of the CommonJS build capture all of `react-native`.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.native.test.tsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native-views.js'],

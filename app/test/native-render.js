@@ -4,7 +4,7 @@ import { render, screen } from '@testing-library/react-native';
 import { getWarnings, registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
 // Jest has no Metro, so the styles are compiled here as NativeWind would compile them there.
-const css = execFileSync('npx', ['tailwindcss', '--input', 'global.css'], {
+const css = execFileSync('npx', ['tailwindcss', '--input', 'global.css', '--no-autoprefixer'], {
   cwd: path.join(__dirname, '..'),
   env: { ...process.env, NATIVEWIND_OS: 'ios' },
   encoding: 'utf8',

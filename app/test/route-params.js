@@ -1,11 +1,25 @@
+import { getMe } from '@sycee/domain/api/auth';
+import { listCashOuts } from '@sycee/domain/api/cashout';
+import { listConversations } from '@sycee/domain/api/chat';
+import { listConversions } from '@sycee/domain/api/convert';
 import { listTransactions } from '@sycee/domain/api/ledger';
 import { vaultOf } from '@/core/vault/vault';
 
 const NFT_ASSET = `nft:ethereum:0x${'1'.repeat(40)}:7`;
 
-const known = {
+/** The params of every route that `paramLoaders` omits: an id that matches no record. */
+const unknownIdParams = { id: '00000000-0000-4000-8000-000000000000' };
+
+const loadFirstId =
+  (listEndpoint, extraParams) =>
+  async ({ api }) => {
+    const [firstItem = unknownIdParams] = (await api.call(listEndpoint)).items;
+    return { id: firstItem.id, ...extraParams };
+  };
+
+const paramLoaders = {
   Token: () => ({ side: 'custodial', tokenId: 'usdt' }),
-  Transaction: async ({ api }) => ({ id: (await api.call(listTransactions)).items[0].id }),
+  Transaction: loadFirstId(listTransactions),
   RemoveAccount: (services) => ({
     accountId: vaultOf(services).state.getState().wallets[0].accounts[0].id,
   }),
@@ -17,11 +31,24 @@ const known = {
   Coin: () => ({ id: 'btc' }),
   Trade: () => ({ asset: 'eth' }),
   TradeHistory: () => ({ venue: 'cex' }),
+  ConversionReceipt: loadFirstId(listConversions),
+  CashOutDetail: loadFirstId(listCashOuts),
+  Conversation: loadFirstId(listConversations),
+  ChatDetails: loadFirstId(listConversations),
+  ChatPayment: loadFirstId(listConversations, { kind: 'redpacket' }),
+  NewChat: () => undefined,
+  EditContact: () => undefined,
+  AuditLog: () => undefined,
+  KycQueue: () => undefined,
+  ConsoleAccount: async ({ api }) => ({ id: (await api.call(getMe)).id }),
   ConsoleRate: () => ({ id: 'btc' }),
   RecordCash: () => ({ fiat: 'USD' }),
 };
 
-/** Any other screen is given an id that matches nothing, and must cope with that. */
-const unknown = { id: '00000000-0000-4000-8000-000000000000' };
+export const loadRouteParams = (route, services) =>
+  route in paramLoaders ? paramLoaders[route](services) : unknownIdParams;
 
-export const paramsFor = (route, services) => (route in known ? known[route](services) : unknown);
+export function getRouteLogin(route) {
+  if (/^(Console|Audit|RecordCash|Screening|Batch)|(Queue|Terms)$/.test(route)) return 'operator';
+  return route.startsWith('Merchant') ? 'merchant' : 'holder';
+}

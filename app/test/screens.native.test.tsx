@@ -13,7 +13,7 @@ import { UnlockScreen } from '@/screens/Unlock/UnlockScreen';
 import { createMemoryDevice } from '../../dev/device/memory-device';
 import { logIn } from '../../dev/web/log-in';
 import { mount, nativeFaults } from './native-render';
-import { paramsFor } from './route-params';
+import { getRouteLogin, loadRouteParams } from './route-params';
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -87,13 +87,8 @@ test('signed out it asks for an email address, and locked for the PIN', async ()
 });
 
 test.each(routes)('%s mounts and loads', async (name, Screen) => {
-  const login = /^(Console|Audit|RecordCash)/.test(name)
-    ? 'operator'
-    : name.startsWith('Merchant')
-      ? 'merchant'
-      : 'holder';
-  const { go, services } = await openSignedIn(login);
-  const params = await paramsFor(name, services);
+  const { go, services } = await openSignedIn(getRouteLogin(name));
+  const params = await loadRouteParams(name, services);
   await act(async () => go(name, params));
   await shows(Screen);
   await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
