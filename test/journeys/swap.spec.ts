@@ -138,6 +138,7 @@ test('resumes a swap of all ETH to Bitcoin after the app closed before paying', 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await enterPin(page);
 
+  await expect(text(page, 'Your last swap was accepted.')).toBeVisible();
   await expect(text(page, /to BTC is waiting for your payment/)).toBeVisible();
   await shoot(page, 'swap-home-notice');
   await tap(page, 'View');

@@ -5,13 +5,11 @@ import { SwapScreen } from '@/screens/Swap/SwapScreen';
 import { PendingSwapNotices } from '@/screens/SwapDetail/PendingSwapNotices';
 import { SwapDetailScreen } from '@/screens/SwapDetail/SwapDetailScreen';
 import { SwapHistoryScreen } from '@/screens/SwapHistory/SwapHistoryScreen';
-import type { Side } from '@/stores/settings';
 import type { AppFeature } from './app-feature';
 
 declare module '@/navigation/routes' {
   interface Routes {
-    /** `tokenId` is the token to pay with. */
-    Swap: { side: Side; tokenId: string } | undefined;
+    Swap: undefined;
     SwapDetail: { id: string };
     SwapHistory: undefined;
   }

@@ -61,7 +61,7 @@ export const swapWords = defineWords('swap', {
   refundOn: ['Refund on {{chain}}', '{{chain}} 退款'],
   legUnsent: ['Waiting', '等待中'],
   legReview: ['In review', '审核中'],
-  legConfirming: ['{{seen}} of {{needed}}', '{{seen}} / {{needed}}'],
+  legConfirming: ['{{seen}} of {{needed}} blocks', '{{seen}}/{{needed}} 次确认'],
   legConfirmed: ['Confirmed', '已确认'],
   legFailed: ['Not completed', '未完成'],
   paymentTransaction: ['Payment transaction', '付款交易'],
@@ -84,8 +84,8 @@ export const swapWords = defineWords('swap', {
     '账户冻结期间，元宝不会转出资金。',
   ],
   paymentDue: [
-    'Your payment has not been sent. Send it within {{time}}, or the swap ends at no cost.',
-    '付款尚未发出。请在 {{time}} 内付款，否则闪兑将自动结束，不产生费用。',
+    'Your payment has not been sent. Unpaid, the swap ends at no cost. Time left: {{time}}',
+    '付款尚未发出。逾期未付，闪兑将自动结束，不产生费用。剩余时间：{{time}}',
   ],
   sendPayment: ['Send payment', '去付款'],
   cancelSwap: ['Cancel swap', '取消闪兑'],
@@ -117,6 +117,7 @@ export const swapWords = defineWords('swap', {
   noHistory: ['Your swaps will be listed here.', '你的闪兑记录会显示在这里。'],
   pair: ['{{from}} to {{to}}', '{{from}} 兑 {{to}}'],
   chains: ['{{from}} to {{to}}', '{{from}} 至 {{to}}'],
+  lastSwapAccepted: ['Your last swap was accepted.', '你的上一笔闪兑已受理。'],
   view: ['View', '查看'],
   pendingNotice: [
     'Your swap of {{input}} to {{symbol}} is pending.',

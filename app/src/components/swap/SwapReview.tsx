@@ -47,6 +47,7 @@ export function SwapReview({ terms, payment }: { terms: SwapTermsView; payment?:
         <Detail label={t('account')} value={addresses ? account.name : t('custodial')} />
         <TermsDetails terms={terms} payment={payment} />
       </Card>
+      <RouteNote kind={addresses ? 'reserves' : 'ledger'} />
       {addresses && from.chain && to.chain ? (
         <Card>
           <AddressLine
@@ -59,7 +60,6 @@ export function SwapReview({ terms, payment }: { terms: SwapTermsView; payment?:
           />
         </Card>
       ) : null}
-      <RouteNote kind={addresses ? 'reserves' : 'ledger'} />
     </>
   );
 }

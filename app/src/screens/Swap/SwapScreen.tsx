@@ -8,18 +8,17 @@ import { EmptyState, Loaded } from '@/components/states';
 import { useSettings } from '@/core/services-context';
 import { swapWords } from '@/locales/swap';
 import { useWords } from '@/locales/use-words';
-import type { ScreenProps } from '@/navigation/routes';
 import { useNavigator } from '@/navigation/use-navigator';
 import { SwapFooter } from './components/SwapFooter';
 import { SwapForm } from './components/SwapForm';
 import { useSwap } from './hooks/use-swap';
 
-export function SwapScreen({ params }: ScreenProps<'Swap'>) {
+export function SwapScreen() {
   const t = useWords(swapWords);
   const { go } = useNavigator();
   const homeSide = useSettings(({ side }) => side);
-  const [side, setSide] = useState(params?.side ?? homeSide);
-  const swap = useSwap(side, params?.tokenId);
+  const [side, setSide] = useState(homeSide);
+  const swap = useSwap(side);
   const { pair, candidates } = swap.selection;
   return (
     <Screen

@@ -17,11 +17,11 @@ interface TokenIds {
 }
 
 /** The tokens of `side` that have a route, the most valuable holding first, and the chosen two. */
-export function usePairSelection(side: Side, initialFromId: string | undefined) {
+export function usePairSelection(side: Side) {
   const positions = usePositions(side);
   const { data: networks, error: networksError } = useNetworks();
   const { quotes } = useQuotes();
-  const [{ fromId, toId }, setTokenIds] = useState<TokenIds>({ fromId: initialFromId });
+  const [{ fromId, toId }, setTokenIds] = useState<TokenIds>({});
 
   const inputs = useMemo(() => {
     if (!positions.data || !networks) return undefined;

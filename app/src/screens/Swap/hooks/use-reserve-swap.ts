@@ -1,12 +1,13 @@
-import { acceptSwap, quoteSwap, type SwapQuote, type SwapRequest } from '@sycee/domain/api/swaps';
+import { getSwap, quoteSwap, type SwapQuote, type SwapRequest } from '@sycee/domain/api/swaps';
 import { SyceeError } from '@sycee/domain/errors';
 import { toDecimal } from '@sycee/domain/money/units';
 import { useEffect, useEffectEvent } from 'react';
 import { usePinPrompt } from '@/components/pin/PinPrompt';
 import { useSwapText } from '@/components/swap/use-swap-text';
-import { useAcceptQuote } from '@/core/quotes/use-accept-quote';
+import { refresh } from '@/core/api/hooks';
 import { useLockedQuote } from '@/core/quotes/use-locked-quote';
 import { useServices } from '@/core/services-context';
+import { useAcceptSwap } from '@/core/swaps/use-accept-swap';
 import { type PlannedPayment, usePaymentPlan } from '@/core/swaps/use-payment-plan';
 import type { OpenVault } from '@/core/vault/open-vault';
 import { broadcast, type SignedSend } from '@/core/wallet/broadcast';
@@ -61,11 +62,7 @@ export function useReserveSwap(draft: SwapDraft) {
   const { confirm } = usePinPrompt();
   const { summarizeSwap } = useSwapText();
 
-  const acceptance = useAcceptQuote({
-    kind: 'swap',
-    callEndpoint: (quoteId) => services.api.call(acceptSwap, { body: { quoteId } }),
-    onAccepted: ({ id }) => replace('SwapDetail', { id }),
-  });
+  const acceptance = useAcceptSwap(({ id }) => replace('SwapDetail', { id }));
   const lock = useLockedQuote<SwapRequest, SwapQuote>({
     path: quoteSwap.path,
     request: useSwapRequest(draft),
@@ -99,6 +96,8 @@ export function useReserveSwap(draft: SwapDraft) {
           // The swap exists. Its screen says that the payment was not sent, and offers it again.
           if (!(error instanceof SyceeError)) throw error;
         }
+        // The Wallet tab may have cached the swap as unpaid between the two requests.
+        await refresh(services.queryClient, [getSwap]);
         return reply;
       }),
     );

@@ -13,8 +13,8 @@ function toDexRequest({ pair, amountIn, slippageBps }: SwapDraft) {
   return { from, to, amount: amountIn, slippageBps };
 }
 
-export function useSwap(side: Side, initialFromId: string | undefined) {
-  const selection = usePairSelection(side, initialFromId);
+export function useSwap(side: Side) {
+  const selection = usePairSelection(side);
   const amount = useSwapAmount(selection.pair);
   const [slippageBps, setSlippageBps] = useState(DEFAULT_SLIPPAGE_BPS);
   const draft = { pair: selection.pair, amountIn: amount.units, slippageBps };
