@@ -47,30 +47,31 @@ afterAll(async () => {
   await running.exited;
 });
 
-const shows = (Screen) =>
-  waitFor(() => expect(screen.UNSAFE_queryAllByType(Screen).length).toBeGreaterThan(0));
+const waitForComponent = (Component) =>
+  waitFor(() => expect(screen.UNSAFE_queryAllByType(Component).length).toBeGreaterThan(0));
+
+/** Exposes the mounted app's navigator to the test. */
+function NavigatorProbe() {
+  running.navigator = useNavigator();
+  return null;
+}
 
 async function openSignedIn(login) {
-  const app = {};
-  function Background() {
-    app.go = useNavigator().go;
-    return null;
-  }
-  app.services = createServices(createMemoryDevice(), running.world.url, [
+  const services = createServices(createMemoryDevice(), running.world.url, [
     ...appFeatures,
-    { Background },
+    { Background: NavigatorProbe },
   ]);
-  await app.services.loaded;
-  await logIn(app.services, running.world.logins[login]);
-  mount(<AppOn services={app.services} />);
-  await shows(Background);
-  return app;
+  await services.loaded;
+  await logIn(services, running.world.logins[login]);
+  mount(<AppOn services={services} />);
+  await waitForComponent(NavigatorProbe);
+  return { services, go: running.navigator.go };
 }
 
 test('a new install opens on onboarding', async () => {
   const hideSplash = jest.fn(async () => {});
   mount(<App device={createMemoryDevice({ hideSplash })} serverUrl={running.world.url} />);
-  await shows(OnboardingScreen);
+  await waitForComponent(OnboardingScreen);
   expect(hideSplash).toHaveBeenCalled();
   expect(screen.getByRole('button', { name: /Create/ })).toHaveStyle({
     backgroundColor: 'rgba(8, 117, 107, 1)',
@@ -81,16 +82,16 @@ test('a new install opens on onboarding', async () => {
 test('signed out it asks for an email address, and locked for the PIN', async () => {
   const { services } = await openSignedIn('holder');
   await act(async () => services.session.setState({ token: null }));
-  await shows(SignInScreen);
+  await waitForComponent(SignInScreen);
   await act(async () => vaultOf(services).lock());
-  await shows(UnlockScreen);
+  await waitForComponent(UnlockScreen);
 });
 
 test.each(routes)('%s mounts and loads', async (name, Screen) => {
   const { go, services } = await openSignedIn(getRouteLogin(name));
   const params = await loadRouteParams(name, services);
   await act(async () => go(name, params));
-  await shows(Screen);
+  await waitForComponent(Screen);
   await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
   expect(nativeFaults()).toEqual([]);
 });

@@ -2,8 +2,9 @@ import { useServices } from '@/core/services-context';
 
 type SlotName = 'Background' | 'HomeNotice' | 'ProfileRows' | 'ConsoleRows';
 
-/** Draws what every feature has registered for one place. */
+/** Renders the component that each feature registered for the slot `name`. */
 export function FeatureSlot({ name }: { name: SlotName }) {
-  const parts = useServices().features.flatMap((feature) => feature[name] ?? []);
-  return parts.map((Part, index) => <Part key={index} />);
+  const components = useServices().features.flatMap((feature) => feature[name] ?? []);
+  // biome-ignore lint/suspicious/noArrayIndexKey: the feature list is constant
+  return components.map((Component, index) => <Component key={index} />);
 }

@@ -1,4 +1,3 @@
-// biome-ignore lint/correctness/useReactNativePlatformComponents: called on Android only
 import { PermissionsAndroid, Platform } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import { deviceError } from '../errors';

@@ -21,6 +21,7 @@ function Sources({ sources }: RateStatus) {
       {sources.length === 0 && <ListRow title={t('noSources')} tone="muted" />}
       {sources.map(({ kind, place, usd, verdict, observedAt, expiresAt }, index) => (
         <ListRow
+          // biome-ignore lint/suspicious/noArrayIndexKey: sources have no id and rows hold no state
           key={index}
           title={t(kind, { place })}
           subtitle={
