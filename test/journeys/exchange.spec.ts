@@ -88,7 +88,7 @@ test('a limit price more than 50% from the market is placed only after a confirm
   await openTrade(page, 'ETH');
   await fillLimitOrder(page, { price: '312', amount: '1' });
   await tap(page, 'Buy ETH');
-  await expect(text(page, /more than 50% from the market price of 3,120.5 USDT/)).toBeVisible();
+  await expect(text(page, /more than 50% from the market price of 3,120.50 USDT/)).toBeVisible();
   await expect(button(page, 'Place order')).toBeHidden();
   await shoot(page, 'trade-far-price');
   await tap(page, 'Use this price');

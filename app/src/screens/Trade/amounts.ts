@@ -25,3 +25,13 @@ export function formatToStep(value: string, step: string): string {
   const [, stepFraction = ''] = step.split('.');
   return formatExact(`${whole}.${fraction.padEnd(stepFraction.length, '0')}`);
 }
+
+/** A price or total for comparison: two decimal places from 10 up, and six digits below. */
+export function formatQuoteFigure(value: string, { symbol }: TradeAsset): string {
+  const figure = Number(value);
+  const text =
+    figure >= 10
+      ? formatExact(figure.toFixed(2))
+      : formatAmount(Number(figure.toPrecision(6)).toFixed(8));
+  return `${text} ${symbol}`;
+}

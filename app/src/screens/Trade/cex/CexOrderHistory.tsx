@@ -28,13 +28,17 @@ export function CexOrderHistory() {
       from={usePages(listExchangeOrders, { query: {} })}
       keyOf={({ id }) => id}
       empty={{ icon: History, text: t('noHistory'), action: { label: t('trade'), onPress: back } }}
-      row={({ id, base, side, status, amount, averagePrice, limitPrice, createdAt }) => (
+      row={({ id, base, side, status, amount, filled, averagePrice, limitPrice, createdAt }) => (
         <ListRow
           card
           leading={<CoinLogo asset={base.id} symbol={base.symbol} size={36} />}
           title={t(`${side}Asset`, { asset: base.symbol })}
-          subtitle={`${formatExact(averagePrice ?? limitPrice)} · ${dates.brief(createdAt)}`}
-          value={formatExact(amount)}
+          subtitle={`${t('atPrice', { price: formatExact(averagePrice ?? limitPrice) })} · ${dates.brief(createdAt)}`}
+          value={
+            status === 'filled'
+              ? formatExact(amount)
+              : t('filledOf', { filled: formatExact(filled), amount: formatExact(amount) })
+          }
           note={t(status)}
           noteTone={STATUS_TONES[status]}
           onPress={() => go('ExchangeOrder', { id })}

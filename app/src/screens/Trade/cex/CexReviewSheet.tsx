@@ -12,9 +12,10 @@ import { refresh } from '@/core/api/hooks';
 import { useServices } from '@/core/services-context';
 import { useWorth } from '@/core/wallet/use-worth';
 import { tradeWords } from '@/locales/trade';
-import { useDates, useWords } from '@/locales/use-words';
+import { useWords } from '@/locales/use-words';
 import { useNavigator } from '@/navigation/use-navigator';
 import { formatExactAmount } from '../amounts';
+import { useLifetimeFormat } from '../components/LifetimePicker';
 import type { ReviewProps } from '../venue';
 import { OrderTotals } from './CexPanel';
 import type { PricedOrder } from './evaluate-draft';
@@ -55,7 +56,7 @@ function usePlaceOrder({ draft, venue, isFarPriceConfirmed, onPlaced }: CexRevie
 export function CexReviewSheet(props: CexReviewProps) {
   const { pair, draft, venue, onClose } = props;
   const t = useWords(tradeWords);
-  const dates = useDates();
+  const formatLifetime = useLifetimeFormat();
   const getFiatValue = useWorth();
   const placement = usePlaceOrder(props);
   // A snapshot: a retry must send the same body to reuse its idempotency key.
@@ -83,13 +84,13 @@ export function CexReviewSheet(props: CexReviewProps) {
         caption={getFiatValue(order.netTotal, pair.quote.id)}
       />
       <Card>
-        <Detail label={t('order')} value={`${t(draft.kind)} · ${t('cex')}`} />
+        <Detail label={t('orderType')} value={`${t(draft.kind)} · ${t('cex')}`} />
         <Detail
           label={t(isLimit ? 'limitPrice' : 'worstPrice')}
           value={formatExactAmount(order.limitPrice, pair.quote)}
         />
         {isLimit && (
-          <Detail label={t('expiresAfter')} value={dates.duration(draft.lifetimeSeconds)} />
+          <Detail label={t('expiresAfter')} value={formatLifetime(draft.lifetimeSeconds)} />
         )}
       </Card>
       <OrderTotals pair={pair} draft={draft} order={order} />

@@ -6,14 +6,22 @@ import { Chip } from '@/components/choices';
 import { PickerSheet } from '@/components/sheet/PickerSheet';
 import { Text } from '@/components/Text';
 import { tradeWords } from '@/locales/trade';
-import { useDates, useWords } from '@/locales/use-words';
+import { useWords } from '@/locales/use-words';
 import type { PanelProps, Venue } from '../venue';
 
 const LIFETIMES_SECONDS = [HOUR / SECOND, DAY / SECOND, (7 * DAY) / SECOND, MAX_LIFETIME_SECONDS];
 
+export function useLifetimeFormat() {
+  const t = useWords(tradeWords);
+  return (seconds: number) => {
+    const ms = seconds * SECOND;
+    return ms < DAY ? t('hours', { count: ms / HOUR }) : t('days', { count: ms / DAY });
+  };
+}
+
 export function LifetimePicker({ draft, onChange }: Pick<PanelProps<Venue>, 'draft' | 'onChange'>) {
   const t = useWords(tradeWords);
-  const dates = useDates();
+  const formatLifetime = useLifetimeFormat();
   const [isOpen, setOpen] = useState(false);
   return (
     <View className="-my-1.5 flex-row items-center justify-between gap-3">
@@ -21,7 +29,7 @@ export function LifetimePicker({ draft, onChange }: Pick<PanelProps<Venue>, 'dra
         {t('expiresAfter')}
       </Text>
       <Chip
-        label={dates.duration(draft.lifetimeSeconds)}
+        label={formatLifetime(draft.lifetimeSeconds)}
         picks={t('expiresAfter')}
         onPress={() => setOpen(true)}
       />
@@ -30,7 +38,7 @@ export function LifetimePicker({ draft, onChange }: Pick<PanelProps<Venue>, 'dra
           title={t('expiresAfter')}
           options={LIFETIMES_SECONDS.map((seconds) => ({
             id: String(seconds),
-            title: dates.duration(seconds),
+            title: formatLifetime(seconds),
           }))}
           selected={String(draft.lifetimeSeconds)}
           onPick={(id) => onChange({ lifetimeSeconds: Number(id) })}

@@ -14,8 +14,8 @@ import { useWords } from '@/locales/use-words';
 import { useNavigator } from '@/navigation/use-navigator';
 import {
   COMMON_DECIMALS,
-  formatAssetAmount,
   formatExactAmount,
+  formatQuoteFigure,
   parseCommonUnits,
 } from '../amounts';
 import { CexActivity } from '../cex/CexActivity';
@@ -129,7 +129,7 @@ export function TradeForm({ title, notice, ...options }: TradeFormProps) {
               toDecimal(parseCommonUnits(draft.price) ?? 0n, COMMON_DECIMALS),
               pair.quote,
             ),
-            marketPrice: formatAssetAmount(venue.marketPrice ?? '0', pair.quote),
+            marketPrice: formatQuoteFigure(venue.marketPrice ?? '0', pair.quote),
           })}
           confirmLabel={t('farPriceConfirm')}
           onConfirm={trade.confirmPrice}

@@ -4,7 +4,7 @@ import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { tradeWords } from '@/locales/trade';
 import { useWords } from '@/locales/use-words';
-import { formatAssetAmount } from '../amounts';
+import { formatQuoteFigure } from '../amounts';
 import { findBetterVenue } from '../route/plan-route';
 import { type PanelProps, VENUE_NAMES, type Venue, type VenueName } from '../venue';
 
@@ -42,7 +42,7 @@ export function VenueCards({ pair, draft, venues, onChange }: VenueCardsProps) {
               {isOffered === false ? t('notOffered') : caption}
             </Text>
             <Text size="label" weight="semibold" tabular>
-              {figure ? formatAssetAmount(figure, pair.quote) : '—'}
+              {figure ? formatQuoteFigure(figure, pair.quote) : '—'}
             </Text>
           </Tap>
         );
