@@ -83,9 +83,6 @@ export const kycWords = defineWords('kyc', {
     '允许使用“相机”（安卓手机在“权限”中）。',
   ],
   cameraStep3: ['Come back here and tap Retry.', '返回此页面并点击“重试”。'],
-  leaveTitle: ['Leave this form?', '要离开吗？'],
-  leaveText: ['What you have entered will be lost.', '已填写的内容将不会保留。'],
-  leave: ['Leave', '离开'],
 
   queue: ['Identity checks', '身份审核'],
   queueEmpty: ['No identity checks are waiting.', '暂无待审核的身份认证。'],
@@ -93,7 +90,5 @@ export const kycWords = defineWords('kyc', {
   listMatch: ['List match', '命中名单'],
   noMatch: ['No open match on the screening lists.', '筛查名单中没有待处理的匹配项。'],
   sameDocument: ['Another account gave this ID: {{ids}}', '其他账户也提交过该证件：{{ids}}'],
-  zoomIn: ['Zoom in', '放大'],
-  zoomOut: ['Zoom out', '缩小'],
   reviewerNote: ['Reviewer’s note', '审核备注'],
 });

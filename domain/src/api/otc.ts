@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { disclosureSchema } from '../chat/evidence';
-import { assetId } from '../money/asset';
+import { assetId, assetOrItemId } from '../money/asset';
 import { currencyCode } from '../money/currency';
 import { amountText, decimalText } from '../money/units';
 import { MINUTE } from '../time';
@@ -39,10 +39,9 @@ const sideSchema = z.enum(['sell', 'buy']);
 const paymentDetailsText = z.string().trim().max(MAX_PAYMENT_DETAILS_LENGTH).default('');
 const idReply = z.object({ id: z.uuid() });
 
-export const advertDraftSchema = z.object({
+const advertFieldsSchema = z.object({
   side: sideSchema,
-  /** A listed asset's id, or a custodial NFT's. */
-  asset: z.string().trim().toLowerCase().min(1).max(200),
+  asset: assetOrItemId,
   fiat: currencyCode,
   price: amountText,
   /** Both limits are ignored for an NFT. */
@@ -57,6 +56,15 @@ export const advertDraftSchema = z.object({
       'Expected each payment method at most once',
     ),
   terms: z.string().trim().max(MAX_TERMS_LENGTH).default(''),
+});
+
+export const advertDraftSchema = advertFieldsSchema.superRefine(({ side, payments }, context) => {
+  for (const [index, { details }] of payments.entries()) {
+    if (side === 'sell' && !details) {
+      const path = ['payments', index, 'details'];
+      context.addIssue({ code: 'custom', path, message: 'Required when side is "sell"' });
+    }
+  }
 });
 export type AdvertDraft = z.infer<typeof advertDraftSchema>;
 
@@ -114,7 +122,6 @@ export const orderStatusSchema = z.enum([
   'resolved',
 ]);
 export type OrderStatus = z.infer<typeof orderStatusSchema>;
-export const OPEN_STATUSES: readonly OrderStatus[] = ['escrowed', 'paid', 'disputed'];
 
 export const roleSchema = z.enum(['buyer', 'seller']);
 export type Role = z.infer<typeof roleSchema>;

@@ -11,6 +11,7 @@ import { type Claim, once } from '../http/idempotency';
 import { requireApprovedKyc } from '../kyc/verified';
 import { userAccount } from '../ledger/accounts';
 import { readBalance } from '../ledger/balances';
+import { describeNfts } from '../nfts/catalogue';
 import type { Context } from '../runtime/context';
 import { sealPayments, toAdvertBase, unsealPayments } from './advert-records';
 import { buildCoverageCondition } from './coverage';
@@ -34,12 +35,6 @@ const requireOwnAdvert = (ctx: Context, advertiserId: string, id: string) =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => requestError('not_found'));
 
-function validatePayments({ side, payments }: AdvertDraft): AdvertDraft['payments'] {
-  if (side === 'buy') return payments.map(({ method }) => ({ method, details: '' }));
-  if (payments.some(({ details }) => !details)) throw otcError('otc_payment_details_required');
-  return payments;
-}
-
 async function requireSellableItem(
   ctx: Context,
   advertiserId: string,
@@ -60,8 +55,11 @@ async function buildColumns(ctx: Context, advertiser: Advertiser, id: string, dr
     ? { ...itemAsset(item), precision: 0 }
     : await requireActiveAsset(ctx, draft.asset);
   const amounts = parseAdvertAmounts(draft, asset);
-  const payments = validatePayments(draft);
-  if (item) await requireSellableItem(ctx, advertiser.id, draft, amounts.minFiat);
+  if (item) {
+    await requireSellableItem(ctx, advertiser.id, draft, amounts.minFiat);
+    // Registers the NFT in the catalogue, so takers can read its metadata.
+    await describeNfts(ctx, [asset.id]);
+  }
   return {
     ...amounts,
     side: draft.side,
@@ -71,8 +69,8 @@ async function buildColumns(ctx: Context, advertiser: Advertiser, id: string, dr
     decimals: asset.decimals,
     precision: asset.precision,
     fiat: draft.fiat,
-    paymentMethods: payments.map(({ method }) => method),
-    sealedPayments: sealPayments(ctx, id, payments),
+    paymentMethods: draft.payments.map(({ method }) => method),
+    sealedPayments: sealPayments(ctx, id, draft.payments),
     terms: draft.terms,
   };
 }

@@ -1,0 +1,118 @@
+import { getBalances } from '@sycee/domain/api/ledger';
+import {
+  cancelOrder,
+  getOrder,
+  listOrders,
+  markOrderPaid,
+  type Order,
+  releaseOrder,
+} from '@sycee/domain/api/otc';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/Notice';
+import { usePinPrompt } from '@/components/pin/PinPrompt';
+import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
+import { useAction } from '@/core/api/hooks';
+import { formatFiat } from '@/core/format/numbers';
+import { useTradedAsset } from '@/core/otc/use-traded-asset';
+import { useTask } from '@/core/use-task';
+import { otcOrderWords } from '@/locales/otc-order';
+import { useWords } from '@/locales/use-words';
+import { useNavigator } from '@/navigation/use-navigator';
+
+const AFFECTED_ENDPOINTS = [getOrder, listOrders, getBalances];
+
+function UnpaidOrderActions({ order }: { order: Order }) {
+  const t = useWords(otcOrderWords);
+  const [openSheet, setOpenSheet] = useState<'cancel' | 'markPaid'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  const cancelAction = useAction(cancelOrder, AFFECTED_ENDPOINTS);
+  const markPaidAction = useAction(markOrderPaid, AFFECTED_ENDPOINTS);
+  const params = { id: order.id };
+  return (
+    <View className="flex-row gap-3">
+      <Button
+        className="flex-1"
+        kind="secondary"
+        label={t('cancel')}
+        needsConnection
+        onPress={() => setOpenSheet('cancel')}
+      />
+      <Button
+        className="flex-1"
+        label={t('markPaid')}
+        needsConnection
+        onPress={() => setOpenSheet('markPaid')}
+      />
+      {openSheet === 'cancel' && (
+        <ConfirmSheet
+          danger
+          title={t('cancelOrder')}
+          text={t('cancelOrderText')}
+          confirmLabel={t('cancelOrder')}
+          onConfirm={() => cancelAction.mutateAsync({ params })}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'markPaid' && (
+        <ConfirmSheet
+          title={t('markPaidTitle')}
+          text={t('markPaidText', { amount: formatFiat(order.fiatAmount, order.fiat) })}
+          confirmLabel={t('confirm')}
+          onConfirm={() => markPaidAction.mutateAsync({ params })}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+function PaidOrderActions({ order }: { order: Order }) {
+  const t = useWords(otcOrderWords);
+  const { go } = useNavigator();
+  const { confirm } = usePinPrompt();
+  const { formatQuantity } = useTradedAsset(order.asset);
+  const releaseAction = useAction(releaseOrder, AFFECTED_ENDPOINTS);
+  const releaseTask = useTask();
+  const params = { id: order.id };
+  const pinSummary = t('releasePin', {
+    fiat: formatFiat(order.fiatAmount, order.fiat),
+    amount: formatQuantity(order.cryptoAmount),
+    name: order.counterparty.displayName,
+  });
+  const releaseWithPin = () => confirm(pinSummary, () => releaseAction.mutateAsync({ params }));
+  return (
+    <>
+      <ErrorNotice error={releaseTask.error} />
+      <View className="flex-row gap-3">
+        <Button
+          className="flex-1"
+          kind="secondary"
+          label={t(order.status === 'disputed' ? 'addEvidence' : 'appeal')}
+          needsConnection
+          onPress={() => go('OtcAppeal', { ...params, conversationId: order.conversationId })}
+        />
+        {order.role === 'seller' && (
+          <Button
+            className="flex-1"
+            label={t('release')}
+            needsConnection
+            busy={releaseTask.busy}
+            onPress={() => releaseTask.run(releaseWithPin)}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+export function OrderActions({ order }: { order: Order }) {
+  const t = useWords();
+  const { back } = useNavigator();
+  const { status, role } = order;
+  if (status === 'escrowed' && role === 'buyer') return <UnpaidOrderActions order={order} />;
+  if (status === 'paid' || status === 'disputed') return <PaidOrderActions order={order} />;
+  if (status === 'escrowed') return <Button kind="secondary" label={t('close')} onPress={back} />;
+  return <Button label={t('done')} onPress={back} />;
+}
