@@ -3,6 +3,8 @@ import { listCashOuts } from '@sycee/domain/api/cashout';
 import { listConversations } from '@sycee/domain/api/chat';
 import { listConversions } from '@sycee/domain/api/convert';
 import { listTransactions } from '@sycee/domain/api/ledger';
+import { listOrders as listPaymentOrders } from '@sycee/domain/api/merchant-orders';
+import { getStore } from '@sycee/domain/api/merchant-store';
 import { vaultOf } from '@/core/vault/vault';
 
 const NFT_ASSET = `nft:ethereum:0x${'1'.repeat(40)}:7`;
@@ -42,6 +44,11 @@ const paramLoaders = {
   KycQueue: () => undefined,
   ConsoleAccount: async ({ api }) => ({ id: (await api.call(getMe)).id }),
   ConsoleRate: () => ({ id: 'btc' }),
+  MerchantOrder: async ({ api }) => ({
+    id: (await api.call(listPaymentOrders, { query: { filter: 'refundDue' } })).items[0].id,
+  }),
+  MerchantPayOrder: async ({ api }) => ({ id: (await api.call(listPaymentOrders)).items[0].id }),
+  MerchantPayStore: async ({ api }) => ({ id: (await api.call(getStore)).store.id }),
   RecordCash: () => ({ fiat: 'USD' }),
 };
 

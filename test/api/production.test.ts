@@ -8,6 +8,8 @@ import { requestSignInCode, verifySignInCode } from '@sycee/domain/api/auth';
 import { convert, quoteConversion, recordCashReserve } from '@sycee/domain/api/convert';
 import { getAssetHoldings } from '@sycee/domain/api/custody-console';
 import { getBalances } from '@sycee/domain/api/ledger';
+import { createOrder } from '@sycee/domain/api/merchant-orders';
+import { registerStore } from '@sycee/domain/api/merchant-store';
 import { chainByKey } from '@sycee/domain/chains/chains';
 import { parseEther } from 'ethers';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -113,6 +115,19 @@ test('the built server signs in, takes a deposit, converts at the feed’s price
     .poll(() => chain.finalize().then(withdrawal.state), { interval: 300 })
     .toMatchObject({ status: 'paid' });
   expect(await chain.provider.getBalance(to)).toBe(parseEther('0.5'));
+  const profile = {
+    name: 'Tea House',
+    category: 'food',
+    settlementAsset: 'eth',
+    acceptedAssets: [],
+  };
+  await call(registerStore, { body: profile });
+  const order = await call(createOrder, { body: { amount: '0.1' } });
+  expect(await (await fetch(`${url}/pay/${order.id}`)).text()).toContain(order.depositAddress);
+  for (const name of ['checkout.css', 'order.js', 'figtree-latin-400-normal.woff2']) {
+    expect((await fetch(`${url}/checkout-assets/${name}`)).status, name).toBe(200);
+  }
+
   expect((await operate('reconcile')).stdout).not.toContain('MISMATCH');
 
   const metrics = await fetch(`${url}/metrics`, {

@@ -27,8 +27,8 @@ declare module '@/navigation/routes' {
     MerchantSettings: undefined;
     MerchantStoreDetails: undefined;
     MerchantWebhook: undefined;
-    PayOrder: { id: string };
-    PayStore: { id: string };
+    MerchantPayOrder: { id: string };
+    MerchantPayStore: { id: string };
   }
 }
 
@@ -41,8 +41,8 @@ export const merchantFeature: AppFeature = {
     MerchantSettings: SettingsScreen,
     MerchantStoreDetails: StoreDetailsScreen,
     MerchantWebhook: WebhookScreen,
-    PayOrder: PayOrderScreen,
-    PayStore: PayStoreScreen,
+    MerchantPayOrder: PayOrderScreen,
+    MerchantPayStore: PayStoreScreen,
   },
   ProfileRows: MerchantProfileRow,
   refreshes: [
@@ -52,7 +52,9 @@ export const merchantFeature: AppFeature = {
   openLink(text) {
     const link = parseMerchantLink(text);
     if (!link) return undefined;
-    return link.kind === 'pay' ? ['PayOrder', { id: link.id }] : ['PayStore', { id: link.id }];
+    return link.kind === 'pay'
+      ? ['MerchantPayOrder', { id: link.id }]
+      : ['MerchantPayStore', { id: link.id }];
   },
   openTransaction: ({ type, direction, reference }) =>
     type === 'merchant' && direction === 'in' && reference

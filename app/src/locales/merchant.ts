@@ -38,8 +38,8 @@ export const merchantWords = defineWords('merchant', {
   convert: ['Convert', '兑换'],
   cashOut: ['Cash out', '提现'],
   all: ['All', '全部'],
-  open: ['Open', '待支付'],
-  paid: ['Paid', '已支付'],
+  open: ['Open', '待付'],
+  paid: ['Paid', '已付'],
   refundDue: ['To refund', '待退款'],
   newOrder: ['New payment order', '新建收款单'],
   noOrders: [

@@ -13,6 +13,7 @@ import { conversionDesk } from '../../../dev/prices/conversion-desk';
 import { apiClient } from '../../../dev/world/api-client';
 import { outcomeOf } from '../../../dev/world/outcome';
 import { testWorld } from '../../../dev/world/test-world';
+import { assetCache } from '../assets/listed-assets';
 import { updateUser } from '../auth/users';
 
 const world = testWorld({ env: { ROLE: 'api', STOREFRONT_ORDERS_PER_CLIENT_HOURLY: '3' } });
@@ -28,7 +29,7 @@ describe('stores', () => {
   test('the API key is not stored in plain text', async () => {
     const { apiKey } = await createTestStore(world);
     const rows = await world.ctx.db.selectFrom('merchantStores').selectAll().execute();
-    expect(apiKey).toMatch(/^sycee_sk_[\w-]{43}$/);
+    expect(apiKey).toMatch(/^sycee_sk_[0-9a-f]{48}$/);
     expect(JSON.stringify(rows)).not.toContain(apiKey.slice(9));
   });
 
@@ -167,6 +168,18 @@ describe('paying from a balance', () => {
     const order = await store.createOrder({ amount: '50' });
     expect(await outcomeOf(payFromBalance(payer, { ...order, amount }))).toBe(code);
     expect(await store.readOrder(order)).toMatchObject({ status: 'awaiting', payments: [] });
+  });
+
+  test('is refused while the asset is paused', async () => {
+    const [store, payer] = [await createTestStore(world), await createPayer(world, '50', 'usdc')];
+    const order = await store.createOrder({ asset: 'usdc', amount: '50' });
+    await world.ctx.db
+      .updateTable('assets')
+      .set({ paused: true })
+      .where('id', '=', 'usdc')
+      .execute();
+    assetCache.invalidate(world.ctx);
+    expect(await outcomeOf(payFromBalance(payer, order))).toBe('asset_paused');
   });
 
   test('the owner cannot pay their own store', async () => {

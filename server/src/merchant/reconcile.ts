@@ -45,6 +45,7 @@ const CHECKS: Record<string, RawBuilder<{ id: string }>> = {
       where kind = ${SETTLEMENT_KIND} and starts_with(leg.account, 'user/')
     ) as sides group by id, account having sum(amount) <> 0`,
 
+  // A refund to a Sycee deposit address has no payout row, so only its Activity row is checked.
   'Merchant refunds and their transfers': sql`
     select coalesce(payment.id::text, transfer.id) as id
     from (select * from merchant_payments where refund_status in ('sending', 'refunded')) as payment

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import type { Storefront } from '@sycee/domain/api/merchant-checkout';
 import { merchantError } from '@sycee/domain/api/merchant-errors';
 import type { Store, StoreProfile } from '@sycee/domain/api/merchant-store';
@@ -6,7 +7,7 @@ import { formatWebLink } from '@sycee/domain/merchant/links';
 import { requireAsset } from '../assets/listed-assets';
 import { newId } from '../db/ids';
 import type { Context } from '../runtime/context';
-import { randomToken, sha256 } from '../runtime/secrets';
+import { sha256 } from '../runtime/secrets';
 import { serverSettings } from '../runtime/server-settings';
 import type { StoreRow } from './tables';
 
@@ -64,9 +65,9 @@ async function normalizeProfile(ctx: Context, profile: StoreProfile): Promise<St
   return { ...profile, acceptedAssets };
 }
 
-/** The key has 256 random bits, so an unsalted hash is enough. */
+/** The key has 192 random bits, so an unsalted hash is enough. */
 function generateApiKey() {
-  const apiKey = API_KEY_PREFIX + randomToken();
+  const apiKey = API_KEY_PREFIX + randomBytes(24).toString('hex');
   return { apiKey, columns: { apiKeyHash: sha256(apiKey), apiKeySuffix: apiKey.slice(-4) } };
 }
 

@@ -70,7 +70,7 @@ function OrderCheckout({ order }: { order: PublicOrder }) {
   );
 }
 
-export function PayOrderScreen({ params }: ScreenProps<'PayOrder'>) {
+export function PayOrderScreen({ params }: ScreenProps<'MerchantPayOrder'>) {
   const t = useWords(orderWords);
   // Socket events go to the store's owner only, so the payer polls.
   const checkout = useApi(

@@ -77,7 +77,7 @@ function StorefrontCheckout({ storefront }: { storefront: Storefront }) {
   );
 }
 
-export function PayStoreScreen({ params }: ScreenProps<'PayStore'>) {
+export function PayStoreScreen({ params }: ScreenProps<'MerchantPayStore'>) {
   const t = useWords(orderWords);
   return (
     <ScreenLoader title={t('payStore')} source={useApi(getStorefront, { params })}>

@@ -57,7 +57,7 @@ function renderPaymentActions({ order, instructions }: Checkout, messages: Messa
   if (!instructions) return appLink;
   return html`
     <section class="card">
-      ${renderCopyRow(messages.amountToSend, instructions.amount, messages)}
+      ${renderCopyRow(messages.amountToSend(order.symbol), instructions.amount, messages)}
       ${renderCopyRow(messages.address, instructions.address, messages)}
     </section>
     ${appLink}

@@ -1,3 +1,4 @@
+import { ledgerError } from '@sycee/domain/api/ledger';
 import type { StorefrontPayment } from '@sycee/domain/api/merchant-checkout';
 import { merchantError } from '@sycee/domain/api/merchant-errors';
 import { orRefusal, SyceeError } from '@sycee/domain/errors';
@@ -79,6 +80,7 @@ async function payOrders(tx: Tx, requests: PaymentRequest[]) {
     const order = getLockedOrder(orders, orderId);
     if (order.ownerId === payer.id) throw merchantError('payment_to_own_store');
     const asset = getAsset(order.asset);
+    if (asset.paused) throw ledgerError('asset_paused', { symbol: asset.symbol });
     const amount = parsePositiveAmount(request.amount, asset.decimals);
     const received = receivedByOrder.get(orderId) ?? order.received;
     const due = requireAmountDue({ ...order, received }, now);

@@ -127,6 +127,11 @@ dd {
   font-weight: 600;
 }
 
+strong {
+  word-break: break-all;
+  text-wrap: balance;
+}
+
 .heading {
   font-size: 1.5rem;
 }
