@@ -41,7 +41,7 @@ test('a limit buy fills in part, follows the book live, and its remainder is can
   await expect(detail(page, 'Fills now')).toContainText('0.4 ETH');
   await shoot(page, 'trade-limit');
   await tap(page, 'Buy ETH');
-  await button(page, 'Place order').waitFor();
+  await expect(text(page, '$3,125.37')).toBeVisible();
   await shoot(page, 'trade-review');
   await tap(page, 'Place order');
   await enterPin(page);
@@ -81,6 +81,30 @@ test('Max sells every whole lot at the market', async () => {
   await enterPin(page);
   await expect(detail(page, 'You got')).toContainText('1,556.7303 USDT');
   expect(await seller.balance('eth')).toBe('0.00005');
+});
+
+test('retrying after a lost reply places one order', async () => {
+  await seedBook();
+  const buyer = await createExchangeTrader(world, { usdt: '5000' });
+  const page = await world.open(buyer);
+  await page.route(
+    '**/exchange/orders',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await openTrade(page, 'ETH');
+  await field(page, 'Amount (ETH)').fill('0.1');
+  await tap(page, 'Buy ETH');
+  await tap(page, 'Place order');
+  await enterPin(page);
+  await expect(text(page, /the order may have been placed/)).toBeVisible();
+  await tap(page, 'Place order');
+  await enterPin(page);
+  await expect(text(page, /^Filled$/)).toBeVisible();
+  expect(await buyer.balance('eth')).toBe('0.1');
 });
 
 test('a limit price more than 50% from the market is placed only after a confirmation', async () => {

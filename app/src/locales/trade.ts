@@ -61,6 +61,10 @@ export const tradeWords = defineWords('trade', {
     '你的委托价 {{price}} 偏离市价 {{marketPrice}} 超过 50%。',
   ],
   farPriceConfirm: ['Use this price', '仍用此价格'],
+  unanswered: [
+    'No answer came, so the order may have been placed. Trying again here never places it twice.',
+    '未收到响应，委托可能已提交。在此重试不会重复下单。',
+  ],
   placeOrder: ['Place order', '确认委托'],
 
   orderBook: ['Order book', '盘口'],

@@ -8,6 +8,7 @@ import { Hero } from '@/components/Hero';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { usePinPrompt } from '@/components/pin/PinPrompt';
 import { Sheet } from '@/components/sheet/Sheet';
+import { isUnanswered } from '@/core/api/client';
 import { refresh } from '@/core/api/hooks';
 import { useServices } from '@/core/services-context';
 import { useWorth } from '@/core/wallet/use-worth';
@@ -67,7 +68,11 @@ export function CexReviewSheet(props: CexReviewProps) {
   const summary = t(`${draft.side}Asset`, { asset: formatExactAmount(order.amount, pair.base) });
   const footer = (
     <>
-      <ErrorNotice error={placement.error} />
+      {isUnanswered(placement.error) ? (
+        <Notice tone="warn">{t('unanswered')}</Notice>
+      ) : (
+        <ErrorNotice error={placement.error} />
+      )}
       <Button
         needsConnection
         label={t('placeOrder')}
@@ -81,7 +86,7 @@ export function CexReviewSheet(props: CexReviewProps) {
       <Hero
         picture={<CoinLogo asset={pair.base.id} symbol={pair.base.symbol} size={64} />}
         figure={summary}
-        caption={getFiatValue(order.netTotal, pair.quote.id)}
+        caption={getFiatValue(pair.quote.id, order.netTotal)}
       />
       <Card>
         <Detail label={t('orderType')} value={`${t(draft.kind)} · ${t('cex')}`} />

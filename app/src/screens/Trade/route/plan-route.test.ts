@@ -37,9 +37,9 @@ function createPositions(custodialAmount: string, selfAmounts: Record<string, st
   };
 }
 
-const planBuy = (changes: Partial<RouteInput>) =>
+const planOrder = (changes: Partial<RouteInput>) =>
   planTransfer({
-    draft: { venue: 'cex', side: 'buy', kind: 'limit' },
+    draft: { venue: 'cex', side: 'buy', kind: 'limit', amount: '1' },
     venue: { balance: '40', requiredAmount: '100.001' },
     paidAssetId: 'usdt',
     positions: createPositions('40', { ethereum: '500' }),
@@ -47,33 +47,38 @@ const planBuy = (changes: Partial<RouteInput>) =>
   });
 
 describe('planTransfer', () => {
-  const marketBuy = { venue: 'cex', side: 'buy', kind: 'market' } as const;
+  const marketBuy = { venue: 'cex', side: 'buy', kind: 'market', amount: '1' } as const;
 
   test('moves the shortfall, rounded up', () => {
-    expect(planBuy({})).toMatchObject({ from: 'self', amount: '60.01' });
+    expect(planOrder({})).toMatchObject({ from: 'self', amount: '60.01' });
   });
 
   test('adds 1% of the total for a market buy', () => {
-    expect(planBuy({ draft: marketBuy })?.amount).toBe('61.01');
+    expect(planOrder({ draft: marketBuy })?.amount).toBe('61.01');
+  });
+
+  test('doubles a network fee that a sell pays in the asset sold', () => {
+    const venue = { balance: '0', requiredAmount: '1.002' };
+    expect(planOrder({ draft: { ...marketBuy, side: 'sell' }, venue })?.amount).toBe('1.004');
   });
 
   test('limits the margin to the source balance', () => {
     const positions = createPositions('40', { ethereum: '60.5' });
-    expect(planBuy({ draft: marketBuy, positions })?.amount).toBe('60.5');
+    expect(planOrder({ draft: marketBuy, positions })?.amount).toBe('60.5');
   });
 
   test('moves at least the minimum deposit', () => {
-    expect(planBuy({ venue: { balance: '100', requiredAmount: '100.1' } })?.amount).toBe('1');
+    expect(planOrder({ venue: { balance: '100', requiredAmount: '100.1' } })?.amount).toBe('1');
   });
 
   test('takes the chain that confirms sooner', () => {
     const positions = createPositions('40', { ethereum: '500', base: '500' });
-    expect(planBuy({ positions })?.chain.key).toBe('base');
+    expect(planOrder({ positions })?.chain.key).toBe('base');
   });
 
   test('withdraws to the chain of the DEX order', () => {
-    const draft = { venue: 'dex', side: 'buy', kind: 'limit' } as const;
-    const plan = planBuy({ draft, dexChainKey: 'ethereum', positions: createPositions('500') });
+    const draft = { venue: 'dex', side: 'buy', kind: 'limit', amount: '1' } as const;
+    const plan = planOrder({ draft, dexChainKey: 'ethereum', positions: createPositions('500') });
     expect(plan).toMatchObject({ from: 'custodial', tokenId: 'usdt', chain: { key: 'ethereum' } });
   });
 
@@ -85,7 +90,7 @@ describe('planTransfer', () => {
       { positions: createPositions('40', { bsc: '500' }) },
     ],
   ])('plans nothing when %s', (_condition, changes) => {
-    expect(planBuy(changes)).toBeUndefined();
+    expect(planOrder(changes)).toBeUndefined();
   });
 });
 

@@ -5,7 +5,6 @@ import type { Side } from '@/stores/settings';
 import { COMMON_DECIMALS, parseCommonUnits } from '../amounts';
 import type { OrderDraft, Venue, VenueName } from '../venue';
 
-/** A market buy moves this much more, in percent, as its price can rise during the transfer. */
 const MARKET_BUY_MARGIN_PERCENT = 1n;
 const TRANSFER_DECIMAL_PLACES: Record<OrderSide, number> = { buy: 2, sell: 8 };
 
@@ -17,7 +16,7 @@ export interface TransferPlan {
 }
 
 export interface RouteInput {
-  draft: Pick<OrderDraft, 'venue' | 'side' | 'kind'>;
+  draft: Pick<OrderDraft, 'venue' | 'side' | 'kind' | 'amount'>;
   venue: Pick<Venue, 'balance' | 'requiredAmount'>;
   paidAssetId: string;
   /** The chain that a DEX order trades on. */
@@ -43,6 +42,14 @@ export function findBetterVenue(
 export function calculateShortfall({ balance, requiredAmount }: RouteInput['venue']): bigint {
   if (balance === undefined) return 0n;
   return greatest(0n, parseOrZero(requiredAmount) - parseOrZero(balance));
+}
+
+/** Extra funds to move, for costs that can rise during the transfer. */
+function calculateMargin({ draft, venue }: RouteInput): bigint {
+  const requiredAmount = parseOrZero(venue.requiredAmount);
+  // What a sell requires beyond its amount is a network fee in the same asset; this doubles it.
+  if (draft.side === 'sell') return requiredAmount - parseOrZero(draft.amount);
+  return draft.kind === 'market' ? (requiredAmount * MARKET_BUY_MARGIN_PERCENT) / 100n : 0n;
 }
 
 /** Each position on the other side that can reach the venue, with the custody rail that it takes. */
@@ -73,10 +80,7 @@ export function planTransfer(input: RouteInput): TransferPlan | undefined {
   if (!source) return undefined;
 
   const { position, rail, minimum } = source;
-  const isMarketBuy = draft.kind === 'market' && draft.side === 'buy';
-  const margin = isMarketBuy
-    ? (parseOrZero(venue.requiredAmount) * MARKET_BUY_MARGIN_PERCENT) / 100n
-    : 0n;
+  const margin = calculateMargin(input);
   const decimalPlaces = Math.min(rail.decimals, TRANSFER_DECIMAL_PLACES[draft.side]);
   const amount = least(
     roundToPlaces(greatest(shortfall + margin, minimum), COMMON_DECIMALS, decimalPlaces, 'up'),
