@@ -29,26 +29,35 @@ import { quoteTrade } from '../../server/src/dex/quote';
 import { requireTrade } from '../../server/src/dex/trade';
 import { localEvm } from '../chains/evm/local-evm-chain';
 import { privateKeysOf } from '../world/test-keys';
+import type { TestUser } from '../world/test-user';
 import { openWallet } from '../world/test-wallet';
 import type { World } from '../world/world';
 import { startRoundTripProxy } from './round-trip-proxy';
 
-export type TestTrader = Awaited<ReturnType<typeof createTrader>>;
+type TraderWorld = Pick<World, 'signUp' | 'chain' | 'ctx' | 'runLoop'>;
+export type TestTrader = Awaited<ReturnType<typeof connectTrader>>;
 
-/** A new user with `balances` in self-custody, who trades through the API as the app does. */
+/** Signs up a new user with `balances` in self-custody. */
 export async function createTrader(
-  world: Pick<World, 'signUp' | 'chain' | 'ctx' | 'runLoop'>,
+  world: TraderWorld,
   chainKey: string,
   balances: Record<string, string> = {},
 ) {
-  const user = await world.signUp();
+  const trader = await connectTrader(world, chainKey, await world.signUp());
+  for (const [asset, amount] of Object.entries(balances)) {
+    await world.chain(chainKey).pay(trader.address, asset, amount);
+  }
+  return trader;
+}
+
+/** Trades for `user` through the API, with the same domain functions as the app. */
+export async function connectTrader(world: TraderWorld, chainKey: string, user: TestUser) {
   const wallet = await openWallet(user);
   const local = localEvm(world.chain(chainKey));
   const node = nodeOf(world.ctx, chainKey, 'evm');
   const { chain } = node;
   const address = wallet.keys.evm;
   const privateKeyAt = privateKeysOf(user);
-  for (const [asset, amount] of Object.entries(balances)) await local.pay(address, asset, amount);
 
   function getToken(asset: string): Token {
     const token = verifiedOn(chain).find((candidate) => candidate.asset === asset);
@@ -68,7 +77,8 @@ export async function createTrader(
     });
 
   /** Signs and broadcasts the steps, waits until they are mined, and returns the last hash. */
-  async function sendSteps({ sender, steps }: PricedSteps) {
+  async function sendSteps({ sender, steps, fundsError }: PricedSteps) {
+    if (fundsError) throw fundsError;
     let lastHash = '';
     for (const plan of planSteps(sender, steps, await fetchFacts())) {
       const { hash, signed } = signEvm(plan, privateKeyAt);
@@ -115,9 +125,9 @@ export async function createTrader(
       return prepareMarketTrade(request, quote, getNowMs());
     },
     /** Unlike the app, this does not quote again, so a stale `trade` reaches the chain. */
-    async sendTrade(trade: MarketTrade) {
+    async sendTrade(trade: MarketTrade, side: TradeSide | null = null) {
       const txHash = await sendSteps(trade);
-      const body = { ...wallet.params, ...serializeMarketTrade(trade), side: null, txHash };
+      const body = { ...wallet.params, ...serializeMarketTrade(trade), side, txHash };
       return user.call(api.registerDexTrade, { body });
     },
     /** Places an order for the native coin against USDT. The result includes the request `body`. */

@@ -1,16 +1,20 @@
 import { hasDex } from '@sycee/domain/dex/contracts';
+import { MAX_ORDER_LIFETIME_MS } from '@sycee/domain/dex/limit-order';
 import { sha256 } from '../../server/src/runtime/secrets';
 import { localEvm } from '../chains/evm/local-evm-chain';
 import { deployDex } from '../dex/local-dex';
 import { compileOrderProtocol, enableLimitOrders } from '../dex/order-protocol';
+import { connectTrader } from '../dex/test-trader';
 import { sampleCoins } from '../prices/rate-table';
+import type { Logins } from '../seed';
 import type { World } from '../world/world';
 import type { DevFeature } from './dev-feature';
 
 const listDexChains = (world: World) =>
   world.chains.filter(({ chain }) => hasDex(chain)).map(localEvm);
 
-async function enableLimitOrdersOnAllChains(world: World): Promise<void> {
+/** Does nothing once every chain has limit orders enabled. */
+async function seedLimitOrders(world: World, logins: Logins): Promise<void> {
   const fillers = await world.ctx.db.selectFrom('dexFillers').select('chain').execute();
   const disabledChains = listDexChains(world).filter((local) =>
     fillers.every(({ chain }) => chain !== local.chain.key),
@@ -18,6 +22,8 @@ async function enableLimitOrdersOnAllChains(world: World): Promise<void> {
   if (disabledChains.length === 0) return;
   const protocol = await compileOrderProtocol();
   for (const local of disabledChains) await enableLimitOrders(world.ctx, local, protocol);
+  const holder = await connectTrader(world, 'ethereum', logins.holder);
+  await holder.placeLimitOrder('buy', '0.1', '2850', MAX_ORDER_LIFETIME_MS);
 }
 
 export const dexDev: DevFeature = {
@@ -26,13 +32,16 @@ export const dexDev: DevFeature = {
     DEX_KEEPER_KEY: sha256('sycee-dev-dex-keeper'),
     DEX_INTERVAL_MS: '500',
   }),
-  async seed(world) {
+  async seed(world, logins) {
     const assets = Object.keys(sampleCoins);
     await Promise.all(listDexChains(world).map(({ chain }) => deployDex(world, chain.key, assets)));
+    const trader = await connectTrader(world, 'ethereum', logins.trader);
+    await world.chain('ethereum').pay(trader.address, 'eth', '0.26');
+    await trader.sendTrade(await trader.prepareTrade('eth', 'usdt', '0.25'), 'sell');
   },
   // Runs in the background, so that the first start does not wait for the Solidity compiler.
-  animate(world) {
-    enableLimitOrdersOnAllChains(world).catch((error) =>
+  animate(world, logins) {
+    seedLimitOrders(world, logins).catch((error) =>
       world.ctx.log.error({ err: error }, 'cannot enable DEX limit orders'),
     );
     return () => {};

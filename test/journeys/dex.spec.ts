@@ -99,6 +99,7 @@ test('a price move during the review aborts the trade before any gas is spent', 
     '0.1',
     '2000',
   ]);
+  await expect(button(page, 'Get a new quote')).toBeVisible();
   await shoot(page, 'dex-price-changed');
 });
 

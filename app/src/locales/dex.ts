@@ -19,6 +19,8 @@ export const dexWords = defineWords('dex', {
   chain: ['Chain', '链'],
   networkFee: ['Network fee', '网络手续费'],
   maxFee: ['Fee at most', '手续费上限'],
+  fillFee: ['Gas to fill', '成交网络费'],
+  getNewQuote: ['Get a new quote', '重新报价'],
   noFeeNow: ['None now', '暂无'],
   step_wrap: ['Wrap {{amount}}', '封装 {{amount}}'],
   step_unwrap: ['Unwrap {{amount}}', '解封 {{amount}}'],

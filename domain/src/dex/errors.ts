@@ -17,13 +17,13 @@ export const dexError = defineErrors({
   },
   dex_fee_changed: {
     status: 409,
-    en: 'The network fee went up, so nothing was sent. Go back and review the new fee.',
-    zh: '网络手续费已上涨，未发送任何交易，请返回核对新的手续费。',
+    en: 'The network fee went up, so nothing was sent.',
+    zh: '网络手续费已上涨，未发送任何交易。',
   },
   dex_price_changed: {
     status: 409,
-    en: 'The price moved past your slippage, so nothing was sent. Go back for a new quote.',
-    zh: '价格变动已超出滑点，未发送任何交易，请返回获取新的报价。',
+    en: 'The price moved past your slippage, so nothing was sent.',
+    zh: '价格变动已超出滑点，未发送任何交易。',
   },
   dex_orders_disabled: {
     status: 409,

@@ -29,6 +29,7 @@ import {
 
 export const MAX_ORDER_LIFETIME_MS = 30 * DAY;
 export const ORDER_SALT_BYTES = 12;
+const TYPICAL_FILL_GAS = 300_000n;
 // The protocol multiplies the two amounts, so each must fit in 128 bits.
 const MAX_ORDER_UNITS = (1n << 128n) - 1n;
 
@@ -49,6 +50,8 @@ type UnsignedOrder = Omit<LimitOrder, 'salt'>;
 /** An unsigned order and the transactions that fund it, as the user reviews them. */
 export interface PreparedLimitOrder extends PricedSteps {
   order: UnsignedOrder;
+  /** The fill's estimated gas cost in the native coin, which the pools must pay above `minimum`. */
+  fillFee: bigint;
 }
 
 /** Rounds the quote amount in the maker's favour, so the signed price is never worse than `price`. */
@@ -89,8 +92,10 @@ export function prepareLimitOrder(request: LimitRequest, facts: OrderFacts): Pre
     { chain: terms.chain, from: terms.maker, facts: facts.facts, speed: 'normal' },
     buildFundingSteps(terms, facts),
   );
+  const { baseFee, tips, l1Fee } = facts.facts;
   return {
     ...pricedSteps,
+    fillFee: TYPICAL_FILL_GAS * (BigInt(baseFee) + BigInt(tips.fast)) + BigInt(l1Fee),
     order: { ...terms, domain: facts.domain, filler: facts.filler },
     fundsError: findTokenBalanceError(terms, facts) ?? pricedSteps.fundsError,
   };

@@ -257,6 +257,16 @@ describe('the keeper', () => {
     expect(await getNode().nonce(getKeeperAddress(), 'pending')).toBe(initialNonce + 1);
   });
 
+  test('reopens an order whose fill is removed by a reorganisation', async () => {
+    const trader = await createFundedTrader({ usdt: '4000' });
+    const order = await trader.placeLimitOrder('buy', '1', '4000');
+    await waitUntilClosed(trader, order);
+    await getLocalChain().reorganize(1);
+    expect(await trader.syncOrder(order)).toMatchObject({ status: 'open', received: null });
+    world.clock.advance(MINUTE);
+    expect((await waitUntilClosed(trader, order)).status).toBe('filled');
+  });
+
   test('replaces a fill that times out, then fills the order again', async () => {
     const trader = await createFundedTrader({ usdt: '4000' });
     const order = await trader.placeLimitOrder('buy', '1', '4000');

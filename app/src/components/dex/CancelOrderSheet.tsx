@@ -46,6 +46,7 @@ export function CancelOrderSheet({ order, onClose }: { order: DexOrder; onClose(
       {cancellation && (
         <SubmitFooter
           submission={submission}
+          onClose={onClose}
           label={t('cancelOrder')}
           blockingError={cancellation.fundsError}
           onPress={() =>

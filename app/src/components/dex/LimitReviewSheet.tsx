@@ -47,6 +47,7 @@ export function LimitReviewSheet({ prepared, side, onPlaced, onClose }: LimitRev
   const footer = (
     <SubmitFooter
       submission={submission}
+      onClose={onClose}
       label={t('placeOrder')}
       blockingError={prepared.fundsError}
       onPress={placeOrder}

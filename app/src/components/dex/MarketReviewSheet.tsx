@@ -40,6 +40,7 @@ export function MarketReviewSheet({ trade, side, onSent, onClose }: MarketReview
   const footer = (
     <SubmitFooter
       submission={submission}
+      onClose={onClose}
       label={t('confirm')}
       blockingError={trade.fundsError}
       onPress={() => submission.start(summary, (context) => signMarketTrade(context, trade, side))}

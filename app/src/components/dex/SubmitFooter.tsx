@@ -10,25 +10,41 @@ interface SubmitFooterProps {
   /** Shown in place of the submission's error. It disables the button. */
   blockingError?: unknown;
   onPress(): unknown;
+  /** Closes the sheet, once its terms are outdated. */
+  onClose(): void;
 }
 
-export function SubmitFooter({ submission, label, blockingError, onPress }: SubmitFooterProps) {
+export function SubmitFooter({
+  submission,
+  label,
+  blockingError,
+  onPress,
+  onClose,
+}: SubmitFooterProps) {
   const t = useWords(dexWords);
-  const { isUnanswered, isBusy, error } = submission;
+  const { isUnanswered, isOutdated, isBusy, error } = submission;
+  if (isUnanswered) {
+    return (
+      <>
+        <Notice tone="warn">{t('noAnswer')}</Notice>
+        <Button needsConnection label={t('retry')} busy={isBusy} onPress={onPress} />
+      </>
+    );
+  }
   return (
     <>
-      {isUnanswered ? (
-        <Notice tone="warn">{t('noAnswer')}</Notice>
+      <ErrorNotice error={blockingError ?? error} />
+      {isOutdated ? (
+        <Button label={t('getNewQuote')} onPress={onClose} />
       ) : (
-        <ErrorNotice error={blockingError ?? error} />
+        <Button
+          needsConnection
+          label={label}
+          busy={isBusy}
+          disabled={Boolean(blockingError)}
+          onPress={onPress}
+        />
       )}
-      <Button
-        needsConnection
-        label={isUnanswered ? t('retry') : label}
-        busy={isBusy}
-        disabled={Boolean(blockingError) && !isUnanswered}
-        onPress={onPress}
-      />
     </>
   );
 }

@@ -1,4 +1,11 @@
-import { type DexOrder, getDexOrder, listDexOrders } from '@sycee/domain/api/dex';
+import {
+  type DexOrder,
+  getDexOrder,
+  getOrderFacts,
+  listDexOrders,
+  quoteDex,
+} from '@sycee/domain/api/dex';
+import { hasCode } from '@sycee/domain/errors';
 import { useState } from 'react';
 import { usePinPrompt } from '@/components/pin/PinPrompt';
 import type { Account } from '../accounts/use-accounts';
@@ -9,6 +16,10 @@ import { useTask } from '../use-task';
 import type { SigningContext, Submit } from './submissions';
 
 export type DexSubmission = ReturnType<typeof useDexSubmission>;
+type Sign = (context: SigningContext) => Promise<Submit>;
+
+const isOutdatedError = (error: unknown): boolean =>
+  hasCode(error, 'dex_price_changed', 'dex_fee_changed');
 
 /** Runs PIN prompt, signing and submission. After a lost reply, `start` resends without signing. */
 export function useDexSubmission(account: Account, onSubmitted: (order: DexOrder) => void) {
@@ -28,18 +39,33 @@ export function useDexSubmission(account: Account, onSubmitted: (order: DexOrder
     }
   }
 
-  const start = (summary: string, sign: (context: SigningContext) => Promise<Submit>) =>
+  async function signAndSubmit(summary: string, sign: Sign): Promise<DexOrder | undefined> {
+    try {
+      return await confirm(summary, async (vault) => {
+        const privateKeyAt = await vault.privateKeys(account.id);
+        return runSubmit(await sign({ services, account, privateKeyAt, summary }));
+      });
+    } catch (error) {
+      if (isOutdatedError(error)) refresh(services.queryClient, [quoteDex, getOrderFacts]);
+      throw error;
+    }
+  }
+
+  const start = (summary: string, sign: Sign) =>
     task.run(async () => {
-      const order = unanswered
-        ? await runSubmit(unanswered.submit)
-        : await confirm(summary, async (vault) => {
-            const privateKeyAt = await vault.privateKeys(account.id);
-            return runSubmit(await sign({ services, account, privateKeyAt, summary }));
-          });
+      const order = await (unanswered
+        ? runSubmit(unanswered.submit)
+        : signAndSubmit(summary, sign));
       if (!order) return;
       refresh(services.queryClient, [listDexOrders, getDexOrder]);
       onSubmitted(order);
     });
 
-  return { start, isBusy: task.busy, error: task.error, isUnanswered: unanswered !== undefined };
+  return {
+    start,
+    error: task.error,
+    isBusy: task.busy,
+    isUnanswered: unanswered !== undefined,
+    isOutdated: isOutdatedError(task.error),
+  };
 }

@@ -1,7 +1,7 @@
 import type { PreparedLimitOrder } from '@sycee/domain/dex/limit-order';
 import { View } from 'react-native';
 import { Card, Detail } from '@/components/Card';
-import { NetworkFeeDetail } from '@/components/dex/FeeDetails';
+import { FeeDetail, NetworkFeeDetail } from '@/components/dex/FeeDetails';
 import { RoutePanel } from '@/components/dex/RoutePanel';
 import { SlippageChips } from '@/components/dex/SlippageChips';
 import { ErrorNotice, Notice } from '@/components/Notice';
@@ -16,12 +16,13 @@ import type { DexVenueState } from './use-dex-venue';
 
 function LimitOrderSummary({ prepared }: { prepared: PreparedLimitOrder }) {
   const t = useWords(dexWords);
-  const { from, to, pay, minimum } = prepared.order;
+  const { chain, from, to, pay, minimum } = prepared.order;
   return (
     <Card>
       <Detail label={t('youPay')} value={formatUnits(pay, from)} />
       <Detail label={t('minimumOutput')} value={formatUnits(minimum, to)} />
       <NetworkFeeDetail cost={prepared} />
+      <FeeDetail label={t('fillFee')} fee={prepared.fillFee} chain={chain} />
     </Card>
   );
 }

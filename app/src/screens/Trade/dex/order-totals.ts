@@ -7,6 +7,12 @@ import type { DexVenue } from '../venue';
 
 type OrderTotals = Pick<DexVenue, 'requiredAmount' | 'netTotal' | 'networkFeeError'>;
 
+function getAmounts(priced: MarketTrade | PreparedLimitOrder) {
+  if (!('order' in priced)) return { ...priced, totalFee: priced.fee };
+  const { order, fee, fillFee } = priced;
+  return { amountIn: order.pay, amountOut: order.minimum, totalFee: fee + fillFee };
+}
+
 /**
  * `coinPrice` is the native coin's price in the quote asset. It is a float, so it affects only
  * `netTotal`, which is displayed and never signed.
@@ -18,8 +24,7 @@ export function computeOrderTotals(
   coinPrice: number | undefined,
 ): OrderTotals {
   const { from } = getTradeTokens(pair, side);
-  const amountIn = 'order' in order ? order.order.pay : order.amountIn;
-  const amountOut = 'order' in order ? order.order.minimum : order.amountOut;
+  const { amountIn, amountOut, totalFee } = getAmounts(order);
   const totals = from.contract
     ? {
         requiredAmount: toDecimal(amountIn, from.decimals),
@@ -28,7 +33,7 @@ export function computeOrderTotals(
     : { requiredAmount: toDecimal(amountIn + order.maxFee, from.decimals) };
   if (coinPrice === undefined) return totals;
 
-  const feeInCoins = Number(toDecimal(order.fee, pair.chain.coin.decimals));
+  const feeInCoins = Number(toDecimal(totalFee, pair.chain.coin.decimals));
   const fee = BigInt(Math.ceil(feeInCoins * coinPrice * 10 ** pair.quote.decimals));
   const netTotal = side === 'buy' ? amountIn + fee : greatest(0n, amountOut - fee);
   return { ...totals, netTotal: toDecimal(netTotal, pair.quote.decimals) };
