@@ -5,7 +5,7 @@ export const nftWords = defineWords('nfts', {
   emptySelf: ['No NFTs in this wallet yet.', '该钱包还没有 NFT。'],
   emptyCustodial: [
     'No NFTs in custody. Move one here to sell it on OTC or send it to a Sycee ID for free.',
-    '托管账户中还没有 NFT。转入后可在 OTC 出售，或免费转给元宝 ID。',
+    '托管账户中还没有 NFT。转入后可在场外出售，或免费转给元宝 ID。',
   ],
   noChains: ['No chain with NFTs is offered here.', '当前没有支持 NFT 的链。'],
   hiddenTitle: ['Hidden NFTs', '已隐藏的 NFT'],
@@ -50,6 +50,7 @@ export const nftWords = defineWords('nfts', {
     '{{count}} NFTs are on their way into custody.',
     '{{count}} 个 NFT 正在转入托管账户。',
   ],
+  sell: ['Sell on OTC', '在场外出售'],
   withdraw: ['Withdraw', '提取'],
   receive: ['Receive', '接收'],
   receiveTitle: ['Receive an NFT', '接收 NFT'],
