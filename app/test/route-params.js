@@ -5,6 +5,7 @@ import { listConversions } from '@sycee/domain/api/convert';
 import { listTransactions } from '@sycee/domain/api/ledger';
 import { listOrders as listPaymentOrders } from '@sycee/domain/api/merchant-orders';
 import { getStore } from '@sycee/domain/api/merchant-store';
+import { getOrder as getOtcOrder, listOrders as listOtcOrders } from '@sycee/domain/api/otc';
 import { vaultOf } from '@/core/vault/vault';
 
 const NFT_ASSET = `nft:ethereum:0x${'1'.repeat(40)}:7`;
@@ -38,6 +39,13 @@ const paramLoaders = {
   Conversation: loadFirstId(listConversations),
   ChatDetails: loadFirstId(listConversations),
   ChatPayment: loadFirstId(listConversations, { kind: 'redpacket' }),
+  OtcOrder: loadFirstId(listOtcOrders),
+  async OtcAppeal({ api }) {
+    const params = await loadFirstId(listOtcOrders)({ api });
+    const { id, conversationId } = await api.call(getOtcOrder, { params });
+    return { id, conversationId };
+  },
+  OtcAdvertForm: () => undefined,
   NewChat: () => undefined,
   EditContact: () => undefined,
   AuditLog: () => undefined,
@@ -57,5 +65,6 @@ export const loadRouteParams = (route, services) =>
 
 export function getRouteLogin(route) {
   if (/^(Console|Audit|RecordCash|Screening|Batch)|(Queue|Terms)$/.test(route)) return 'operator';
+  if (route.startsWith('Otc')) return 'trader';
   return route.startsWith('Merchant') ? 'merchant' : 'holder';
 }

@@ -6,7 +6,7 @@ import { OtcAdvertFormScreen } from '@/screens/OtcAdvertForm/OtcAdvertFormScreen
 import { OtcAdvertsScreen } from '@/screens/OtcAdverts/OtcAdvertsScreen';
 import { OtcAppealScreen } from '@/screens/OtcAppeal/OtcAppealScreen';
 import { OtcConsoleRows } from '@/screens/OtcConsole/OtcConsoleRows';
-import { OtcDisputesScreen } from '@/screens/OtcConsole/OtcDisputesScreen';
+import { OtcDisputeQueueScreen } from '@/screens/OtcConsole/OtcDisputeQueueScreen';
 import { OtcOrderScreen } from '@/screens/OtcOrder/OtcOrderScreen';
 import { OtcOrdersScreen } from '@/screens/OtcOrders/OtcOrdersScreen';
 import type { AppFeature } from './app-feature';
@@ -20,7 +20,7 @@ declare module '@/navigation/routes' {
     OtcAdverts: undefined;
     /** `id` edits an advert; `asset` preselects the asset of a new one. */
     OtcAdvertForm: { id?: string; asset?: string } | undefined;
-    OtcDisputes: undefined;
+    OtcDisputeQueue: undefined;
   }
 }
 
@@ -38,7 +38,7 @@ export const otcFeature: AppFeature = {
     OtcAppeal: OtcAppealScreen,
     OtcAdverts: OtcAdvertsScreen,
     OtcAdvertForm: OtcAdvertFormScreen,
-    OtcDisputes: OtcDisputesScreen,
+    OtcDisputeQueue: OtcDisputeQueueScreen,
   },
   ConsoleRows: OtcConsoleRows,
   refreshes: [

@@ -20,8 +20,8 @@ export const otcOrderWords = defineWords('otc-order', {
 
   exchangeFor: ['for {{amount}}', '对应 {{amount}}'],
   'buyer.escrowed': [
-    'Pay by {{method}}, outside Sycee, then tap “I have paid” before the time runs out.',
-    '请在元宝之外通过{{method}}付款，并在倒计时结束前点击“我已付款”。',
+    'Pay the seller outside Sycee ({{method}}), then tap “I have paid” before the time runs out.',
+    '请在元宝之外向卖家付款（{{method}}），并在倒计时结束前点击“我已付款”。',
   ],
   'seller.escrowed': [
     'Your crypto is in escrow. It comes back to you if the buyer does not pay in time.',
@@ -32,8 +32,8 @@ export const otcOrderWords = defineWords('otc-order', {
     '卖家正在核实你的付款，在此之前资产将保持担保状态。',
   ],
   'seller.paid': [
-    'Release only when you see the money in your own account, from the name below. A screenshot is not proof.',
-    '请确认款项已由下方姓名转入你的账户后再放行。截图不能作为到账凭证。',
+    'Release only when you see the money in your own account, from the buyer’s verified name. A screenshot is not proof.',
+    '请确认款项已到账、且付款人与买家认证姓名一致后再放行。截图不能作为到账凭证。',
   ],
   'buyer.released': ['It is now in your custodial account.', '资产已转入你的托管账户。'],
   'seller.released': ['You released it to the buyer.', '你已将资产放行给买家。'],
@@ -64,6 +64,7 @@ export const otcOrderWords = defineWords('otc-order', {
 
   payTo: ['Pay to', '收款信息'],
   amountToPay: ['Amount to pay', '付款金额'],
+  paymentReference: ['Payment reference', '付款附言'],
   sellerName: ['Seller’s verified name', '卖家认证姓名'],
   buyerName: ['Buyer’s verified name', '买家认证姓名'],
   reference: ['Order number', '订单号'],

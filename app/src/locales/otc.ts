@@ -120,7 +120,7 @@ export const otcWords = defineWords('otc', {
   paymentMethods: ['Payment methods', '付款方式'],
   choose: ['Choose', '请选择'],
   choosePayments: ['Choose at least one.', '请至少选择一种。'],
-  methodDetails: ['{{method}} details', '{{method}}收款信息'],
+  methodDetails: ['{{method}} details', '收款信息（{{method}}）'],
   optionalTerms: ['Terms (optional)', '交易条款（选填）'],
   sellFeeNote: [
     'Each order goes into escrow from your custodial balance, with a {{percent}}% fee on top. You pay the fee only if the order completes.',

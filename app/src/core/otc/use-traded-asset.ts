@@ -13,7 +13,7 @@ export function useTradedAsset({ id, symbol }: Pick<TradedAsset, 'id' | 'symbol'
     { params: { asset: id }, query: {} },
     { enabled: item !== null, staleTime: MINUTE },
   );
-  const name = nft?.name ?? symbol;
+  const name = nft && !nft.spam ? nft.name : symbol;
   const formatQuantity = (amount: string) => (item ? name : `${formatExact(amount)} ${symbol}`);
   return { item, nft, name, formatQuantity };
 }

@@ -21,7 +21,7 @@ export function OtcConsoleRows() {
         queue="otcDisputes"
         icon={Scale}
         title={t('disputes')}
-        onPress={() => go('OtcDisputes')}
+        onPress={() => go('OtcDisputeQueue')}
       />
       <ListRow
         icon={Percent}

@@ -33,8 +33,8 @@ function OrderContent({ order }: { order: Order }) {
         <OrderStatusBadge order={order} />
       </Hero>
       <StatusNotice order={order} />
-      <PaymentCards order={order} />
       <CounterpartyRow order={order} />
+      <PaymentCards order={order} />
       <OrderTerms order={order}>
         <FeeDetails order={order} />
       </OrderTerms>

@@ -53,15 +53,13 @@ export function AdvertFilters({ filter, onChange }: AdvertFiltersProps) {
         value={filter.side}
         onChange={(side) => onChange({ side })}
       />
-      <View className="flex-row gap-2">
-        <View className="flex-row gap-2">
-          <Chip
-            picks={t('crypto')}
-            label={symbol ?? filter.asset.toUpperCase()}
-            onPress={() => setOpenPicker('asset')}
-          />
-          <Chip picks={t('currency')} label={filter.fiat} onPress={() => setOpenPicker('fiat')} />
-        </View>
+      <View className="flex-row flex-wrap gap-x-2">
+        <Chip
+          picks={t('crypto')}
+          label={symbol ?? filter.asset.toUpperCase()}
+          onPress={() => setOpenPicker('asset')}
+        />
+        <Chip picks={t('currency')} label={filter.fiat} onPress={() => setOpenPicker('fiat')} />
         <Chip
           picks={t('paymentMethod')}
           label={t(payment)}

@@ -29,6 +29,7 @@ export function PaymentCards({ order }: { order: Order }) {
         value={withMinorUnits(fiatAmount, fiat)}
         shown={formatFiat(fiatAmount, fiat)}
       />
+      <CopyCard label={t('paymentReference')} value={order.reference} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { otcConsoleWords } from '@/locales/otc-console';
 import { useDates, useWords } from '@/locales/use-words';
 import { DisputeSheet } from './components/DisputeSheet';
 
-export function OtcDisputesScreen() {
+export function OtcDisputeQueueScreen() {
   const t = useWords(otcConsoleWords);
   const dates = useDates();
   const disputes = usePages(listDisputes, { query: {} });
