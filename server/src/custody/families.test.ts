@@ -1,6 +1,10 @@
+import { deleteScreeningList, uploadScreeningList } from '@sycee/domain/api/aml';
 import { listNetworks, listPendingDeposits, quoteWithdrawal } from '@sycee/domain/api/custody';
+import { listReviews } from '@sycee/domain/api/custody-console';
 import { getTransaction, listTransactions } from '@sycee/domain/api/ledger';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { bitcoin } from '@sycee/domain/chains/utxo-chains';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { faucetAddress } from '../../../dev/chains/utxo/faucet';
 import {
   depositAddressOf,
   holdingsOf,
@@ -97,4 +101,19 @@ describe.each([
     expect(await activity()).toMatchObject([{ txHash, status: 'failed' }]);
     expect(await world.mismatches()).toEqual([]);
   });
+});
+
+test('a Bitcoin deposit that spends from a listed address waits for review', async () => {
+  const [user, operator] = [await world.signUp(), await world.signUp({ role: 'operator' })];
+  const address = faucetAddress(bitcoin);
+  const body = Buffer.from(`address\n${address}`);
+  const { id } = await operator.call(uploadScreeningList, { query: { name: 'Watch' }, body });
+  onTestFinished(async () => void (await operator.call(deleteScreeningList, { params: { id } })));
+
+  await deposit(world, user, 'btc', '0.01');
+
+  expect(await user.balance('btc')).toBe('0');
+  expect((await operator.call(listReviews, { query: {} })).items).toMatchObject([
+    { kind: 'deposit', amount: '0.01', address, hits: [{ list: 'Watch' }] },
+  ]);
 });

@@ -146,4 +146,7 @@ export const custodyMigrations = {
       closed_at timestamptz
     );
     create unique index on custody_incidents (key) where closed_at is null`,
+
+  '0302_custody_input_addresses': `
+    alter table custody_deposits add input_addresses text[] not null default '{}'`,
 };

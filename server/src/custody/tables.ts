@@ -23,6 +23,8 @@ interface DepositsTable extends AddressOwner {
   sender: string | null;
   /** The user whose case it is, once it is held for review. */
   beneficiaryId: string | null;
+  /** On UTXO chains, which have no `sender`: the addresses to screen. Cleared once credited. */
+  inputAddresses: Generated<string[]>;
   /** Kept while it is in the mempool, to notice a replacement. */
   consumes: string[];
   /** Null while it is in no block. */

@@ -48,7 +48,9 @@ export async function creditDeposits(
 ): Promise<void> {
   if (rows.length === 0) return;
   const chain = networks.chain.key;
-  await updateDeposits(tx, rows).set({ status: 'credited', consumes: [] }).execute();
+  await updateDeposits(tx, rows)
+    .set({ status: 'credited', consumes: [], inputAddresses: [] })
+    .execute();
   // An item stays where it arrived until it is withdrawn, so spam costs no gas.
   const changes = rows.map((row) => ({ ...row, sweep: !isHouse(row) && itemId === undefined }));
   await changePockets(tx, chain, changes);
@@ -60,19 +62,25 @@ export async function creditDeposits(
   wakeLoop(tx, sendLoopName(chain));
 }
 
+const listPayers = ({ sender, inputAddresses }: DepositRow) => (sender ? [sender] : inputAddresses);
+
+/** Moves the deposits that have a listed payer to review, and returns the others. */
 async function holdScreened(tx: Tx, purpose: string, rows: DepositRow[]): Promise<DepositRow[]> {
   const { getBeneficiaryId } = receiverOf(tx, purpose);
   if (!getBeneficiaryId) return rows;
-  const listed = await screenAddresses(tx, [...new Set(rows.flatMap((row) => row.sender ?? []))]);
+  const hitsByAddress = await screenAddresses(tx, [...new Set(rows.flatMap(listPayers))]);
+  const findListedPayer = (row: DepositRow) =>
+    listPayers(row).find((address) => hitsByAddress.has(address));
   for (const row of rows) {
-    const hits = row.sender && listed.get(row.sender);
-    if (!hits) continue;
+    const sender = findListedPayer(row);
+    if (!sender) continue;
+    const hits = JSON.stringify(hitsByAddress.get(sender));
     const beneficiaryId = await getBeneficiaryId(tx, row.ownerId);
     await updateDeposits(tx, [row])
-      .set({ status: 'review', hits: JSON.stringify(hits), beneficiaryId })
+      .set({ status: 'review', sender, hits, beneficiaryId })
       .execute();
   }
-  return rows.filter(({ sender }) => !sender || !listed.has(sender));
+  return rows.filter((row) => !findListedPayer(row));
 }
 
 /** Small deposits wait, and are credited with the one that brings their sum to the minimum. */

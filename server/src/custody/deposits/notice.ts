@@ -1,4 +1,5 @@
 import { DAY } from '@sycee/domain/time';
+import { deriveInputAddresses } from '@sycee/domain/utxo/input-addresses';
 import { sql } from 'kysely';
 import { type ChainNetworks, toLedgerUnits } from '../../assets/networks';
 import type { ChainTransaction } from '../../chains/chain-node';
@@ -19,10 +20,11 @@ type Arrival = ReturnType<typeof arrivalsIn>[number];
 export function arrivalsIn(
   networks: ChainNetworks,
   owners: Map<string, AddressOwner>,
-  { hash, transfers, consumes }: ChainTransaction,
+  { hash, transfers, consumes, raw }: ChainTransaction,
   height: number | null,
 ) {
-  return transfers.flatMap((transfer) => {
+  const { chain } = networks;
+  const arrivals = transfers.flatMap((transfer) => {
     const owner = owners.get(transfer.to);
     const isInternal = transfer.from !== null && owners.has(transfer.from);
     const network = owner && !isInternal && transfer.amount > 0n && networks.carrying(transfer);
@@ -40,6 +42,9 @@ export function arrivalsIn(
       height,
     };
   });
+  if (arrivals.length === 0) return [];
+  const inputAddresses = chain.family === 'utxo' && raw ? deriveInputAddresses(raw, chain) : [];
+  return arrivals.map((arrival) => ({ ...arrival, inputAddresses }));
 }
 
 /** A deposit keeps its one row through the mempool, blocks and reorganisations. */
@@ -50,11 +55,12 @@ export async function noticeDeposits(tx: Tx, networks: ChainNetworks, arrivals: 
     with noticed as (
       insert into custody_deposits as old (
         id, tx_hash, position, address, purpose, owner_id, asset, amount, sender, consumes, height,
-        logged, chain, status, seen_at)
+        input_addresses, logged, chain, status, seen_at)
       select *, amount, ${networks.chain.key}, 'seen', ${tx.clock.now()}::timestamptz
       from json_to_recordset(${JSON.stringify(arrivals)}) as arrival (
         id uuid, "txHash" text, position text, address text, purpose text, "ownerId" text,
-        asset text, amount numeric, sender text, consumes text[], height bigint)
+        asset text, amount numeric, sender text, consumes text[], height bigint,
+        "inputAddresses" text[])
       on conflict on constraint one_credit do update set
         height = coalesce(excluded.height, old.height),
         status = case old.status when 'dropped' then 'seen' else old.status end
