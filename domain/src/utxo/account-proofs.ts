@@ -1,7 +1,14 @@
-import { coinKeyDeriver, type KeyPlace, mainCoinKey, SCANNED_INDEXES } from '../addresses/coin-key';
+import {
+  coinKeyDeriver,
+  isSingleKey,
+  type KeyPlace,
+  mainCoinKey,
+  SCANNED_INDEXES,
+} from '../addresses/coin-key';
 import { addressOfScript } from '../addresses/coin-script';
 import { coinAddressOf } from '../addresses/from-public-key';
 import type { UtxoChain } from '../chains/chain';
+import { bitcoin } from '../chains/utxo-chains';
 import type { CoinKey, ScriptType } from '../keys/account-keys';
 import type { UtxoFacts } from './facts';
 import type { Coin } from './fund-payment';
@@ -50,16 +57,18 @@ export function accountProofs({ chain, keys, facts }: UtxoAccount) {
     return ownOutput(previous.outputs[coin.vout], coin);
   }
 
-  const uncompressed = mainCoinKey(keys, chain).key.startsWith('04');
+  const mainKey = mainCoinKey(keys, chain);
+  const uncompressed = mainKey.key.startsWith('04');
 
   return {
     uncompressed,
+    needsReplayGuard: chain.key === bitcoin.key && isSingleKey(mainKey),
     claimedCoins: facts.coins.map((coin) => ({ ...coin, value: BigInt(coin.value), uncompressed })),
     ownOutput,
     outputOf,
     changeAddress: () =>
       addressAt({
-        script: mainCoinKey(keys, chain).script,
+        script: mainKey.script,
         change: true,
         index: facts.changeIndex,
       }),

@@ -2,7 +2,15 @@ import type { UtxoChain } from '../chains/chain';
 import { divide, greatest, sum, toDecimal } from '../money/units';
 import { MAX_COINS } from './facts';
 import { type Outpoint, outpointName, readTransaction, virtualSizeOf } from './raw-transaction';
-import { dustLimit, ENVELOPE_WEIGHT, inputWeight, outputWeight, type Spending } from './sizes';
+import { REPLAY_GUARD } from './replay-guard';
+import {
+  dustLimit,
+  ENVELOPE_WEIGHT,
+  inputWeight,
+  outputWeight,
+  REPLAY_GUARD_WEIGHT,
+  type Spending,
+} from './sizes';
 import { utxoError } from './utxo-errors';
 
 export interface Coin extends Outpoint, Spending {
@@ -19,6 +27,8 @@ export interface PaymentOrder<Spendable extends Coin> {
   feeRate: number;
   /** A pending transaction to outbid. All of its coins are spent again, so only one can confirm. */
   replaces?: { signed: string; coins: readonly Spendable[]; descendantFees?: bigint };
+  /** Adds the `REPLAY_GUARD` output. */
+  hasReplayGuard?: boolean;
 }
 
 export interface FundedPayment<Spendable extends Coin> {
@@ -27,7 +37,9 @@ export interface FundedPayment<Spendable extends Coin> {
   outputs: { address: string; value: bigint }[];
   to: string;
   amount: bigint;
+  /** Includes the amount of the replay guard, which is not in `outputs`. */
   fee: bigint;
+  hasReplayGuard?: boolean;
 }
 
 /** Core's `-incrementalrelayfee`: what a replacement pays for its own relay. */
@@ -91,16 +103,19 @@ function checkCeiling({ feeCeiling, coin }: UtxoChain, fee: bigint, weight: numb
 export function fundPayment<Spendable extends Coin>(
   order: PaymentOrder<Spendable>,
 ): FundedPayment<Spendable> {
-  const { chain, to, changeTo, amount: asked } = order;
+  const { chain, to, changeTo, amount: asked, hasReplayGuard } = order;
   const { symbol, decimals } = chain.coin;
   const dust = dustLimit(to, chain);
   if (asked !== 'max' && asked < dust) {
     throw utxoError('coins_dust', { minimum: toDecimal(dust, decimals), symbol });
   }
 
-  const feeAt = feeRule(order);
-  const bareWeight = ENVELOPE_WEIGHT + outputWeight(to, chain);
-  const afterFee = (coins: Coin[]) => total(coins) - feeAt(bareWeight + weightOf(coins));
+  const guardAmount = hasReplayGuard ? REPLAY_GUARD.amount : 0n;
+  const guardWeight = hasReplayGuard ? REPLAY_GUARD_WEIGHT : 0;
+  const computeMinerFee = feeRule(order);
+  const computeFee = (weight: number) => computeMinerFee(weight) + guardAmount;
+  const bareWeight = ENVELOPE_WEIGHT + outputWeight(to, chain) + guardWeight;
+  const afterFee = (coins: Coin[]) => total(coins) - computeFee(bareWeight + weightOf(coins));
   const required = order.replaces?.coins ?? [];
   const inputs =
     asked === 'max'
@@ -110,12 +125,12 @@ export function fundPayment<Spendable extends Coin>(
   if (amount < dust || amount > afterFee(inputs)) throw utxoError('coins_insufficient', { symbol });
 
   const weightWithChange = bareWeight + weightOf(inputs) + outputWeight(changeTo, chain);
-  const change = total(inputs) - amount - feeAt(weightWithChange);
+  const change = total(inputs) - amount - computeFee(weightWithChange);
   const outputs = [{ address: to, value: amount }];
   if (change >= dustLimit(changeTo, chain)) outputs.push({ address: changeTo, value: change });
   // By value, so that an output's place does not tell which is the change.
   outputs.sort((a, b) => Number(a.value - b.value));
   const fee = total(inputs) - total(outputs);
   checkCeiling(chain, fee, weightWithChange);
-  return { chain, inputs, outputs, to, amount, fee };
+  return { chain, inputs, outputs, to, amount, fee, hasReplayGuard };
 }

@@ -5,6 +5,7 @@ import { type AccountCoin, accountProofs, type UtxoAccount } from './account-pro
 import { fundPayment } from './fund-payment';
 import { asPlan, type UtxoPlan } from './plan-send';
 import { outpointsOf, readTransaction } from './raw-transaction';
+import { isReplayGuard } from './replay-guard';
 import { utxoError } from './utxo-errors';
 import { isInputSigned } from './verify-input';
 
@@ -39,7 +40,9 @@ function provenOriginal({ facts }: UtxoAccount, proofs: ReturnType<typeof accoun
     coins: spent.map(({ coin }) => coin),
     descendantFees: BigInt(descendantFees),
     change: change && proofs.ownOutput(transaction.outputs[change.vout], change),
-    payments: transaction.outputs.filter((_, vout) => vout !== change?.vout),
+    payments: transaction.outputs.filter(
+      (output, vout) => vout !== change?.vout && !isReplayGuard(output),
+    ),
   };
 }
 
@@ -49,7 +52,13 @@ export function planUtxoReplacement(request: UtxoReplacement): UtxoPlan {
   const proofs = accountProofs(request);
   const original = provenOriginal(request, proofs);
   const changeTo = original.change?.address ?? proofs.changeAddress();
-  const order = { chain, changeTo, feeRate: facts.feeRates[speed], replaces: original };
+  const order = {
+    chain,
+    changeTo,
+    feeRate: facts.feeRates[speed],
+    replaces: original,
+    hasReplayGuard: proofs.needsReplayGuard,
+  };
   const sendAllTo = (to: string) =>
     asPlan(fundPayment({ ...order, coins: [], to, amount: 'max' }), speed);
 

@@ -33,6 +33,7 @@ export function planUtxoSend(send: UtxoSend): UtxoPlan {
     amount,
     changeTo: proofs.changeAddress(),
     feeRate: facts.feeRates[speed],
+    hasReplayGuard: proofs.needsReplayGuard,
   });
   proofs.checkValues(payment.inputs);
   return asPlan(payment, speed);

@@ -5,6 +5,7 @@ import { coinPaymentOf } from '../addresses/from-public-key';
 import type { PrivateKeyAt } from '../keys/account-keys';
 import type { Coin, FundedPayment } from './fund-payment';
 import type { UtxoPlan } from './plan-send';
+import { REPLAY_GUARD } from './replay-guard';
 import { legacyDigest } from './verify-input';
 
 /** Signals replace-by-fee and keeps the lock time in force. */
@@ -19,11 +20,20 @@ function signUncompressed(transaction: Transaction, at: number, privateKey: Uint
 }
 
 export function signPayment<Spendable extends Coin>(
-  { chain, inputs, outputs }: Pick<FundedPayment<Spendable>, 'chain' | 'inputs' | 'outputs'>,
+  {
+    chain,
+    inputs,
+    outputs,
+    hasReplayGuard,
+  }: Omit<FundedPayment<Spendable>, 'to' | 'amount' | 'fee'>,
   privateKeyOf: (coin: Spendable) => Uint8Array,
 ): { hash: string; signed: string } {
   // Values were proved when the payment was planned, so legacy inputs need no second proof.
-  const transaction = new Transaction({ lockTime: chain.lockHeight, allowLegacyWitnessUtxo: true });
+  const transaction = new Transaction({
+    lockTime: chain.lockHeight,
+    allowLegacyWitnessUtxo: true,
+    allowUnknownOutputs: true,
+  });
   const privateKeys = inputs.map((coin) => {
     const privateKey = privateKeyOf(coin);
     const payment = coinPaymentOf(
@@ -43,6 +53,7 @@ export function signPayment<Spendable extends Coin>(
   for (const { address, value } of outputs) {
     transaction.addOutputAddress(address, value, chain.network);
   }
+  if (hasReplayGuard) transaction.addOutput(REPLAY_GUARD);
   for (const [at, privateKey] of privateKeys.entries()) {
     if (inputs[at]?.uncompressed) signUncompressed(transaction, at, privateKey);
     else transaction.signIdx(privateKey, at);

@@ -1,6 +1,7 @@
 import { scriptOfAddress } from '../addresses/coin-script';
 import type { UtxoChain } from '../chains/chain';
 import type { ScriptType } from '../keys/account-keys';
+import { REPLAY_GUARD } from './replay-guard';
 
 /** Weight units, with the longest signature that each can have. */
 const INPUT_WEIGHT: Record<ScriptType, number> = {
@@ -31,6 +32,8 @@ const outputBytes = (address: string, chain: UtxoChain) =>
   OUTPUT_HEADER_BYTES + scriptOfAddress(address, chain).length;
 
 export const outputWeight = (address: string, chain: UtxoChain) => 4 * outputBytes(address, chain);
+
+export const REPLAY_GUARD_WEIGHT = 4 * (OUTPUT_HEADER_BYTES + REPLAY_GUARD.script.length);
 
 /** The least that nodes relay to an address: what making and spending the output would cost. */
 export function dustLimit(address: string, chain: UtxoChain): bigint {

@@ -7,6 +7,8 @@ import type { KeySource } from '@sycee/domain/keys/secret';
 import { utxoFactsSchema } from '@sycee/domain/utxo/facts';
 import { planUtxoReplacement } from '@sycee/domain/utxo/plan-replacement';
 import { planUtxoSend } from '@sycee/domain/utxo/plan-send';
+import { readTransaction } from '@sycee/domain/utxo/raw-transaction';
+import { isReplayGuard } from '@sycee/domain/utxo/replay-guard';
 import { signUtxo } from '@sycee/domain/utxo/sign';
 import { assert, beforeEach, expect, test, vi } from 'vitest';
 import { faucetAddress } from '../../../dev/chains/utxo/faucet';
@@ -190,6 +192,28 @@ test('the original stands when its speed-up is refused or comes too late', async
   expect(await stateOf(faster.hash)).toMatchObject({ state: 'dropped', replacedBy: send.hash });
   expect(await account.balance()).toMatchObject({ confirmed: 99_999_000n - send.fee, pending: 0n });
   await expect(account.speedUp(send.hash)).rejects.toMatchObject({ code: 'coins_not_replaceable' });
+});
+
+const countReplayGuards = ({ signed }: { signed: string }) =>
+  readTransaction(signed).outputs.filter(isReplayGuard).length;
+
+test('an imported key’s send and its speed-up each have one replay guard', async () => {
+  const account = await fundedAccount(
+    newAccount(['wpkh'], { kind: 'key', bytes: randomBytes(32) }),
+  );
+  const send = await account.sign(1000n);
+  await record(send.signed);
+  await follow();
+  const speedUp = await account.speedUp(send.hash);
+  await node().broadcast(speedUp.signed);
+  await follow({ mine: 1 });
+  expect([send, speedUp].map(countReplayGuards)).toEqual([1, 1]);
+  expect(await account.balance()).toMatchObject({ confirmed: 99_999_000n - speedUp.fee });
+});
+
+test('a phrase’s send has no replay guard', async () => {
+  const account = await fundedAccount();
+  expect(countReplayGuards(await account.sign(1000n))).toBe(0);
 });
 
 test('an import finds a coin at the last index scanned', async () => {

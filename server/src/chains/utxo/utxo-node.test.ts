@@ -12,8 +12,9 @@ import {
   fundPayment,
   type PaymentOrder,
 } from '@sycee/domain/utxo/fund-payment';
+import { planUtxoSend } from '@sycee/domain/utxo/plan-send';
 import { hashOf, readTransaction } from '@sycee/domain/utxo/raw-transaction';
-import { signPayment } from '@sycee/domain/utxo/sign';
+import { signPayment, signUtxo } from '@sycee/domain/utxo/sign';
 import { dustLimit } from '@sycee/domain/utxo/sizes';
 import { afterAll, assert, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { faucetAddress } from '../../../../dev/chains/utxo/faucet';
@@ -216,6 +217,33 @@ describe.each(nodes)('on $name', ({ chain, start }) => {
     const coins = received.map((coin) => ({ ...coin, uncompressed: true }));
     const order = { chain, coins, to: stranger, changeTo: stranger, feeRate: 1000 };
     await node.broadcast(account.sign(fundPayment({ ...order, amount: 'max' })).signed);
+  });
+
+  test.runIf(chain === litecoinRegtest)('rejects an imported key’s Bitcoin send', async () => {
+    const source: KeySource = { kind: 'key', bytes: randomBytes(32) };
+    const tree = keyTree(source);
+    const coin = await newAccount(source).receive();
+    // A malicious server reports the Litecoin output as a Bitcoin one.
+    const plan = planUtxoSend({
+      chain: bitcoin,
+      keys: tree.accountKeys().coins,
+      to: faucetAddress(bitcoin),
+      amount: 'max',
+      speed: 'normal',
+      facts: {
+        family: 'utxo',
+        chain: bitcoin.key,
+        coins: [{ ...coin, value: String(coin.value), confirmed: true }],
+        previous: { [coin.hash]: coin.raw ?? '' },
+        changeIndex: 0,
+        feeRates: await node.feeRates(),
+      },
+    });
+    const guarded = signUtxo(plan, tree.privateKeys());
+    const unguarded = signUtxo({ ...plan, hasReplayGuard: false }, tree.privateKeys());
+
+    await expect(node.broadcast(guarded.signed)).rejects.toThrow('pegin');
+    await expect(node.broadcast(unguarded.signed)).resolves.toBeUndefined();
   });
 
   test.runIf(chain === litecoinRegtest)('proves and spends a coin paid out of MWEB', async () => {
