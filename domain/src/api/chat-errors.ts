@@ -111,6 +111,11 @@ export const chatError = defineErrors({
     en: 'This red packet has expired.',
     zh: '红包已过期。',
   },
+  packet_unavailable: {
+    status: 409,
+    en: 'This red packet cannot be opened right now. Try again later.',
+    zh: '这个红包暂时无法领取，请稍后再试。',
+  },
   packet_own: {
     status: 403,
     en: 'This red packet is for the other person.',

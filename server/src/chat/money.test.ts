@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { listMessages, sendMessage } from '@sycee/domain/api/chat-messages';
 import { claimPacket, getPacket, sendChatTransfer, sendPacket } from '@sycee/domain/api/chat-money';
+import { setAssetPaused } from '@sycee/domain/api/custody-console';
 import { getTransaction } from '@sycee/domain/api/ledger';
 import { parseAmount } from '@sycee/domain/money/parse-amount';
 import { sum } from '@sycee/domain/money/units';
@@ -10,6 +11,7 @@ import { signUpCrowd } from '../../../dev/chat/crowd';
 import { messagesOn, testPhones } from '../../../dev/chat/test-phones';
 import { outcomeOf } from '../../../dev/world/outcome';
 import { testWorld } from '../../../dev/world/test-world';
+import { updateUser } from '../auth/users';
 
 const world = testWorld({ env: { ROLE: 'api' } });
 const phone = testPhones(world);
@@ -145,6 +147,27 @@ test('members claim once each, and the rest returns after 24 hours', async () =>
     returned: '6.666667',
     luckiestId: null,
   });
+});
+
+test('a packet cannot be claimed while its sender is frozen', async () => {
+  const { sender, members, packet } = await group(1);
+  const sent = await packet();
+  await updateUser(world.ctx, sender.user.id, { frozen: true });
+  expect(await outcomeOf(claim(members[0], sent))).toBe('packet_unavailable');
+  await updateUser(world.ctx, sender.user.id, { frozen: false });
+  expect(await outcomeOf(claim(members[0], sent))).toBe('accepted');
+});
+
+test('a packet cannot be claimed while its asset is paused', async () => {
+  const { members, packet } = await group(1);
+  const operator = await world.signUp({ role: 'operator' });
+  const setPaused = (paused) =>
+    operator.call(setAssetPaused, { params: { id: 'usdt' }, body: { paused } });
+  const sent = await packet();
+  await setPaused(true);
+  const outcome = await outcomeOf(claim(members[0], sent));
+  await setPaused(false);
+  expect(outcome).toBe('asset_paused');
 });
 
 test('a packet for one person has one share, which its sender cannot take', async () => {

@@ -11,7 +11,12 @@ export const selectPacket = (ctx: Context, id: string) =>
     .innerJoin('conversations', 'conversations.id', 'packet.conversationId')
     .innerJoin('users as sender', 'sender.id', 'senderId')
     .selectAll('packet')
-    .select(['kind', 'displayName as senderName', 'publicId as senderPublicId'])
+    .select([
+      'kind',
+      'displayName as senderName',
+      'publicId as senderPublicId',
+      'frozen as isSenderFrozen',
+    ])
     .where('packet.id', '=', id);
 
 /** The user was a member when the packet was sent, and still is. */

@@ -6,7 +6,7 @@ import { PACKET_LIFETIME_MS } from '@sycee/domain/chat/limits';
 import { checkPacketTotal, nextShare, parseShareCount } from '@sycee/domain/chat/packet-shares';
 import { toDecimal } from '@sycee/domain/money/units';
 import { sql } from 'kysely';
-import { requireAsset } from '../assets/listed-assets';
+import { requireActiveAsset, requireAsset } from '../assets/listed-assets';
 import type { Party } from '../auth/parties';
 import { newId } from '../db/ids';
 import { transact } from '../db/transact';
@@ -90,8 +90,9 @@ export const claimShare = (ctx: Context, packetId: string, { id: userId, display
     if (!isFor(packet, userId)) throw chatError('packet_own');
     if (sharesLeft === 0) throw chatError('packet_empty');
     if (remaining === 0n || packet.expiresAt <= claimedAt) throw chatError('packet_expired');
+    if (packet.isSenderFrozen) throw chatError('packet_unavailable');
 
-    const asset = await requireAsset(tx, packet.asset);
+    const asset = await requireActiveAsset(tx, packet.asset);
     const amount = nextShare(packet, asset, randomBelow);
     const position = packet.count - sharesLeft + 1;
     await tx.db
