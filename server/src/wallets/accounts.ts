@@ -1,8 +1,10 @@
 import { parseAddress } from '@sycee/domain/addresses/parse-address';
+import { requestError } from '@sycee/domain/api/request-errors';
 import { walletError, walletUpdated } from '@sycee/domain/api/wallets';
 import type { AccountKeys } from '@sycee/domain/keys/account-keys';
 import { HOUR } from '@sycee/domain/time';
 import { sql } from 'kysely';
+import type { Caller } from '../auth/caller';
 import type { ChainNode } from '../chains/chain-nodes';
 import { unwatchCoinKeys, watchCoinKeys } from '../coins/watching';
 import { newId } from '../db/ids';
@@ -131,10 +133,25 @@ export async function registerAccount(ctx: Context, given: Omit<Wallet, 'id' | '
   if (fingerprint(stored.keys) !== fingerprint(keys)) throw walletError('wallet_keys_differ');
 }
 
-export const removeAccount = (ctx: Context, userId: string, accountId: string) =>
+/**
+ * An untrusted session can remove only wallets registered since it signed in. Otherwise it could
+ * delete the owner's history, or register other keys under the owner's account id.
+ */
+async function requireRemovable({ db }: Tx, session: Caller['session'], wallet: Wallet) {
+  if (!session.waitsUntil) return;
+  const { createdAt: signedInAt } = await db
+    .selectFrom('sessions')
+    .select('createdAt')
+    .where('id', '=', session.id)
+    .executeTakeFirstOrThrow(() => requestError('unauthorized'));
+  if (wallet.createdAt < signedInAt) throw requestError('session_waiting');
+}
+
+export const removeAccount = (ctx: Context, { user, session }: Caller, accountId: string) =>
   transact(ctx, async (tx) => {
-    const wallet = await findWallet(tx, userId, accountId);
+    const wallet = await findWallet(tx, user.id, accountId);
     if (!wallet) return;
+    await requireRemovable(tx, session, wallet);
     const owned = await tx.db
       .deleteFrom('walletOwners')
       .where('walletId', '=', wallet.id)

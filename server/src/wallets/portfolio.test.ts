@@ -1,10 +1,11 @@
 import { addToken, hideToken } from '@sycee/domain/api/tokens';
 import * as api from '@sycee/domain/api/wallets';
 import { Interface, toQuantity } from 'ethers';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { deployToken, payFromContract } from '../../../dev/chains/evm/odd-contracts';
 import { faultyEthereumWorld, newAddress } from '../../../dev/world/faulty-world';
 import { accountKeysOf } from '../../../dev/world/test-keys';
+import { createTestUser } from '../../../dev/world/test-user';
 import { openWallet } from '../../../dev/world/test-wallet';
 import { searchLoopName } from './accounts';
 
@@ -25,6 +26,28 @@ test('registering can be repeated, but not with other keys; removing forgets the
   await user.call(api.removeWallet, { params });
   await user.call(api.removeWallet, { params });
   await expect(wallet.portfolio()).rejects.toMatchObject({ code: 'wallet_unknown' });
+});
+
+async function signInUntrusted(email: string) {
+  const server = await stage.world.addServer({ SIGN_IN_WAIT_HOURS: '24' });
+  onTestFinished(server.stop);
+  return createTestUser(server, { email });
+}
+
+test('an untrusted session cannot remove the owner’s wallet', async () => {
+  const { user, params, history } = await funded();
+  const untrusted = await signInUntrusted(user.email);
+  await expect(untrusted.call(api.removeWallet, { params })).rejects.toMatchObject({
+    code: 'session_waiting',
+  });
+  expect(await history()).toHaveLength(1);
+});
+
+test('an untrusted session can remove a wallet that it registered', async () => {
+  const untrusted = await signInUntrusted((await stage.world.signUp()).email);
+  const { params, portfolio } = await openWallet(untrusted);
+  await untrusted.call(api.removeWallet, { params });
+  await expect(portfolio()).rejects.toMatchObject({ code: 'wallet_unknown' });
 });
 
 test('a payment from inside a contract is announced, listed and counted', async () => {

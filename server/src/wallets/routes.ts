@@ -37,8 +37,8 @@ export const walletRoutes = [
     await registerAccount(ctx, { userId: user.id, ...params, ...body });
     return {};
   }),
-  route(api.removeWallet, async (ctx, { user, params }) => {
-    await removeAccount(ctx, user.id, params.accountId);
+  route(api.removeWallet, async (ctx, request) => {
+    await removeAccount(ctx, request, request.params.accountId);
     return {};
   }),
   route(api.discoverWallets, (ctx, { ip, body }) => discoverAccounts(ctx, ip, body.accounts)),
