@@ -38,6 +38,11 @@ export const cashOutError = defineErrors({
     en: 'This cash-out has been reviewed and can no longer be cancelled.',
     zh: '该提现已审核，无法取消。',
   },
+  cashout_cancel_paused: {
+    status: 409,
+    en: 'We are checking recent payments, so this cannot be cancelled right now. Try again later.',
+    zh: '我们正在核对近期的付款，暂时无法取消，请稍后再试。',
+  },
   cashout_owner_blocked: {
     status: 409,
     en: 'This account is frozen or its identity is not verified, so it cannot be paid.',

@@ -1,6 +1,7 @@
 import * as api from '@sycee/domain/api/cashout';
 import * as consoleApi from '@sycee/domain/api/cashout-console';
 import { convert, quoteConversion } from '@sycee/domain/api/convert';
+import { closeIncident, listIncidents } from '@sycee/domain/api/custody-console';
 import { getTransaction, sendTransfer } from '@sycee/domain/api/ledger';
 import { getWaitingCounts, listAuditLog, setAccountFrozen } from '@sycee/domain/api/operator';
 import { currencyOf } from '@sycee/domain/money/currency';
@@ -16,6 +17,8 @@ import type { TestUser } from '../../../dev/world/test-user';
 import { testWorld } from '../../../dev/world/test-world';
 import { updateUser } from '../auth/users';
 import { bankAccount } from '../convert/cash-accounts';
+import { raiseIncident } from '../custody/incidents';
+import { transact } from '../db/transact';
 import { feeAccount, userAccount } from '../ledger/accounts';
 import { readBalances } from '../ledger/balances';
 
@@ -191,6 +194,22 @@ describe('a cash-out', () => {
     await decide(params, 'approve');
     await exportBatch('NOK');
     expect(await outcomeOf(settle(params, 'returned', 'Closed', owner))).toBe('own_case');
+  });
+
+  test('cannot be cancelled until a database restore has been reviewed', async () => {
+    const user = await customer();
+    const params = await user.request('50');
+    await transact(world.ctx, (tx) =>
+      raiseIncident(tx, { key: 'restore', kind: 'restored', asset: null }),
+    );
+    expect(await outcomeOf(user.call(api.cancelCashOut, { params }))).toBe('cashout_cancel_paused');
+
+    const [incident] = (await operator.call(listIncidents, { query: {} })).items;
+    await operator.call(closeIncident, {
+      params: incident,
+      body: { amount: '0', note: 'Checked' },
+    });
+    expect(await user.call(api.cancelCashOut, { params })).toMatchObject({ status: 'cancelled' });
   });
 
   test('sent many times at once holds once, and several cannot overdraw', async () => {

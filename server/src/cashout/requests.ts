@@ -5,6 +5,7 @@ import { priceCashOut } from '@sycee/domain/cashout/price-cash-out';
 import { currencyOf } from '@sycee/domain/money/currency';
 import { parseAmount } from '@sycee/domain/money/parse-amount';
 import type { Caller } from '../auth/caller';
+import { isRestoreOpen } from '../custody/incidents';
 import { newId, newReference } from '../db/ids';
 import { toPage } from '../db/paging';
 import { transact } from '../db/transact';
@@ -55,6 +56,8 @@ export const cancel = (ctx: Context, userId: string, id: string) =>
     if (row.userId !== userId) throw requestError('not_found');
     if (row.status === 'cancelled') return toCashOut(tx, row);
     if (row.status !== 'requested') throw cashOutError('cashout_not_cancellable');
+    // After a database restore, a cash-out that looks unreviewed may have been paid.
+    if (await isRestoreOpen(tx)) throw cashOutError('cashout_cancel_paused');
     await refund(tx, row);
     return advance(tx, row, 'cancelled');
   });

@@ -21,6 +21,9 @@ export async function readHalts(ctx: Context): Promise<(asset: string | null) =>
   return (asset) => halted.has(null) || halted.has(asset);
 }
 
+/** True from a database restore until an operator closes its incident, the only one with no asset. */
+export const isRestoreOpen = async (ctx: Context) => (await readHalts(ctx))(null);
+
 /** Stops the asset's withdrawals until an operator closes the incident. */
 export async function raiseIncident(tx: Tx, { amount = 0n, ...incident }: NewIncident) {
   const { kind, asset, chain, txHash } = incident;

@@ -13,7 +13,7 @@ import { userAccount } from '../ledger/accounts';
 import { readBalance } from '../ledger/balances';
 import type { Context, Tx } from '../runtime/context';
 import { USER } from './addresses';
-import { readHalts } from './incidents';
+import { isRestoreOpen } from './incidents';
 import { requireWithinDailyLimit } from './limits';
 import { quotePayoutFee } from './payout-fee';
 import { refund } from './payout-steps';
@@ -119,7 +119,7 @@ export async function requireOwnPayout(ctx: Context, userId: string, id: string)
 
 /** After a restore, a payout that looks unsigned may have been paid. */
 export async function refuseRefundAfterRestore(tx: Tx, asset: string): Promise<void> {
-  if (!(await readHalts(tx))(null)) return;
+  if (!(await isRestoreOpen(tx))) return;
   throw custodyError('withdrawals_paused', { symbol: (await denominationOf(tx, asset)).symbol });
 }
 
