@@ -70,9 +70,14 @@ async function hasRecentRevert(tx: Tx, userId: string, to: string): Promise<bool
   return revertedPayout !== undefined;
 }
 
+export const screenPayout = async (ctx: Context, userId: string, recipient: string) => [
+  ...(await screenAddress(ctx, recipient)),
+  ...(await screenUser(ctx, userId)),
+];
+
 /** Whether a payout waits for an operator. Several small ones count as one large one. */
 export async function assess(tx: Tx, userId: string, money: Money, to: string) {
-  const hits = [...(await screenAddress(tx, to)), ...(await screenUser(tx, userId))];
+  const hits = await screenPayout(tx, userId, to);
   const value = (await usdValue(tx, money)) ?? null;
   const sent = await sentInLastDay(tx, userId);
   const { reviewAbove } = await withdrawalPolicy.read(tx);

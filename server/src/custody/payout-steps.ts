@@ -27,6 +27,14 @@ export function holdingMoves(payout: Payout): Move[] {
   ];
 }
 
+export const lockPayout = ({ db }: Tx, id: string): Promise<Payout> =>
+  db
+    .selectFrom('custodyPayouts')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+
 /** Only money that leaves a user's own balance is a withdrawal to them. */
 export async function mailOwner(tx: Tx, payout: Payout, write: (facts: WithdrawalFacts) => Letter) {
   if (payout.source.kind !== 'user') return;

@@ -4,7 +4,7 @@ import * as desk from '@sycee/domain/api/custody-console';
 import { listTransactions } from '@sycee/domain/api/ledger';
 import { getWaitingCounts, listAuditLog, setAccountFrozen } from '@sycee/domain/api/operator';
 import { DAY } from '@sycee/domain/time';
-import { afterEach, beforeAll, expect, test } from 'vitest';
+import { afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import {
   depositAddressOf,
   mineUntilIdle,
@@ -14,6 +14,8 @@ import {
 import { deposit, depositAll, gasPayments, runCustody } from '../../../dev/custody/faucet';
 import type { Profile, TestUser } from '../../../dev/world/test-user';
 import { testWorld } from '../../../dev/world/test-world';
+import { nodeOf } from '../chains/chain-nodes';
+import { reserveAccount } from '../ledger/accounts';
 import { hotAddressOf } from './addresses';
 
 const chain = 'ethereum';
@@ -210,4 +212,52 @@ test('a queued withdrawal is not signed while its asset is paused or its account
   expect(await state()).toMatchObject({ status: 'queued' });
   await freeze(false);
   expect(await paid()).toEqual(['10']);
+});
+
+test('a freeze that arrives while a withdrawal is being signed stops it', async () => {
+  const { user, send, paid } = await setUp('50');
+  const { state } = await send('10');
+  const node = nodeOf(world.ctx, chain, 'evm');
+  vi.spyOn(node, 'sendFacts').mockImplementationOnce(async (query) => {
+    const body = { frozen: true, note: 'Reported stolen' };
+    await operator.call(setAccountFrozen, { params: { id: user.id }, body });
+    return node.sendFacts(query);
+  });
+  expect(await paid()).toEqual([]);
+  expect(await state()).toMatchObject({ status: 'queued' });
+});
+
+test('a queued withdrawal whose address is listed later is paid only after a review', async () => {
+  const { request, send, paid } = await setUp('50');
+  const { id } = await send('10');
+  const body = Buffer.from(`address\n${request.to}`);
+  await operator.call(uploadScreeningList, { query: { name: 'Update' }, body });
+  expect(await paid()).toEqual([]);
+  expect((await operator.call(desk.listReviews, { query: {} })).items).toContainEqual(
+    expect.objectContaining({ id, reason: 'screening' }),
+  );
+  await decide(operator, id, 'approve');
+  expect(await paid()).toEqual(['10']);
+});
+
+test('settlement locks ledger accounts in id order', async () => {
+  const { send, paid } = await setUp('50');
+  await send('10');
+  await world.runLoop('custody.send.ethereum');
+  const connection = await world.ctx.pool.connect();
+  onTestFinished(() => connection.release(true));
+  const lockReserve = (asset: string) =>
+    connection.query('select from ledger_accounts where id = $1 for update nowait', [
+      reserveAccount(asset).id,
+    ]);
+  const waitersQuery = 'select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))';
+  await connection.query('begin');
+  await lockReserve('eth');
+
+  const payments = paid();
+  await expect.poll(async () => (await connection.query(waitersQuery)).rowCount).toBeGreaterThan(0);
+
+  await expect(lockReserve('usdt')).resolves.toMatchObject({ rowCount: 1 });
+  await connection.query('rollback');
+  expect(await payments).toEqual(['10']);
 });

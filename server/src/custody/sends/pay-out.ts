@@ -8,8 +8,9 @@ import { eachInTurn } from '../each-in-turn';
 import { readHalts } from '../incidents';
 import { noticeRestore } from '../origin';
 import { payerOf } from '../payout-fee';
-import { markSent, refund } from '../payout-steps';
+import { refund } from '../payout-steps';
 import type { Payout } from '../tables';
+import { claimPayout } from './claim-payout';
 import type { Outbox } from './outbox';
 import { ensureGas } from './top-up';
 
@@ -43,10 +44,7 @@ async function pay(outbox: Outbox, network: Network, from: string, payout: Payou
     if (from !== hot && !(await ensureGas(outbox, from, await rail.estimate(order)))) return;
     const attempt = await rail.sign(order);
     const purpose = { kind: 'payout', payoutId: id, sender: from, recipient: to, asset } as const;
-    await outbox.send(purpose, attempt, async (tx) => {
-      const isHalted = await readHalts(tx);
-      return !isHalted(asset) && markSent(tx, id, ['queued'], attempt.hash);
-    });
+    await outbox.send(purpose, attempt, (tx) => claimPayout(tx, payout, attempt.hash));
   } catch (error) {
     if (!(error instanceof SyceeError) || error.status >= 500) throw error;
     const cause = stallOf(error);

@@ -10,7 +10,7 @@ import { type Context, fromNow, type Tx } from '../../runtime/context';
 import { eachInTurn } from '../each-in-turn';
 import { raiseIncident } from '../incidents';
 import { sendLoopName, settleLoopName } from '../loop-names';
-import { markPaid, refund } from '../payout-steps';
+import { holdingMoves, lockPayout, markPaid, refund } from '../payout-steps';
 import { changePockets } from '../pockets';
 import type { Send } from '../tables';
 import type { Treasury } from '../treasury';
@@ -46,6 +46,20 @@ function failureOf({ effect, expiresAt }: Send): RefundReason {
   return expiresAt ? 'expired' : 'displaced';
 }
 
+/**
+ * Settlement posts twice. Locking the accounts of both postings at once keeps the ledger's lock
+ * order, so it cannot deadlock with a batch of conversions or transfers.
+ */
+async function lockAccounts(tx: Tx, { chain, payoutId }: Send, assets: string[]): Promise<void> {
+  const payout = payoutId ? await lockPayout(tx, payoutId) : undefined;
+  const sources = payout ? holdingMoves(payout).map(({ from }) => from) : [];
+  const houseAccounts = [...assets, ...sources.map(({ asset }) => asset)].flatMap((asset) => [
+    reserveAccount(asset),
+    outsideAccount(chain, asset),
+  ]);
+  await openBook(tx, [...sources, ...houseAccounts]);
+}
+
 async function settle(tx: Tx, networks: ChainNetworks, send: Send): Promise<void> {
   const { chain, asset, effect, payoutId } = send;
   const coin = networks.coin.asset.id;
@@ -59,6 +73,7 @@ async function settle(tx: Tx, networks: ChainNetworks, send: Send): Promise<void
   // What a found spend took is its incident's, for an operator to book.
   const isOurs = effect && send.kind !== 'found';
   const costs = isOurs ? outflowsOf(networks, effect) : new Map<string, bigint>();
+  await lockAccounts(tx, send, [coin, ...costs.keys()]);
   // A token can answer false without reverting, so success is that the asset moved.
   const left = costs.get(asset) ?? 0n;
   if (payoutId && effect && left > 0n) {
