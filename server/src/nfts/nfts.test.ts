@@ -301,6 +301,21 @@ describe('custody', () => {
     ]);
   });
 
+  test('a repeated transfer returns the first transaction', async () => {
+    const [sender, recipient] = [await world.signUp(), await world.signUp()];
+    const { asset } = await giveCustodialNft(world, sender);
+    const body = { to: recipient.publicId, asset, amount: '1' };
+    const first = await sender.call(sendTransfer, { body }, { idempotencyKey: 'gift' });
+    expect(await sender.call(sendTransfer, { body }, { idempotencyKey: 'gift' })).toEqual(first);
+  });
+
+  test('a user cannot transfer another user’s NFT', async () => {
+    const [owner, other] = [await world.signUp(), await world.signUp()];
+    const { asset } = await giveCustodialNft(world, owner);
+    const request = other.call(sendTransfer, { body: { to: owner.publicId, asset, amount: '1' } });
+    await expect(request).rejects.toMatchObject({ code: 'insufficient_funds' });
+  });
+
   test('concurrent transfers to two Sycee IDs move the NFT once', async () => {
     const sender = await world.signUp();
     const recipients = [await world.signUp(), await world.signUp()];
