@@ -1,6 +1,10 @@
 import { createChatWorkloads } from './chat';
 import { createConversionWorkload } from './conversions';
 import { createDepositWorkload } from './deposits';
+import { createExchangeWorkload } from './exchange';
+import { createMerchantWorkload } from './merchant';
+import { createOtcWorkload } from './otc';
+import { createSwapWorkload } from './swaps';
 import { createTransferWorkload } from './transfers';
 import { createWithdrawalWorkload } from './withdrawals';
 
@@ -13,5 +17,9 @@ export const createWorkloads = async (context) => ({
   conversions: await createConversionWorkload(context),
   deposits: createDepositWorkload(context),
   withdrawals: createWithdrawalWorkload(context),
+  exchangeOrders: createExchangeWorkload(context),
+  swaps: createSwapWorkload(context),
+  merchantPayments: await createMerchantWorkload(context),
+  otcOrders: await createOtcWorkload(context),
   ...(await createChatWorkloads(context)),
 });
