@@ -37,6 +37,12 @@ test('every type of operation was acknowledged', () => {
   expect(Object.keys(report.outcomeCounts)).toEqual(expect.arrayContaining(Object.keys(workloads)));
 });
 
+test('no fault causes a refusal', () => {
+  const expectedRefusal = /insufficient_funds|order_already_filled|self_trade|quote_expired/;
+  const refusals = Object.keys(report.outcomeCounts).filter((name) => name.includes('refused'));
+  expect(refusals.filter((name) => !expectedRefusal.test(name))).toEqual([]);
+});
+
 test.each(['usdt', 'eth', 'USD'])(
   'each %s balance equals the sum of the acknowledged operations',
   async (asset) => {

@@ -56,8 +56,11 @@ export function evmRail(ctx: Context, networks: ChainNetworks, node: EvmNode): R
     ...funds,
     blindMs: 0,
 
-    estimate: async (route) =>
-      inLedgerUnits(coin, evmFee(senderOf(route.from, await dryRun(route)))),
+    async estimate(route) {
+      // A dry run of the hot wallet's whole balance reverts if a payout is mined at that moment.
+      const amount = route.from === hotAddressOf(ctx, chain) ? 1n : undefined;
+      return inLedgerUnits(coin, evmFee(senderOf(route.from, await dryRun(route, amount))));
+    },
 
     async sign(order) {
       const { network, from, to } = order;
