@@ -137,6 +137,18 @@ async function sweep(outbox: Outbox, pocket: Pocket): Promise<void> {
   }
 }
 
+/** Whether a payout awaits its first signing attempt. Sweeping yields the send loop to it. */
+async function hasNewPayout({ ctx, chain }: Outbox): Promise<boolean> {
+  const payout = await ctx.db
+    .selectFrom('custodyPayouts')
+    .select('id')
+    .where((where) => where.and({ status: 'queued', chain: chain.key }))
+    .where('stall', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+  return payout !== undefined;
+}
+
 /** Nothing is swept while an incident is open, since the hot wallet may be what is leaking. */
 export async function sweepDue(outbox: Outbox): Promise<void> {
   const { ctx, chain, networks } = outbox;
@@ -147,6 +159,7 @@ export async function sweepDue(outbox: Outbox): Promise<void> {
     if (!pocket || (await readBalance(ctx, reserveAccount(chain.coin.asset))) === 0n) return;
     if ((await unminedSends(ctx, chain.key).select('id').execute()).length >= MAX_UNMINED) return;
     await sweep(outbox, pocket);
+    if (await hasNewPayout(outbox)) break;
   }
   wakeLoop(ctx, sendLoopName(chain.key));
 }

@@ -112,6 +112,15 @@ async function deliverEvent(ctx: Context, delivery: Delivery): Promise<void> {
   push(ctx, [delivery.ownerId], webhookAttempted, {});
 }
 
+/** Claims again once half or all of the store's slots are free, so a backlog drains in batches. */
+function releaseSlot(ctx: Context, delivery: Delivery): void {
+  const inFlight = getInFlightDeliveries(ctx);
+  inFlight.delete(delivery);
+  const busyCount = [...inFlight].filter(({ storeId }) => storeId === delivery.storeId).length;
+  if (busyCount === 0 || busyCount === MAX_IN_FLIGHT_PER_STORE / 2)
+    wakeLoop(ctx, deliveryLoop.name);
+}
+
 /** Does not await its requests, so that one slow endpoint delays no other event. */
 export const deliveryLoop: Loop = {
   name: 'merchant.webhooks',
@@ -122,10 +131,7 @@ export const deliveryLoop: Loop = {
       inFlight.add(delivery);
       deliverEvent(ctx, delivery)
         .catch((error) => ctx.log.warn({ err: error, eventId: delivery.id }, 'webhook not logged'))
-        .finally(() => {
-          inFlight.delete(delivery);
-          wakeLoop(ctx, deliveryLoop.name);
-        });
+        .finally(() => releaseSlot(ctx, delivery));
     }
   },
 };
