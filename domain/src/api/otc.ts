@@ -15,6 +15,7 @@ export const MAX_TERMS_LENGTH = 500;
 export const MAX_PAYMENT_DETAILS_LENGTH = 300;
 export const MAX_STATEMENT_LENGTH = 2000;
 export const MAX_APPEAL_IMAGES = 4;
+const ADVERT_PAGE_SIZE = 20;
 
 export const paymentMethodSchema = z.enum([
   'bank_transfer',
@@ -192,6 +193,7 @@ export const listAdverts = endpoint({
     asset: assetId,
     fiat: currencyCode,
     paymentMethod: paymentMethodSchema.optional(),
+    limit: pageQuery.shape.limit.unwrap().default(ADVERT_PAGE_SIZE),
   }),
   reply: pageOf(advertSchema),
 });
