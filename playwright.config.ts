@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './dev/chromium';
+import { getChromiumLaunchOptions } from './dev/chromium';
 
 const at = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
@@ -18,14 +18,6 @@ export default defineConfig({
   use: {
     actionTimeout: 25_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--disable-gpu',
-        '--disable-quic',
-        '--use-fake-device-for-media-stream',
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-      ],
-    },
+    launchOptions: getChromiumLaunchOptions(),
   },
 });
