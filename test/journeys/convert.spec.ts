@@ -65,6 +65,8 @@ test('converts to euros, shares the receipt, and converts the cash back', async 
     .toMatch(/You converted: 500 USDT\nRate: 1 USDT = €0.9200[\s\S]*Reference: SY-/);
 
   await tap(page, 'Done');
+  // 750 USDT plus €457.70 at 0.92.
+  await expect(detail(page, 'Total balance')).toContainText('$1,247.50');
   await tap(page, 'Convert');
   await tap(page, 'Currency: USD');
   await tap(page, /^EUR/);

@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { listTransactions } from '@sycee/domain/api/ledger';
 import { parseEther } from 'ethers';
 import QRCode from 'qrcode';
 import { localEvm } from '../../dev/chains/evm/local-evm-chain';
@@ -93,6 +94,30 @@ test('amounts and payment requests are read as meant, and risky recipients are f
   await tap(page, 'Contacts');
   await expect(button(page, /^Savings/)).toBeVisible();
   await shoot(page, 'contacts');
+});
+
+test('choosing a speed updates the arrival time and the fee', async () => {
+  const { page } = await funded();
+  await review(page, 'ETH Ethereum', A, '0.1');
+  const normalFee = await detail(page, 'Network fee').textContent();
+  await tab(page, 'Slow').click();
+  await expect(detail(page, 'Arrives in')).toContainText('2 min');
+  await tab(page, 'Fast').click();
+  await expect(detail(page, 'Arrives in')).toContainText('12 s');
+  await expect(detail(page, 'Network fee')).not.toHaveText(normalFee);
+});
+
+test('one action addresses a custodial withdrawal to the user’s own wallet', async () => {
+  const { wallet, page } = await funded();
+  await world.credit(wallet.user, 'usdt', '50');
+  await tab(page, 'Custodial').click();
+  await startWith(page, 'Send', 'USDT');
+  await tap(page, 'My self-custody wallet');
+  await field(page, 'Amount').fill('10');
+  await tap(page, 'Review and confirm');
+  await confirmSend(page);
+  const { items } = await wallet.user.call(listTransactions, { query: {} });
+  expect(items).toMatchObject([{ type: 'send', amount: '10', toRef: wallet.keys.evm }]);
 });
 
 test('Max shows a new amount before the PIN when the fee has risen', async () => {
