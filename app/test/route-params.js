@@ -6,6 +6,7 @@ import { listTransactions } from '@sycee/domain/api/ledger';
 import { listOrders as listPaymentOrders } from '@sycee/domain/api/merchant-orders';
 import { getStore } from '@sycee/domain/api/merchant-store';
 import { getOrder as getOtcOrder, listOrders as listOtcOrders } from '@sycee/domain/api/otc';
+import { listSwaps } from '@sycee/domain/api/swaps';
 import { vaultOf } from '@/core/vault/vault';
 
 const NFT_ASSET = `nft:ethereum:0x${'1'.repeat(40)}:7`;
@@ -35,6 +36,7 @@ const paramLoaders = {
   Trade: () => ({ asset: 'eth' }),
   TradeHistory: () => ({ venue: 'cex' }),
   ConversionReceipt: loadFirstId(listConversions),
+  SwapDetail: loadFirstId(listSwaps),
   CashOutDetail: loadFirstId(listCashOuts),
   Conversation: loadFirstId(listConversations),
   ChatDetails: loadFirstId(listConversations),

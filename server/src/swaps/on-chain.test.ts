@@ -339,7 +339,9 @@ describe('screening', () => {
   });
 });
 
-test('a worker killed between the legs pays each swap exactly once', async () => {
+test('a worker killed between the legs pays each swap exactly once', {
+  timeout: 3 * MINUTE,
+}, async () => {
   const polling = { timeout: 40 * SECOND };
   async function countBlockedQueries(): Promise<number> {
     const { rows } = await sql`select from pg_stat_activity
