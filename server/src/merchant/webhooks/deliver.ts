@@ -16,6 +16,8 @@ const LEASE_MS = 30 * SECOND;
 const MAX_RESPONSE_BYTES = 1024;
 const MAX_IN_FLIGHT = 512;
 const MAX_IN_FLIGHT_PER_STORE = 16;
+/** Paces a backlog, which would otherwise flood the shop and saturate this process's event loop. */
+const SLOT_COOLDOWN_MS = 250;
 const MAX_LOGGED_ATTEMPTS = 20;
 /** Indexed by the number of failed attempts, less one. */
 const RETRY_DELAYS_MS = [
@@ -131,7 +133,7 @@ export const deliveryLoop: Loop = {
       inFlight.add(delivery);
       deliverEvent(ctx, delivery)
         .catch((error) => ctx.log.warn({ err: error, eventId: delivery.id }, 'webhook not logged'))
-        .finally(() => releaseSlot(ctx, delivery));
+        .finally(() => setTimeout(() => releaseSlot(ctx, delivery), SLOT_COOLDOWN_MS).unref());
     }
   },
 };
