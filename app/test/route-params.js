@@ -2,6 +2,7 @@ import { getMe } from '@sycee/domain/api/auth';
 import { listCashOuts } from '@sycee/domain/api/cashout';
 import { listConversations } from '@sycee/domain/api/chat';
 import { listConversions } from '@sycee/domain/api/convert';
+import { listDexOrders } from '@sycee/domain/api/dex';
 import { listTransactions } from '@sycee/domain/api/ledger';
 import { listOrders as listPaymentOrders } from '@sycee/domain/api/merchant-orders';
 import { getStore } from '@sycee/domain/api/merchant-store';
@@ -35,6 +36,7 @@ const paramLoaders = {
   Coin: () => ({ id: 'btc' }),
   Trade: () => ({ asset: 'eth' }),
   TradeHistory: () => ({ venue: 'cex' }),
+  DexOrder: loadFirstId(listDexOrders),
   ConversionReceipt: loadFirstId(listConversions),
   SwapDetail: loadFirstId(listSwaps),
   CashOutDetail: loadFirstId(listCashOuts),

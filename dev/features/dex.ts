@@ -35,9 +35,9 @@ export const dexDev: DevFeature = {
   async seed(world, logins) {
     const assets = Object.keys(sampleCoins);
     await Promise.all(listDexChains(world).map(({ chain }) => deployDex(world, chain.key, assets)));
-    const trader = await connectTrader(world, 'ethereum', logins.trader);
-    await world.chain('ethereum').pay(trader.address, 'eth', '0.26');
-    await trader.sendTrade(await trader.prepareTrade('eth', 'usdt', '0.25'), 'sell');
+    const holder = await connectTrader(world, 'ethereum', logins.holder);
+    await world.chain('ethereum').pay(holder.address, 'eth', '0.26');
+    await holder.sendTrade(await holder.prepareTrade('eth', 'usdt', '0.25'), 'sell');
   },
   // Runs in the background, so that the first start does not wait for the Solidity compiler.
   animate(world, logins) {

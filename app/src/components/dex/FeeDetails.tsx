@@ -22,7 +22,7 @@ export function FeeDetail({
   const formatWorth = useWorth();
   const amount = formatUnits(fee, coin);
   const worth = formatWorth(coin.asset, toDecimal(fee, coin.decimals));
-  return <Detail label={label} value={worth ? `${amount} · ${worth}` : amount} />;
+  return <Detail label={label} value={worth ? `${amount} (${worth})` : amount} />;
 }
 
 export function NetworkFeeDetail({ cost }: { cost: PricedSteps }) {
