@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import type { Env } from '../../server/src/runtime/settings';
+import { bundleEntry } from './bundle-entry';
 
 export interface ServerProcess {
   url: string;
@@ -13,7 +14,7 @@ export async function spawnServer(
   env: Env,
   module = new URL('child-server.ts', import.meta.url),
 ): Promise<ServerProcess> {
-  const child = fork(module, { env: { ...process.env, ...env }, execArgv: ['--import', 'tsx'] });
+  const child = fork(await bundleEntry(module), { env: { ...process.env, ...env }, execArgv: [] });
   const exited = once(child, 'exit');
   const [url] = await Promise.race([once(child, 'message'), exited]);
   if (typeof url !== 'string') throw new Error('The server process ended before it listened');

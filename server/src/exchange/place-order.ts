@@ -11,7 +11,7 @@ import {
   requireMinTotal,
 } from '@sycee/domain/exchange/pair';
 import { least } from '@sycee/domain/money/units';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { requireActiveAsset } from '../assets/listed-assets';
 import { newId } from '../db/ids';
 import { type Claim, onceBatched } from '../http/idempotency';

@@ -1,6 +1,6 @@
 import { RATE_ONE } from '@sycee/domain/convert/rates';
 import { MINUTE, SECOND } from '@sycee/domain/time';
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import { nodesOf } from '../chains/chain-nodes';
 import type { EvmNode } from '../chains/evm/evm-node';
 import type { Context } from '../runtime/context';

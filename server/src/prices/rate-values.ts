@@ -2,7 +2,8 @@ import { rateError } from '@sycee/domain/api/rates';
 import { amountError, parseAmount } from '@sycee/domain/money/parse-amount';
 import { RATE_DECIMALS, rescale } from '@sycee/domain/money/units';
 import { toHalfWidth } from '@sycee/domain/text';
-import { isValid, parse } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 
 // Room for all that a spreadsheet writes of a computed cell.
 const READ_DECIMALS = 40;

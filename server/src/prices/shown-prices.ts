@@ -1,7 +1,7 @@
 import { type Quote, STALE_AFTER_MS } from '@sycee/domain/api/prices';
 import { RATE_DECIMALS, toDecimal } from '@sycee/domain/money/units';
 import { DAY, HOUR } from '@sycee/domain/time';
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import { sql } from 'kysely';
 import { type Context, fromNow } from '../runtime/context';
 import { sharedCache } from '../runtime/shared-cache';
