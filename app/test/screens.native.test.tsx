@@ -11,9 +11,9 @@ import { OnboardingScreen } from '@/screens/Onboarding/OnboardingScreen';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { UnlockScreen } from '@/screens/Unlock/UnlockScreen';
 import { createMemoryDevice } from '../../dev/device/memory-device';
+import { getRouteLogin, loadRouteParams } from '../../dev/route-params';
 import { logIn } from '../../dev/web/log-in';
 import { mount, nativeFaults } from './native-render';
-import { getRouteLogin, loadRouteParams } from './route-params';
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -89,7 +89,8 @@ test('signed out it asks for an email address, and locked for the PIN', async ()
 
 test.each(routes)('%s mounts and loads', async (name, Screen) => {
   const { go, services } = await openSignedIn(getRouteLogin(name));
-  const params = await loadRouteParams(name, services);
+  const accountId = vaultOf(services).state.getState().wallets[0].accounts[0].id;
+  const params = await loadRouteParams(name, { ...services, accountId });
   await act(async () => go(name, params));
   await waitForComponent(Screen);
   await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));

@@ -1,10 +1,12 @@
 import '../../app/global.css';
 import './app.css';
+import { useEffect } from 'react';
 import { createRoot } from 'react-dom/client';
 import { BackHandler } from 'react-native';
 import { AppOn } from '@/App';
 import { createServices } from '@/core/services';
 import { appFeatures } from '@/features/all';
+import { useNavigator } from '@/navigation/use-navigator';
 import { fonts } from '@/theme/typography';
 import { createBrowserDevice } from './device/browser-device';
 import { logIn } from './log-in';
@@ -15,12 +17,20 @@ BackHandler.addEventListener = () => ({ remove() {} });
 for (const weight of ['regular', 'medium', 'semibold'] as const)
   fonts[weight] += ', system-ui, sans-serif';
 
+/** Exposes the signed-in app's navigator to the console and to the screen benchmark. */
+function NavigatorExport() {
+  const syceeNavigator = useNavigator();
+  useEffect(() => {
+    Object.assign(window, { syceeNavigator });
+  }, [syceeNavigator]);
+  return null;
+}
+
 const profile = new URLSearchParams(location.search).get('profile') ?? 'first';
-const services = createServices(
-  createBrowserDevice(profile),
-  `${location.origin}/api`,
-  appFeatures,
-);
+const services = createServices(createBrowserDevice(profile), `${location.origin}/api`, [
+  ...appFeatures,
+  { Background: NavigatorExport },
+]);
 await services.loaded;
 
 const login = new URLSearchParams(location.hash.slice(1));

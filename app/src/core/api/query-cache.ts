@@ -1,5 +1,5 @@
 import { SyceeError } from '@sycee/domain/errors';
-import { QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, QueryClient } from '@tanstack/react-query';
 import {
   type Persister,
   persistQueryClientRestore,
@@ -13,6 +13,19 @@ const FORMAT_VERSION = '1';
 const SAVE_EVERY_MS = 1000;
 
 const isRefusal = (error: Error) => error instanceof SyceeError && error.status !== 500;
+
+const hasSeveralPages = (data: unknown): data is InfiniteData<unknown> =>
+  typeof data === 'object' &&
+  data !== null &&
+  'pageParams' in data &&
+  Array.isArray(data.pageParams) &&
+  data.pageParams.length > 1;
+
+/** A stale infinite query refetches its pages in sequence, and shows nothing new until the last. */
+const keepFirstPage = (data: unknown) =>
+  hasSeveralPages(data)
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
 
 /** Server data. Queries marked `keep` outlive a restart, so that screens can draw offline. */
 export function createQueryCache({ storage }: Device) {
@@ -34,6 +47,11 @@ export function createQueryCache({ storage }: Device) {
   };
   const options = { queryClient, persister, buster: FORMAT_VERSION };
 
+  queryClient.getQueryCache().subscribe(({ query }) => {
+    const { data } = query.state;
+    if (hasSeveralPages(data) && !query.isActive()) query.setState({ data: keepFirstPage(data) });
+  });
+
   const changes = new Subject<void>();
   queryClient.getQueryCache().subscribe((event) => {
     const changed =
@@ -45,6 +63,7 @@ export function createQueryCache({ storage }: Device) {
       ...options,
       dehydrateOptions: {
         shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.keep) && state.data !== undefined,
+        serializeData: keepFirstPage,
       },
     }),
   );

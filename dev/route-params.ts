@@ -3,12 +3,25 @@ import { listCashOuts } from '@sycee/domain/api/cashout';
 import { listConversations } from '@sycee/domain/api/chat';
 import { listConversions } from '@sycee/domain/api/convert';
 import { listDexOrders } from '@sycee/domain/api/dex';
+import type { Endpoint } from '@sycee/domain/api/endpoint';
 import { listTransactions } from '@sycee/domain/api/ledger';
 import { listOrders as listPaymentOrders } from '@sycee/domain/api/merchant-orders';
 import { getStore } from '@sycee/domain/api/merchant-store';
 import { getOrder as getOtcOrder, listOrders as listOtcOrders } from '@sycee/domain/api/otc';
 import { listSwaps } from '@sycee/domain/api/swaps';
-import { vaultOf } from '@/core/vault/vault';
+import type { z } from 'zod';
+import type { LoginName } from './logins';
+import type { Call } from './world/api-client';
+
+/** The signed-in login for which the sample params are loaded. */
+interface SampleSession {
+  api: { call: Call };
+  serverUrl: string;
+  /** The id of the login's self-custody account. */
+  accountId: string;
+}
+
+type IdListEndpoint = Endpoint & { reply: z.ZodType<{ items: { id: string }[] }> };
 
 const NFT_ASSET = `nft:ethereum:0x${'1'.repeat(40)}:7`;
 
@@ -16,18 +29,16 @@ const NFT_ASSET = `nft:ethereum:0x${'1'.repeat(40)}:7`;
 const unknownIdParams = { id: '00000000-0000-4000-8000-000000000000' };
 
 const loadFirstId =
-  (listEndpoint, extraParams) =>
-  async ({ api }) => {
+  (listEndpoint: IdListEndpoint, extraParams?: object) =>
+  async ({ api }: SampleSession) => {
     const [firstItem = unknownIdParams] = (await api.call(listEndpoint)).items;
     return { id: firstItem.id, ...extraParams };
   };
 
-const paramLoaders = {
+const paramLoaders: Record<string, (session: SampleSession) => unknown> = {
   Token: () => ({ side: 'custodial', tokenId: 'usdt' }),
   Transaction: loadFirstId(listTransactions),
-  RemoveAccount: (services) => ({
-    accountId: vaultOf(services).state.getState().wallets[0].accounts[0].id,
-  }),
+  RemoveAccount: ({ accountId }) => ({ accountId }),
   Explorer: ({ serverUrl }) => ({ url: serverUrl }),
   NftsHidden: () => ({ side: 'self' }),
   NftDetail: () => ({ asset: NFT_ASSET }),
@@ -44,9 +55,9 @@ const paramLoaders = {
   ChatDetails: loadFirstId(listConversations),
   ChatPayment: loadFirstId(listConversations, { kind: 'redpacket' }),
   OtcOrder: loadFirstId(listOtcOrders),
-  async OtcAppeal({ api }) {
-    const params = await loadFirstId(listOtcOrders)({ api });
-    const { id, conversationId } = await api.call(getOtcOrder, { params });
+  async OtcAppeal(session) {
+    const params = await loadFirstId(listOtcOrders)(session);
+    const { id, conversationId } = await session.api.call(getOtcOrder, { params });
     return { id, conversationId };
   },
   OtcAdvertForm: () => undefined,
@@ -57,17 +68,20 @@ const paramLoaders = {
   ConsoleAccount: async ({ api }) => ({ id: (await api.call(getMe)).id }),
   ConsoleRate: () => ({ id: 'btc' }),
   MerchantOrder: async ({ api }) => ({
-    id: (await api.call(listPaymentOrders, { query: { filter: 'refundDue' } })).items[0].id,
+    id: (await api.call(listPaymentOrders, { query: { filter: 'refundDue' } })).items[0]?.id,
   }),
-  MerchantPayOrder: async ({ api }) => ({ id: (await api.call(listPaymentOrders)).items[0].id }),
-  MerchantPayStore: async ({ api }) => ({ id: (await api.call(getStore)).store.id }),
+  MerchantPayOrder: async ({ api }) => ({ id: (await api.call(listPaymentOrders)).items[0]?.id }),
+  MerchantPayStore: async ({ api }) => ({ id: (await api.call(getStore)).store?.id }),
   RecordCash: () => ({ fiat: 'USD' }),
 };
 
-export const loadRouteParams = (route, services) =>
-  route in paramLoaders ? paramLoaders[route](services) : unknownIdParams;
+/** Returns params with which the app's `route` opens on the seeded sample world. */
+export async function loadRouteParams(route: string, session: SampleSession): Promise<unknown> {
+  const loadParams = paramLoaders[route];
+  return loadParams ? loadParams(session) : unknownIdParams;
+}
 
-export function getRouteLogin(route) {
+export function getRouteLogin(route: string): LoginName {
   if (/^(Console|Audit|RecordCash|Screening|Batch)|(Queue|Terms)$/.test(route)) return 'operator';
   if (route.startsWith('Otc')) return 'trader';
   return route.startsWith('Merchant') ? 'merchant' : 'holder';
