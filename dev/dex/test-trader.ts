@@ -85,7 +85,7 @@ export async function connectTrader(world: TraderWorld, chainKey: string, user: 
       await wallet.broadcast({ chain: chainKey, signed });
       lastHash = hash;
     }
-    if (lastHash) await local.provider.waitForTransaction(lastHash);
+    if (lastHash) await local.waitForReceipt(lastHash);
     return lastHash;
   }
 

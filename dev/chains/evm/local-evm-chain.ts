@@ -85,6 +85,10 @@ export async function startEvmChain(
     (await send(transferCall(contract, to, units))).hash;
 
   return {
+    /** ethers' `waitForTransaction` can miss the transaction's block and wait for the next one. */
+    async waitForReceipt(hash: string): Promise<void> {
+      while (!(await provider.getTransactionReceipt(hash))) await sleep(3);
+    },
     chain,
     url,
     env: { [nodeSetting(chain)]: url },

@@ -121,7 +121,7 @@ describe('market trades', () => {
     const usdt = String(trader.getToken('usdt').contract);
     const approval = approveCall(usdt, getRouterAddress(), 10_000_000n);
     const { txHash } = await trader.wallet.sendCall('ethereum', approval);
-    await getLocalChain().provider.waitForTransaction(txHash);
+    await getLocalChain().waitForReceipt(txHash);
     await world.runLoop(scanLoopName('ethereum'));
     const trade = await trader.prepareTrade('usdt', 'usdc', '15');
     expect(trade.steps.map(({ kind }) => kind)).toEqual(['resetAllowance', 'approve', 'swap']);
@@ -323,7 +323,7 @@ describe('an order with a lifetime of one hour', () => {
 
   test('is unfunded after the maker spends its funds', async () => {
     const { txHash } = await trader.wallet.send('ethereum', 'usdt', observer.address, '1');
-    await getLocalChain().provider.waitForTransaction(txHash);
+    await getLocalChain().waitForReceipt(txHash);
     world.clock.advance(58 * MINUTE);
     expect(await trader.syncOrder(order)).toMatchObject({ status: 'open', unfunded: true });
   });
