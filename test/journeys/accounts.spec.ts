@@ -12,7 +12,7 @@ import { shoot } from '../support/shoot';
 const world = browserWorld({ chains: ['ethereum', 'bitcoin'] });
 const M = `${'abandon '.repeat(11)}about`;
 
-const openAccounts = (page) => tap(page, /^Accounts: /);
+const openAccounts = (page) => tap(page, /^(ID \d|0x)/);
 
 async function addAccount(page, way) {
   await openAccounts(page);

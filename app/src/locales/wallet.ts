@@ -2,7 +2,7 @@ import { defineWords } from './words';
 
 export const walletWords = defineWords('wallet', {
   myAccount: ['My account', '我的账户'],
-  accounts: ['Accounts', '账户'],
+  opensAccounts: ['Opens your accounts', '打开账户列表'],
   idIs: ['ID {{id}}', 'ID {{id}}'],
   total: ['Total balance', '总资产'],
   today: ['{{change}} today', '今日 {{change}}'],

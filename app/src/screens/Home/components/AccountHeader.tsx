@@ -31,7 +31,7 @@ export function AccountButton({ side }: { side: Side }) {
       : t('idIs', { id: groupPublicId(me?.publicId ?? '') });
   return (
     <Tap
-      aria-label={`${t('accounts')}: ${handle} ${name}`}
+      accessibilityHint={t('opensAccounts')}
       className="max-w-full flex-row items-center gap-3 self-start"
       onPress={() => go('Accounts')}
     >
