@@ -10,6 +10,9 @@ import type { Context, ServerParts } from './runtime/context';
 import { serverSettings } from './runtime/server-settings';
 
 /** Checks the settings and migrates the database. Serves nothing, so commands use it too. */
+/** Node's default of 511 drops the rest of a connection burst, and TCP retries only after seconds. */
+const LISTEN_BACKLOG = 4096;
+
 export async function openContext(parts: ServerParts) {
   for (const read of features.flatMap((feature) => feature.settings ?? [])) read(parts.env);
   await migrate(parts.pool, features);
@@ -45,7 +48,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   const { HOST, PORT, ROLE } = serverSettings(parts.env);
   const { ctx, close } = await openContext(parts);
   const http = await createHttpServer(ctx);
-  const url = await http.listen({ host: HOST, port: PORT });
+  const url = await http.listen({ host: HOST, port: PORT, backlog: LISTEN_BACKLOG });
   const workers = ROLE === 'api' ? [] : [await startJobRunner(ctx), startLoops(ctx)];
   return {
     ctx,

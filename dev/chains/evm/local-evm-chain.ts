@@ -23,6 +23,8 @@ import { furnish, isFurnished } from './genesis';
 export interface LocalEvmChain extends LocalChain {
   chain: EvmChain;
   provider: JsonRpcProvider;
+  /** ethers' `waitForTransaction` can miss the transaction's block and wait for the next one. */
+  waitForReceipt(hash: string): Promise<void>;
   faucet: JsonRpcSigner;
   /** From the faucet. Unless automine is off, it resolves once mined and throws on a revert. */
   send(call: Partial<EvmCall>): Promise<{ hash: string; contractAddress?: string }>;
@@ -85,8 +87,7 @@ export async function startEvmChain(
     (await send(transferCall(contract, to, units))).hash;
 
   return {
-    /** ethers' `waitForTransaction` can miss the transaction's block and wait for the next one. */
-    async waitForReceipt(hash: string): Promise<void> {
+    async waitForReceipt(hash) {
       while (!(await provider.getTransactionReceipt(hash))) await sleep(3);
     },
     chain,
