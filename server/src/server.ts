@@ -9,10 +9,10 @@ import { openBus } from './realtime/bus';
 import type { Context, ServerParts } from './runtime/context';
 import { serverSettings } from './runtime/server-settings';
 
-/** Checks the settings and migrates the database. Serves nothing, so commands use it too. */
 /** Node's default of 511 drops the rest of a connection burst, and TCP retries only after seconds. */
 const LISTEN_BACKLOG = 4096;
 
+/** Checks the settings and migrates the database. Serves nothing, so commands use it too. */
 export async function openContext(parts: ServerParts) {
   for (const read of features.flatMap((feature) => feature.settings ?? [])) read(parts.env);
   await migrate(parts.pool, features);
