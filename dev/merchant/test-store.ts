@@ -71,7 +71,7 @@ export const payFromBalance = (
 
 /** A new user with a ledger balance that no chain backs. */
 export async function createPayer(world: World, amount: string, asset = 'usdt') {
-  const payer = await world.signUp({ displayName: 'Mei Lin' });
+  const payer = await world.signUp({ displayName: 'Tea House' });
   await world.credit(payer, asset, amount);
   return payer;
 }

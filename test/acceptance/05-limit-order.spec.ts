@@ -34,7 +34,7 @@ test('a DEX limit buy appears in open orders, and cancelling it sets "cancelled"
   await shoot(page, 'dex-cancel');
   await tap(sheet(page), 'Cancel order');
   await enterPin(page);
-  await expect(text(page, 'No open DEX orders')).toBeVisible();
+  await expect(text(page, 'No open orders')).toBeVisible();
   await tap(page, 'Order history');
   await expect(detail(page, 'Buy ETH')).toContainText('Cancelled');
   const { items } = await user.call(listDexOrders, { query: {} });

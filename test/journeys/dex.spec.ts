@@ -26,7 +26,7 @@ async function openTradeScreen(balances: Record<string, string>) {
 }
 
 async function confirmMarketTrade(page: Page) {
-  await tap(sheet(page), 'Confirm');
+  await tap(sheet(page), 'Place order');
   await enterPin(page);
 }
 
@@ -70,7 +70,7 @@ test('a limit sell fills when the pools move past its price', async () => {
   expect(await trader.getBalance('usdt')).toBe('0');
 
   await dex.setPrice('eth', 3250);
-  await expect(text(page, 'No open DEX orders')).toBeVisible();
+  await expect(text(page, 'No open orders')).toBeVisible();
   await tap(page, 'Order history');
   await expect(detail(page, 'Sell ETH')).toContainText('Filled');
   await shoot(page, 'dex-history');
@@ -78,6 +78,17 @@ test('a limit sell fills when the pools move past its price', async () => {
   await expect(detail(page, 'You got')).toContainText(/3,24\d\.\d+ USDT/);
   expect(Number(await trader.getBalance('usdt'))).toBeGreaterThan(3240);
   await shoot(page, 'dex-limit-receipt');
+});
+
+test('a trade’s row in Activity opens its order', async () => {
+  const trader = await createTrader(world, 'ethereum', { eth: '2' });
+  await trader.sendTrade(await trader.prepareTrade('eth', 'usdt', '1'), 'sell');
+  const page = await world.open(trader.user);
+  await tab(page, 'Self-custody').click();
+  await tab(page, 'Activity').click();
+  await tap(page, /^Trade.*−1 ETH/);
+  await expect(text(page, 'Market order · DEX')).toBeVisible();
+  await expect(text(page, 'Sell 1 ETH')).toBeVisible();
 });
 
 test('a limit more than 50% from the pools’ price needs confirmation', async () => {

@@ -51,11 +51,11 @@ test('a limit buy fills in part, follows the book live, and its remainder is can
 
   await maker.placeMarket('sell', '0.25');
   await expect(getRows(page, 'Buy orders').first()).toHaveText(/3,121.00\s*0.3500/);
-  await expect(getRows(page, 'Open orders')).toContainText('0.65 of 1 ETH');
+  await expect(getRows(page, 'Open orders')).toContainText('0.65 filled');
   await getRows(page, 'Open orders').scrollIntoViewIfNeeded();
   await shoot(page, 'trade-open-order');
   await tap(page, 'Cancel');
-  await expect(text(page, 'Available: 2,968.072 USDT')).toBeVisible();
+  await expect(text(page, 'Available 2,968.072 USDT')).toBeVisible();
   await tab(page, 'Trades').click();
   await expect(getRows(page, 'Trades').first()).toContainText('0.2500');
   await shoot(page, 'trade-recent-trades');

@@ -134,6 +134,7 @@ test('store settings change the accepted coins and replace the API key', async (
   await shoot(page, 'merchant-settings');
   await tap(page, /^Store details/);
   await page.getByRole('switch', { name: 'BTC' }).click();
+  await shoot(page, 'merchant-store-details');
   await tap(page, 'Save');
   await tap(page, /^Replace API key/);
   await tap(sheet(page), 'Replace API key');

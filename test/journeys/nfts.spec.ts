@@ -121,7 +121,7 @@ test('an NFT is moved to custody and withdrawn', async () => {
 });
 
 test('an NFT deposited to the Receive address is sent to a Sycee ID for free', async () => {
-  const recipient = await world.signUp({ displayName: 'Mei' });
+  const recipient = await world.signUp({ displayName: 'Lantern Books' });
   const { collection, page } = await openWalletWithNft();
   await tab(page, 'Custodial').click();
   await tap(page, 'Receive');
@@ -135,7 +135,7 @@ test('an NFT deposited to the Receive address is sent to a Sycee ID for free', a
   await tap(page, 'Send');
   await field(page, 'To').fill(recipient.publicId);
   await tap(page, 'Review and confirm');
-  await expect(detail(page, 'To')).toContainText('Mei');
+  await expect(detail(page, 'To')).toContainText('Lantern Books');
   await expect(detail(page, 'Fee')).toContainText('Free');
   await confirmSend(page);
   const { items } = await recipient.call(listCustodialNfts, { query: {} });

@@ -75,7 +75,7 @@ test('a sell on the DEX withdraws custodial funds and then swaps them', async ()
   await confirmTransfer(page);
 
   await mineUntil(world, () => sheet(page).isVisible());
-  await tap(sheet(page), 'Confirm');
+  await tap(sheet(page), 'Place order');
   await enterPin(page);
   await expect(text(page, /^Filled$/)).toBeVisible();
 });

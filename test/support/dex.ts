@@ -14,10 +14,11 @@ export async function enterLimitOrder(page: Page, amount: string, price: string)
   await field(page, 'Amount (ETH)').fill(amount);
 }
 
-/** Confirms the open review sheet, and returns the row of the new order. */
+/** Confirms the open review sheet, closes the receipt, and returns the row of the new order. */
 export async function confirmLimitOrder(page: Page, title: string) {
   await tap(page, 'Place order');
   await enterPin(page);
+  await tap(page, 'Done');
   const row = detail(page, title);
   await expect(row).toContainText('Open');
   return row;

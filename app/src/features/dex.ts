@@ -1,4 +1,5 @@
 import {
+  DEX_REFERENCE_PREFIX,
   dexOrderUpdated,
   getDexOrder,
   getOrderFacts,
@@ -21,4 +22,8 @@ export const dexFeature: AppFeature = {
     { on: dexOrderUpdated, endpoints: [listDexOrders, getDexOrder, getOrderFacts] },
     { on: walletUpdated, endpoints: [quoteDex, getOrderFacts] },
   ],
+  openTransaction: ({ reference }) =>
+    reference?.startsWith(DEX_REFERENCE_PREFIX)
+      ? ['DexOrder', { id: reference.slice(DEX_REFERENCE_PREFIX.length) }]
+      : undefined,
 };

@@ -1,3 +1,4 @@
+import { DEX_REFERENCE_PREFIX } from '@sycee/domain/api/dex';
 import { getSwap, listSwaps, swapUpdated } from '@sycee/domain/api/swaps';
 import { listWalletTransactions, walletUpdated } from '@sycee/domain/api/wallets';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -24,5 +25,7 @@ export const swapFeature: AppFeature = {
     { on: walletUpdated, endpoints: [getSwap] },
   ],
   openTransaction: ({ type, reference }) =>
-    type === 'swap' && reference ? ['SwapDetail', { id: reference }] : undefined,
+    type === 'swap' && reference && !reference.startsWith(DEX_REFERENCE_PREFIX)
+      ? ['SwapDetail', { id: reference }]
+      : undefined,
 };

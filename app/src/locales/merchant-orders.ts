@@ -68,7 +68,7 @@ export const orderWords = defineWords('merchantOrders', {
   refundAmount: ['Refund {{amount}}', '退款 {{amount}}'],
   refundSummary: ['Refund {{amount}} to {{recipient}}', '向 {{recipient}} 退款 {{amount}}'],
   to: ['To', '收款方'],
-  chain: ['Chain', '网络'],
+  chain: ['Chain', '链'],
   networkFee: ['Network fee, paid by you', '网络费（由你承担）'],
 
   payStore: ['Pay a store', '向商户付款'],

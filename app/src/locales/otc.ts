@@ -37,9 +37,9 @@ export const otcWords = defineWords('otc', {
   limits: ['Limits {{range}}', '限额 {{range}}'],
   available: ['Available {{amount}}', '可用 {{amount}}'],
   amountIn: ['In {{unit}}', '按 {{unit}}'],
-  youPay: ['You pay', '你支付'],
-  youSell: ['You sell', '你出售'],
-  youReceive: ['You receive', '你收到'],
+  youPay: ['You pay', '支付'],
+  youSell: ['You sell', '出售'],
+  youReceive: ['You get', '获得'],
   yourPaymentDetails: ['Your payment details', '你的收款信息'],
   paymentDetailsHint: [
     'Account number, name and anything else the buyer needs. Only your buyer sees it.',
@@ -63,7 +63,7 @@ export const otcWords = defineWords('otc', {
     'This is {{percent}}% below the market price of {{price}}.',
     '该价格比市场价 {{price}} 低 {{percent}}%。',
   ],
-  network: ['Network', '网络'],
+  chain: ['Chain', '链'],
   contract: ['Contract', '合约'],
   tokenId: ['Token ID', '代币 ID'],
   checkContract: [

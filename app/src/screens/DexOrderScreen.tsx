@@ -1,43 +1,50 @@
 import type { DexOrder } from '@sycee/domain/api/dex';
+import Globe from 'lucide-react-native/icons/globe';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card, Detail, Section } from '@/components/Card';
 import { CoinLogo } from '@/components/CoinLogo';
 import { CopyCard } from '@/components/CopyCard';
 import { CancelOrderSheet } from '@/components/dex/CancelOrderSheet';
 import { useOrderText } from '@/components/dex/use-order-text';
+import { Freshness } from '@/components/Freshness';
 import { Hero } from '@/components/Hero';
 import { ListRow } from '@/components/ListRow';
 import { Badge, Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Loaded } from '@/components/states';
+import { PairLogos } from '@/components/swap/PairLogos';
 import { getDisplayStatus } from '@/core/dex/format';
 import { useDexOrder } from '@/core/dex/use-dex-orders';
 import { shortAddress } from '@/core/format/addresses';
 import { formatAmount } from '@/core/format/numbers';
-import { useChainName } from '@/core/wallet/use-chains';
+import { useChainName, useChains } from '@/core/wallet/use-chains';
 import { dexWords } from '@/locales/dex';
+import { tradeWords } from '@/locales/trade';
 import { useDates, useWords } from '@/locales/use-words';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigator } from '@/navigation/use-navigator';
 
 function OrderDetails({ order }: { order: DexOrder }) {
   const t = useWords(dexWords);
+  const tTrade = useWords(tradeWords);
   const dates = useDates();
   const getChainName = useChainName();
   const text = useOrderText(order);
   const { go } = useNavigator();
   const { from, to, kind, received, txHash, transactionId, accountId } = order;
   const status = getDisplayStatus(order);
+  const explorer = useChains()?.find(({ key }) => key === order.chain)?.explorer;
   const isFilled = status === 'filled';
   const formatOutput = (amount: string) => `${formatAmount(amount)} ${to.symbol}`;
   return (
     <>
       <Hero
-        picture={<CoinLogo {...text.logo} size={56} />}
-        figure={text.amount}
-        caption={text.title}
+        picture={order.side ? <CoinLogo {...text.logo} size={56} /> : <PairLogos terms={order} />}
+        figure={text.headline}
+        caption={`${order.side ? tTrade(`${kind}Order`) : text.title} · ${tTrade('dex')}`}
       >
         <Badge {...text.badge} />
       </Hero>
@@ -46,7 +53,7 @@ function OrderDetails({ order }: { order: DexOrder }) {
       )}
       <Card>
         <Detail
-          label={t(isFilled ? 'youPaid' : 'amount')}
+          label={t(isFilled ? 'youPaid' : 'youOffered')}
           value={`${formatAmount(order.pay)} ${from.symbol}`}
         />
         {received !== null && <Detail label={t('youGot')} value={formatOutput(received)} />}
@@ -55,7 +62,6 @@ function OrderDetails({ order }: { order: DexOrder }) {
           label={t(kind === 'limit' && !isFilled ? 'limitPrice' : 'price')}
           value={text.price}
         />
-        {order.side && <Detail label={t('type')} value={t(`kind_${kind}`)} />}
         <Detail label={t('chain')} value={getChainName(order.chain)} />
         <Detail label={t('placed')} value={dates.dateTime(order.createdAt)} />
         {order.status === 'open' && (
@@ -72,6 +78,15 @@ function OrderDetails({ order }: { order: DexOrder }) {
           />
         </Section>
       ) : null}
+      {!transactionId && txHash && explorer ? (
+        <Section>
+          <ListRow
+            icon={Globe}
+            title={t('viewInExplorer')}
+            onPress={() => go('Explorer', { url: explorer.transaction + txHash })}
+          />
+        </Section>
+      ) : null}
     </>
   );
 }
@@ -83,19 +98,22 @@ export function DexOrderScreen({ params }: ScreenProps<'DexOrder'>) {
   const [orderToCancel, setOrderToCancel] = useState<DexOrder>();
   const order = orderQuery.data;
   const footer = (
-    <>
+    <View className="flex-row gap-3">
       {order?.kind === 'limit' && order.status === 'open' && (
         <Button
+          needsConnection
           kind="danger"
+          className="flex-1"
           label={t(order.cancelling ? 'cancelAgain' : 'cancelOrder')}
           onPress={() => setOrderToCancel(order)}
         />
       )}
-      <Button label={t('done')} onPress={back} />
-    </>
+      <Button label={t('done')} className="flex-1" onPress={back} />
+    </View>
   );
   return (
-    <Screen title={t(order?.side === null ? 'swap' : 'dexOrder')} footer={footer}>
+    <Screen title={t(order?.side === null ? 'swap' : 'order')} footer={footer}>
+      <Freshness />
       <Loaded from={orderQuery}>{(data) => <OrderDetails order={data} />}</Loaded>
       {orderToCancel && (
         <CancelOrderSheet order={orderToCancel} onClose={() => setOrderToCancel(undefined)} />

@@ -81,6 +81,9 @@ const dexOrderSchema = z.object({
 });
 export type DexOrder = z.infer<typeof dexOrderSchema>;
 
+/** Precedes the order id in the `reference` of a transaction that belongs to a DEX order. */
+export const DEX_REFERENCE_PREFIX = 'dex:';
+
 export const registerDexTrade = endpoint({
   method: 'POST',
   path: '/dex/trades',

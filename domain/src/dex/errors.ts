@@ -18,7 +18,7 @@ export const dexError = defineErrors({
   dex_fee_changed: {
     status: 409,
     en: 'The network fee went up, so nothing was sent.',
-    zh: '网络手续费已上涨，未发送任何交易。',
+    zh: '网络费已上涨，未发送任何交易。',
   },
   dex_price_changed: {
     status: 409,

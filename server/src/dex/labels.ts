@@ -1,3 +1,4 @@
+import { DEX_REFERENCE_PREFIX } from '@sycee/domain/api/dex';
 import type { WalletTransaction } from '@sycee/domain/api/wallets';
 import { toDecimal } from '@sycee/domain/money/units';
 import { isAny } from '../db/is-any';
@@ -13,7 +14,7 @@ export async function labelOrderTransfers(
   const hashes = transactions.map(({ txHash }) => txHash);
   const orders = await ctx.db
     .selectFrom('dexOrders')
-    .select(['txHash', 'side', 'toToken', 'received'])
+    .select(['id', 'txHash', 'side', 'toToken', 'received'])
     .where('userId', '=', userId)
     .where(isAny('txHash', hashes))
     .execute();
@@ -25,7 +26,7 @@ export async function labelOrderTransfers(
       direction === 'out' && order.received !== null
         ? { tokenId, symbol, amount: toDecimal(order.received, decimals) }
         : null;
-    // Without a reference the row opens the plain receipt, which can speed the transaction up.
-    return { id, type: order.side ? 'trade' : 'swap', reference: null, counter };
+    const reference = DEX_REFERENCE_PREFIX + order.id;
+    return { id, type: order.side ? 'trade' : 'swap', reference, counter };
   });
 }

@@ -138,7 +138,7 @@ describe('paying from a balance', () => {
     expect([await payer.balance('usdt'), await store.owner.balance('usdt')]).toEqual(['30', '50']);
     expect(await store.readOrder(order)).toMatchObject({
       status: 'paid',
-      payments: [{ status: 'credited', amount: '50', payerName: 'Mei Lin', refund: null }],
+      payments: [{ status: 'credited', amount: '50', payerName: 'Tea House', refund: null }],
     });
   });
 

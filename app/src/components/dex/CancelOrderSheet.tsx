@@ -71,7 +71,7 @@ export function CancelOrderSheet({ order, onClose }: { order: DexOrder; onClose(
   return (
     <Sheet title={t('cancelOrder')} onClose={onClose} footer={footer}>
       <Hero
-        picture={<CoinLogo {...text.logo} size={48} />}
+        picture={<CoinLogo {...text.logo} size={56} />}
         figure={text.title}
         caption={text.terms}
       />

@@ -8,6 +8,7 @@ import { useWorth } from '@/core/wallet/use-worth';
 import { dexWords } from '@/locales/dex';
 import { useWords } from '@/locales/use-words';
 import { Card, Detail } from '../Card';
+import { CaptionedValue } from './CaptionedValue';
 
 /** `fee` is in base units of the chain's native coin. */
 export function FeeDetail({
@@ -22,7 +23,7 @@ export function FeeDetail({
   const formatWorth = useWorth();
   const amount = formatUnits(fee, coin);
   const worth = formatWorth(coin.asset, toDecimal(fee, coin.decimals));
-  return <Detail label={label} value={worth ? `${amount} (${worth})` : amount} />;
+  return <Detail label={label} value={<CaptionedValue value={amount} caption={worth} />} />;
 }
 
 export function NetworkFeeDetail({ cost }: { cost: PricedSteps }) {

@@ -37,7 +37,6 @@ export function LimitReviewSheet({ prepared, side, onPlaced, onClose }: LimitRev
   const received = { ...to, amount: toDecimal(order.minimum, to.decimals) };
   const [base, quote] = side === 'buy' ? [received, paid] : [paid, received];
   const price = `${formatAmount(computeUnitPrice(quote.amount, base.amount))} ${quote.symbol}`;
-  const worth = formatWorth(quote.asset, quote.amount);
   const terms = { pay: formatUnits(order.pay, from), minimum: formatUnits(order.minimum, to) };
 
   const placeOrder = () =>
@@ -53,18 +52,17 @@ export function LimitReviewSheet({ prepared, side, onPlaced, onClose }: LimitRev
       onPress={placeOrder}
     />
   );
-  const title = t(`title_${side}`, { from: from.symbol, to: to.symbol });
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
+    <Sheet title={t('review')} onClose={onClose} footer={footer}>
       <Hero
-        picture={<CoinLogo asset={base.asset} symbol={base.symbol} chain={base.chain} size={48} />}
-        figure={`${formatAmount(base.amount)} ${base.symbol}`}
-        caption={t('atPrice', { price })}
+        picture={<CoinLogo asset={base.asset} symbol={base.symbol} chain={base.chain} size={56} />}
+        figure={t(`headline_${side}`, { amount: `${formatAmount(base.amount)} ${base.symbol}` })}
+        caption={formatWorth(quote.asset, quote.amount)}
       />
       <Card>
+        <Detail label={t('limitPrice')} value={price} />
         <Detail label={t('youPay')} value={terms.pay} />
         <Detail label={t('minimumOutput')} value={terms.minimum} />
-        {worth ? <Detail label={t('value')} value={worth} /> : null}
         <Detail label={t('expires')} value={dates.dateTime(order.expiresAt)} />
       </Card>
       <FeeBreakdown cost={prepared} paidToken={from} />

@@ -14,6 +14,7 @@ import { CoinLogo } from '../CoinLogo';
 import { Hero } from '../Hero';
 import { Notice } from '../Notice';
 import { Sheet } from '../sheet/Sheet';
+import { PairLogos } from '../swap/PairLogos';
 import { FeeBreakdown } from './FeeDetails';
 import { RoutePanel } from './RoutePanel';
 import { SubmitFooter } from './SubmitFooter';
@@ -41,18 +42,25 @@ export function MarketReviewSheet({ trade, side, onSent, onClose }: MarketReview
     <SubmitFooter
       submission={submission}
       onClose={onClose}
-      label={t('confirm')}
+      label={t(side ? 'placeOrder' : 'confirmSwap')}
       blockingError={trade.fundsError}
       onPress={() => submission.start(summary, (context) => signMarketTrade(context, trade, side))}
     />
   );
-  const title = t(`title_${side ?? 'swap'}`, { from: from.symbol, to: to.symbol });
+  const [token, units] = side === 'sell' ? [from, trade.amountIn] : [to, trade.amountOut];
+  const amount = formatUnits(units, token);
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
+    <Sheet title={t('review')} onClose={onClose} footer={footer}>
       <Hero
-        picture={<CoinLogo asset={to.asset} symbol={to.symbol} chain={to.chain} size={48} />}
-        figure={formatUnits(trade.amountOut, to)}
-        caption={formatWorth(to.asset, toDecimal(trade.amountOut, to.decimals))}
+        picture={
+          side ? (
+            <CoinLogo asset={token.asset} symbol={token.symbol} chain={token.chain} size={56} />
+          ) : (
+            <PairLogos terms={trade} />
+          )
+        }
+        figure={side ? t(`headline_${side}`, { amount }) : amount}
+        caption={formatWorth(token.asset, toDecimal(units, token.decimals))}
       />
       {!(from.verified && to.verified) && <Notice tone="warn">{unverifiedWarning}</Notice>}
       <RoutePanel trade={trade} showsInput showsNetworkFee={false} />

@@ -1,12 +1,11 @@
 import type { MarketTrade } from '@sycee/domain/dex/market-trade';
 import { findVerified } from '@sycee/domain/tokens/verified';
-import { View } from 'react-native';
 import { formatBasisPoints, formatUnits } from '@/core/dex/format';
 import { dexWords } from '@/locales/dex';
-import { useWords } from '@/locales/use-words';
+import { useDates, useWords } from '@/locales/use-words';
 import { Card, Detail } from '../Card';
 import { Notice } from '../Notice';
-import { Text } from '../Text';
+import { CaptionedValue } from './CaptionedValue';
 import { NetworkFeeDetail } from './FeeDetails';
 
 const HIGH_PRICE_IMPACT_BPS = 300;
@@ -21,16 +20,10 @@ function RouteSummary({ trade: { chain, from, to, route } }: { trade: MarketTrad
       `${version.toUpperCase()} ${formatBasisPoints(fee / POOL_FEE_UNITS_PER_BPS)}`,
   );
   return (
-    <View className="min-w-0 flex-1">
-      <Text size="label" weight="medium" className="text-right">
-        {[from.symbol, ...intermediateSymbols, to.symbol].join(' › ')}
-      </Text>
-      {pools.length > 0 && (
-        <Text size="caption" tone="muted" className="text-right">
-          {`Uniswap ${pools.join(' · ')}`}
-        </Text>
-      )}
-    </View>
+    <CaptionedValue
+      value={[from.symbol, ...intermediateSymbols, to.symbol].join(' › ')}
+      caption={pools.length > 0 ? `Uniswap ${pools.join(' · ')}` : undefined}
+    />
   );
 }
 
@@ -42,6 +35,7 @@ interface RoutePanelProps {
 
 export function RoutePanel({ trade, showsInput, showsNetworkFee = true }: RoutePanelProps) {
   const t = useWords(dexWords);
+  const dates = useDates();
   const { from, to, priceImpactBps } = trade;
   const isHighImpact = priceImpactBps >= HIGH_PRICE_IMPACT_BPS;
   const percent = priceImpactBps === 0 ? '<0.01%' : formatBasisPoints(priceImpactBps);
@@ -54,6 +48,12 @@ export function RoutePanel({ trade, showsInput, showsNetworkFee = true }: RouteP
         <Detail label={t('minimumOutput')} value={formatUnits(trade.minimumOut, to)} />
         <Detail label={t('priceImpact')} value={percent} tone={isHighImpact ? 'warn' : 'ink'} />
         {showsNetworkFee && <NetworkFeeDetail cost={trade} />}
+        <Detail
+          label={t('estimatedTime')}
+          value={t('about', {
+            time: dates.duration(trade.chain.blockSeconds * trade.steps.length),
+          })}
+        />
         <Detail label={t('route')} value={<RouteSummary trade={trade} />} />
       </Card>
     </>

@@ -18,6 +18,7 @@ import { Section } from '../Card';
 import { CoinLogo } from '../CoinLogo';
 import { Chips } from '../choices';
 import { FieldFrame, FormField } from '../fields';
+import { LeaveGuard } from '../LeaveGuard';
 import { SwitchRow } from '../ListRow';
 import { ErrorNotice } from '../Notice';
 import { Screen } from '../Screen';
@@ -30,6 +31,8 @@ interface StoreFormProps {
   /** Undefined for a new store. */
   profile?: StoreProfile;
   header?: ReactNode;
+  /** Navigates back once true. */
+  isSaved?: boolean;
   onSubmit(profile: StoreProfile): Promise<void>;
 }
 
@@ -43,7 +46,7 @@ const buildDefaultProfile = (assets: Asset[]): StoreProfile => ({
 function LoadedStoreForm({ assets, ...props }: StoreFormProps & { assets: Asset[] }) {
   const t = useWords(merchantWords);
   const saving = useTask();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(storeProfileSchema),
     defaultValues: props.profile ?? buildDefaultProfile(assets),
   });
@@ -104,6 +107,7 @@ function LoadedStoreForm({ assets, ...props }: StoreFormProps & { assets: Asset[
           ))}
         </Section>
       )}
+      <LeaveGuard isDirty={formState.isDirty} isSaved={props.isSaved ?? false} />
     </Screen>
   );
 }

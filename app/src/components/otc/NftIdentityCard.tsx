@@ -1,6 +1,7 @@
 import type { TradedAsset } from '@sycee/domain/api/otc';
 import { knownChains } from '@sycee/domain/chains/chains';
 import { View } from 'react-native';
+import { groupAddress } from '@/core/format/addresses';
 import { useTradedAsset } from '@/core/otc/use-traded-asset';
 import { otcWords } from '@/locales/otc';
 import { useWords } from '@/locales/use-words';
@@ -27,8 +28,8 @@ export function NftIdentityCard({ asset }: { asset: TradedAsset }) {
           </Text>
         </View>
       </View>
-      <Detail label={t('network')} value={chainName} />
-      <Detail label={t('contract')} value={item.contract} />
+      <Detail label={t('chain')} value={chainName} />
+      <Detail label={t('contract')} value={groupAddress(item.contract)} />
       <Detail label={t('tokenId')} value={item.itemId.toString()} />
     </Card>
   );

@@ -5,9 +5,11 @@ import { RATE_DECIMALS, toDecimal } from '@sycee/domain/money/units';
 import { formatAmount } from '@/core/format/numbers';
 import type { PlannedPayment } from '@/core/swaps/use-payment-plan';
 import { useChainName } from '@/core/wallet/use-chains';
+import { useWorth } from '@/core/wallet/use-worth';
 import { swapWords } from '@/locales/swap';
 import { useDates, useWords } from '@/locales/use-words';
 import { Detail } from '../Card';
+import { CaptionedValue } from '../dex/CaptionedValue';
 import { formatTokenAmount } from './use-swap-text';
 
 /** Prices the more valuable token, so that the rate has no run of leading zeros. */
@@ -28,6 +30,7 @@ export function TermsDetails({ terms, payment }: TermsDetailsProps) {
   const t = useWords(swapWords);
   const dates = useDates();
   const getChainName = useChainName();
+  const getWorth = useWorth();
   const { to, estimatedSeconds } = terms;
   const formatDeduction = (amount: string) =>
     amount === '0' ? t('free') : formatTokenAmount(`-${amount}`, to);
@@ -47,7 +50,12 @@ export function TermsDetails({ terms, payment }: TermsDetailsProps) {
       {payment && (
         <Detail
           label={t('networkFeeOn', { chain: getChainName(payment.chain) })}
-          value={formatTokenAmount(payment.fee.amount, payment.fee, formatAmount)}
+          value={
+            <CaptionedValue
+              value={formatTokenAmount(payment.fee.amount, payment.fee, formatAmount)}
+              caption={getWorth(payment.fee.asset, payment.fee.amount)}
+            />
+          }
         />
       )}
       {estimatedSeconds !== undefined && (

@@ -1,15 +1,14 @@
 import { getOrder, type OrderDetail, paymentPaid } from '@sycee/domain/api/merchant-orders';
 import { getDisplayStatus, isPayable } from '@sycee/domain/merchant/order';
 import Share from 'lucide-react-native/icons/share';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Button, IconButton } from '@/components/Button';
 import { CopyCard } from '@/components/CopyCard';
+import { Freshness } from '@/components/Freshness';
 import { ScreenLoader } from '@/components/merchant/ScreenLoader';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useCopy, useSay } from '@/components/Toasts';
-import { useApi, useOnline, useSocketEvent } from '@/core/api/hooks';
+import { useApi, useSocketEvent } from '@/core/api/hooks';
 import { groupAddress } from '@/core/format/addresses';
 import { formatCoins } from '@/core/merchant/amounts';
 import { useServices } from '@/core/services-context';
@@ -30,7 +29,6 @@ function OrderView({ order }: { order: OrderDetail }) {
   const copyText = useCopy();
   const showToast = useSay();
   const getChainName = useChainName();
-  const isOnline = useOnline();
   const { chain, depositAddress, paymentUrl, payments } = order;
   const canBePaid = isPayable(getDisplayStatus(order));
 
@@ -58,11 +56,7 @@ function OrderView({ order }: { order: OrderDetail }) {
       }
       footer={footer}
     >
-      {!isOnline && (
-        <Notice tone="warn" icon={WifiOff}>
-          {t('noConnection')}
-        </Notice>
-      )}
+      <Freshness />
       <OrderCard order={order} />
       {payments.map((payment) => (
         <RefundNotice key={payment.id} payment={payment} />

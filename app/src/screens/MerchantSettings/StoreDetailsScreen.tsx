@@ -5,18 +5,15 @@ import { useSay } from '@/components/Toasts';
 import { useAction } from '@/core/api/hooks';
 import { merchantWords } from '@/locales/merchant';
 import { useWords } from '@/locales/use-words';
-import { useNavigator } from '@/navigation/use-navigator';
 
 export function StoreDetailsScreen() {
   const t = useWords(merchantWords);
-  const { back } = useNavigator();
   const showToast = useSay();
   const update = useAction(updateStore, [getStore]);
 
   async function saveProfile(body: StoreProfile) {
     await update.mutateAsync({ body });
     showToast(t('saved'));
-    back();
   }
 
   return (
@@ -26,6 +23,7 @@ export function StoreDetailsScreen() {
           title={t('details')}
           profile={store}
           submitLabel={t('save')}
+          isSaved={update.isSuccess}
           onSubmit={saveProfile}
         />
       )}

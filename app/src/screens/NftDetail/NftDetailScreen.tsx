@@ -1,6 +1,8 @@
+import Handshake from 'lucide-react-native/icons/handshake';
 import { View } from 'react-native';
-import { Card, Detail } from '@/components/Card';
+import { Card, Detail, Section } from '@/components/Card';
 import { CopyCard } from '@/components/CopyCard';
+import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { NftImage } from '@/components/nft/NftImage';
 import { Screen } from '@/components/Screen';
@@ -12,6 +14,7 @@ import { useChainName } from '@/core/wallet/use-chains';
 import { nftWords } from '@/locales/nfts';
 import { useWords } from '@/locales/use-words';
 import type { ScreenProps } from '@/navigation/routes';
+import { useNavigator } from '@/navigation/use-navigator';
 import { NftOptions } from './components/NftOptions';
 import { SendActions } from './components/SendActions';
 import { Traits } from './components/Traits';
@@ -21,6 +24,7 @@ const SIDE_LABELS = { self: 'selfCustody', custodial: 'custodial' } as const;
 export function NftDetailScreen({ params }: ScreenProps<'NftDetail'>) {
   const t = useWords(nftWords);
   const getChainName = useChainName();
+  const { go } = useNavigator();
   const query = useNft(params.asset);
   const footer = query.data?.side && <SendActions nft={query.data} side={query.data.side} />;
   return (
@@ -43,6 +47,15 @@ export function NftDetailScreen({ params }: ScreenProps<'NftDetail'>) {
               ) : null}
             </View>
             {nft.metadataStatus === 'failed' && <Notice tone="warn">{t('metadataFailed')}</Notice>}
+            {nft.side === 'custodial' && (
+              <Section>
+                <ListRow
+                  icon={Handshake}
+                  title={t('sell')}
+                  onPress={() => go('OtcAdvertForm', { asset: nft.asset })}
+                />
+              </Section>
+            )}
             <Traits traits={nft.traits} />
             <Card>
               <Detail label={t('heldIn')} value={t(nft.side ? SIDE_LABELS[nft.side] : 'notHeld')} />

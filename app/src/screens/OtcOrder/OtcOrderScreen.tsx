@@ -1,4 +1,5 @@
 import { getOrder, type Order } from '@sycee/domain/api/otc';
+import { Freshness } from '@/components/Freshness';
 import { Hero } from '@/components/Hero';
 import { OrderStatusBadge } from '@/components/otc/OrderStatusBadge';
 import { OrderTerms } from '@/components/otc/OrderTerms';
@@ -58,6 +59,7 @@ export function OtcOrderScreen({ params }: ScreenProps<'OtcOrder'>) {
       title={order && t(`${order.role}Title`, { asset: order.asset.symbol })}
       footer={order && <OrderActions order={order} />}
     >
+      <Freshness />
       <Loaded from={query}>{(loadedOrder) => <OrderContent order={loadedOrder} />}</Loaded>
     </Screen>
   );

@@ -3,6 +3,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { IconButton } from '@/components/Button';
 import { SideToggle } from '@/components/choices';
+import { Freshness } from '@/components/Freshness';
 import { Screen } from '@/components/Screen';
 import { EmptyState, Loaded } from '@/components/states';
 import { useSettings } from '@/core/services-context';
@@ -26,6 +27,7 @@ export function SwapScreen() {
       actions={<IconButton icon={History} label={t('history')} onPress={() => go('SwapHistory')} />}
       footer={pair && <SwapFooter swap={swap} />}
     >
+      <Freshness />
       <SideToggle
         value={side}
         onChange={(nextSide) => {

@@ -1,7 +1,9 @@
 import { cancelSwap, getSwap, listSwaps } from '@sycee/domain/api/swaps';
 import { SECOND } from '@sycee/domain/time';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { Freshness } from '@/components/Freshness';
 import { ErrorNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Loaded } from '@/components/states';
@@ -34,19 +36,29 @@ export function SwapDetailScreen({ params }: ScreenProps<'SwapDetail'>) {
   const footer = unpaidSwap ? (
     <>
       <ErrorNotice error={cancellation.error} />
-      <Button needsConnection label={t('sendPayment')} onPress={() => setPaying(true)} />
-      <Button
-        kind="secondary"
-        label={t('cancelSwap')}
-        busy={cancellation.isPending}
-        onPress={() => cancellation.mutate({ params })}
-      />
+      <View className="flex-row gap-3">
+        <Button
+          needsConnection
+          kind="secondary"
+          className="shrink grow"
+          label={t('cancel')}
+          busy={cancellation.isPending}
+          onPress={() => cancellation.mutate({ params })}
+        />
+        <Button
+          needsConnection
+          className="shrink grow"
+          label={t('sendPayment')}
+          onPress={() => setPaying(true)}
+        />
+      </View>
     </>
   ) : (
     <Button label={t('done')} onPress={back} />
   );
   return (
     <Screen title={t('swap')} footer={footer}>
+      <Freshness />
       <Loaded from={source}>{(swap) => <SwapReceipt swap={swap} />}</Loaded>
       {unpaidSwap && isPaying && (
         <PaymentSheet swap={unpaidSwap} onClose={() => setPaying(false)} />

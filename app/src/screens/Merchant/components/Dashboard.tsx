@@ -7,6 +7,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
 import { Button, IconButton } from '@/components/Button';
 import { Chips } from '@/components/choices';
+import { Freshness } from '@/components/Freshness';
 import { List } from '@/components/List';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -43,6 +44,7 @@ export function Dashboard({ store }: { store: Store }) {
 
   const header = (
     <>
+      <Freshness />
       <TotalsCard
         settlementAsset={asset}
         totals={period.totals}

@@ -72,6 +72,7 @@ export function RefundSheet({ payment, amount, onClose }: RefundSheetProps) {
               <Detail
                 label={t(plan.networkFee ? 'networkFee' : 'fee')}
                 value={plan.networkFee ?? t('free')}
+                tone={plan.networkFee ? 'ink' : 'up'}
               />
             </Card>
           </>

@@ -46,7 +46,7 @@ export function PaymentReview({ payment, badge, children }: PaymentReviewProps) 
       </Card>
       <Card>
         <Detail label={t('balance')} value={balance ? `${formatAmount(balance)} ${symbol}` : '—'} />
-        <Detail label={t('fee')} value={t('free')} />
+        <Detail label={t('fee')} value={t('free')} tone="up" />
       </Card>
     </>
   );

@@ -8,7 +8,6 @@ import {
 } from '@sycee/domain/api/nfts';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Globe from 'lucide-react-native/icons/globe';
-import Handshake from 'lucide-react-native/icons/handshake';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { Section } from '@/components/Card';
 import { ListRow, SwitchRow } from '@/components/ListRow';
@@ -32,9 +31,6 @@ export function NftOptions({ nft }: { nft: NftDetail }) {
     <>
       <ErrorNotice error={refresh.error ?? visibility.error} />
       <Section>
-        {nft.side === 'custodial' && (
-          <ListRow icon={Handshake} title={t('sell')} onPress={() => go('OtcAdvertForm', params)} />
-        )}
         {refresh.isPending || nft.metadataStatus === 'pending' ? (
           <ListRow icon={RefreshCw} tone="muted" title={t('metadataPending')} />
         ) : (

@@ -5,6 +5,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Chip, Segmented } from '@/components/choices';
+import { Freshness } from '@/components/Freshness';
 import { IconDisc } from '@/components/Icon';
 import { AssetPicker, FiatPicker } from '@/components/otc/pickers';
 import { PickerSheet } from '@/components/sheet/PickerSheet';
@@ -48,6 +49,7 @@ export function AdvertFilters({ filter, onChange }: AdvertFiltersProps) {
 
   return (
     <View className="gap-2 px-5 pb-2">
+      <Freshness />
       <Segmented
         options={sideOptions}
         value={filter.side}

@@ -106,7 +106,7 @@ export function TakeAdvertSheet({ initialAdvert, onClose }: TakeAdvertSheetProps
         />
       )}
       <Card>
-        <Detail label={t('price')} value={formatFiat(advert.price, advert.fiat)} />
+        {!item && <Detail label={t('price')} value={formatFiat(advert.price, advert.fiat)} />}
         <Detail label={t(isBuyer ? 'youPay' : 'youSell')} value={isBuyer ? fiatText : cryptoText} />
         <Detail label={t('youReceive')} value={isBuyer ? cryptoText : fiatText} />
         <Detail label={t('fee')} value={t('free')} tone="up" />

@@ -6,97 +6,42 @@ import {
 } from '@sycee/domain/api/exchange';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { CARD } from '@/components/Card';
 import { UnderlinedTabs } from '@/components/choices';
 import { Icon } from '@/components/Icon';
-import { ErrorNotice } from '@/components/Notice';
 import { Loaded } from '@/components/states';
-import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { usePages } from '@/core/api/hooks';
-import { formatExact } from '@/core/format/numbers';
 import { tradeWords } from '@/locales/trade';
 import { useDates, useWords } from '@/locales/use-words';
-import { useNavigator } from '@/navigation/use-navigator';
-import { formatExactAmount, formatToStep } from '../amounts';
+import { formatToStep } from '../amounts';
+import { EmptyLine, OPEN_ORDERS_PAGE_SIZE, OpenOrderList } from '../components/OpenOrderList';
+import { CancelRow } from '../components/OrderCard';
+import { CexOrderCard } from './CexOrderCard';
 import { TRADE_DIRECTIONS } from './DepthLadder';
 import { useCancelOrder } from './use-cancel-order';
 import type { CexVenue } from './use-cex-venue';
 
-const OPEN_ORDERS_PAGE_SIZE = 10;
 const TABS = ['openOrders', 'recentTrades'] as const;
 
-const EmptyLine = ({ text }: { text: string }) => (
-  <Text size="label" tone="muted" center className="py-5">
-    {text}
-  </Text>
-);
-
-function OpenOrderRow({ order }: { order: ExchangeOrder }) {
-  const t = useWords(tradeWords);
-  const { go } = useNavigator();
+function OpenOrder({ order }: { order: ExchangeOrder }) {
   const { cancelOrder, isPending, error } = useCancelOrder(order.id);
-  const filledPercent = (Number(order.filled) / Number(order.amount)) * 100;
   return (
-    <View role="listitem" className={`${CARD} gap-2 px-4 py-3`}>
-      <View className="flex-row items-center gap-3">
-        <Tap
-          className="min-w-0 flex-1 gap-0.5"
-          onPress={() => go('ExchangeOrder', { id: order.id })}
-        >
-          <Text weight="semibold" tabular>
-            <Text weight="semibold" tone={TRADE_DIRECTIONS[order.side].tone}>
-              {t(order.side)}
-            </Text>{' '}
-            {t('atPrice', { price: formatExact(order.limitPrice) })}
-          </Text>
-          <Text size="label" tone="muted" tabular>
-            {t('filledOf', {
-              filled: formatExact(order.filled),
-              amount: formatExactAmount(order.amount, order.base),
-            })}
-          </Text>
-          <View className="mt-1 h-1 overflow-hidden rounded-full bg-well">
-            <View className="h-1 bg-accent" style={{ width: `${filledPercent}%` }} />
-          </View>
-        </Tap>
-        <Button
-          small
-          needsConnection
-          kind="secondary"
-          label={t('cancelShort')}
-          busy={isPending}
-          onPress={cancelOrder}
-        />
-      </View>
-      <ErrorNotice error={error} />
-    </View>
+    <CexOrderCard order={order}>
+      <CancelRow
+        expiresAt={order.expiresAt}
+        isBusy={isPending}
+        error={error}
+        onCancel={cancelOrder}
+      />
+    </CexOrderCard>
   );
 }
 
 function OpenOrders({ pairId }: { pairId: string }) {
-  const t = useWords(tradeWords);
-  const orders = usePages(listExchangeOrders, {
+  const pages = usePages(listExchangeOrders, {
     query: { pairId, state: 'open', limit: OPEN_ORDERS_PAGE_SIZE },
   });
-  if (orders.data?.length === 0) return <EmptyLine text={t('noOpenOrders')} />;
-  return (
-    <Loaded from={orders}>
-      {(items) => (
-        <>
-          <View role="list" aria-label={t('openOrders')} className="gap-2">
-            {items.map((order) => (
-              <OpenOrderRow key={order.id} order={order} />
-            ))}
-          </View>
-          {orders.hasMore && (
-            <Button small kind="plain" label={t('showMore')} onPress={orders.loadMore} />
-          )}
-        </>
-      )}
-    </Loaded>
-  );
+  return <OpenOrderList pages={pages} renderOrder={(order) => <OpenOrder order={order} />} />;
 }
 
 function RecentTrades({ trades, listing }: Pick<OrderBook, 'trades'> & { listing: ExchangePair }) {

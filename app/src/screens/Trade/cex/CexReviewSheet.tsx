@@ -84,7 +84,7 @@ export function CexReviewSheet(props: CexReviewProps) {
   return (
     <Sheet title={t('review')} onClose={onClose} footer={footer}>
       <Hero
-        picture={<CoinLogo asset={pair.base.id} symbol={pair.base.symbol} size={64} />}
+        picture={<CoinLogo asset={pair.base.id} symbol={pair.base.symbol} size={56} />}
         figure={summary}
         caption={getFiatValue(pair.quote.id, order.netTotal)}
       />

@@ -17,7 +17,7 @@ import { useDates, useWords } from '@/locales/use-words';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigator } from '@/navigation/use-navigator';
 import { formatAssetAmount, formatExactAmount } from '../amounts';
-import { STATUS_TONES } from './CexOrderHistory';
+import { STATUS_TONES } from './CexOrderCard';
 import { useCancelOrder } from './use-cancel-order';
 
 function Fills({ order: { id, base, quote } }: { order: ExchangeOrder }) {
@@ -55,7 +55,7 @@ function OrderDetails({ order }: { order: ExchangeOrder }) {
   return (
     <>
       <Hero
-        picture={<CoinLogo asset={base.id} symbol={base.symbol} size={64} />}
+        picture={<CoinLogo asset={base.id} symbol={base.symbol} size={56} />}
         figure={t(`${side}Asset`, { asset: amount })}
         caption={`${t(`${kind}Order`)} · ${t('cex')}`}
       >

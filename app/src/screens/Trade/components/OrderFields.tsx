@@ -49,16 +49,19 @@ export function OrderFields({ pair, draft, venue, canRoute, onChange }: OrderFie
         value={draft.kind}
         onChange={(kind) => onChange({ kind })}
       />
-      <Field
-        label={t('priceIn', { symbol: pair.quote.symbol })}
-        inputMode="decimal"
-        maxLength={30}
-        readOnly={!isLimit}
-        placeholder={isLimit ? formatAmount(marketPrice ?? '0') : t('atMarketPrice')}
-        value={isLimit ? draft.price : ''}
-        onChangeText={(price) => onChange({ price })}
-        error={isLimit ? venue.priceError : undefined}
-      />
+      {/* Beside the order book the field stays, so that both columns keep their height. */}
+      {(isLimit || draft.venue === 'cex') && (
+        <Field
+          label={t('priceIn', { symbol: pair.quote.symbol })}
+          inputMode="decimal"
+          maxLength={30}
+          readOnly={!isLimit}
+          placeholder={isLimit ? formatAmount(marketPrice ?? '0') : t('atMarketPrice')}
+          value={isLimit ? draft.price : ''}
+          onChangeText={(price) => onChange({ price })}
+          error={isLimit ? venue.priceError : undefined}
+        />
+      )}
       <Field
         label={t('amountIn', { symbol: pair.base.symbol })}
         inputMode="decimal"

@@ -1,22 +1,18 @@
 import { listDexOrders } from '@sycee/domain/api/dex';
-import History from 'lucide-react-native/icons/history';
-import { DexOrderRow } from '@/components/dex/DexOrderRow';
 import { List } from '@/components/List';
+import type { EmptyStateProps } from '@/components/states';
 import { useActiveAccount } from '@/core/accounts/use-accounts';
 import { usePages } from '@/core/api/hooks';
-import { dexWords } from '@/locales/dex';
-import { useWords } from '@/locales/use-words';
+import { DexOrderCard } from './DexOrderCard';
 
-export function DexOrderHistory() {
-  const t = useWords(dexWords);
+export function DexOrderHistory({ empty }: { empty: EmptyStateProps }) {
   const accountId = useActiveAccount().id;
-  const pages = usePages(listDexOrders, { query: { accountId, state: 'closed' } });
   return (
     <List
-      from={pages}
+      from={usePages(listDexOrders, { query: { accountId } })}
       keyOf={({ id }) => id}
-      row={(order) => <DexOrderRow order={order} />}
-      empty={{ icon: History, text: t('noOrders') }}
+      empty={empty}
+      row={(order) => <DexOrderCard order={order} />}
     />
   );
 }

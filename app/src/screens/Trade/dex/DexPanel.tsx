@@ -33,6 +33,16 @@ export function DexPanel({ draft, venue, onChange }: PanelProps<DexVenueState>) 
   const { trade, limitOrder, failedQuery } = venue;
   return (
     <>
+      <View className="-my-1 flex-row items-center justify-between gap-3">
+        <Text size="label" weight="medium" tone="muted">
+          {t('chain')}
+        </Text>
+        <ChainPicker
+          chains={venue.chains}
+          value={venue.paidToken?.chain}
+          onChange={(chain) => onChange({ chain })}
+        />
+      </View>
       <ErrorNotice error={venue.networkFeeError} />
       {failedQuery && (
         <Notice tone="warn" action={{ label: t('retry'), onPress: failedQuery.refetch }}>
@@ -49,16 +59,6 @@ export function DexPanel({ draft, venue, onChange }: PanelProps<DexVenueState>) 
           {t('limitExplanation')}
         </Text>
       )}
-      <View className="flex-row items-center justify-between gap-3">
-        <Text size="label" weight="medium" tone="muted">
-          {t('chain')}
-        </Text>
-        <ChainPicker
-          chains={venue.chains}
-          value={venue.paidToken?.chain}
-          onChange={(chain) => onChange({ chain })}
-        />
-      </View>
     </>
   );
 }

@@ -2,16 +2,11 @@ import type { DexOrder } from '@sycee/domain/api/dex';
 import { useState } from 'react';
 import { LimitReviewSheet } from '@/components/dex/LimitReviewSheet';
 import { MarketReviewSheet } from '@/components/dex/MarketReviewSheet';
-import { useSay } from '@/components/Toasts';
-import { dexWords } from '@/locales/dex';
-import { useWords } from '@/locales/use-words';
 import { useNavigator } from '@/navigation/use-navigator';
 import type { ReviewProps } from '../venue';
 import type { DexVenueState } from './use-dex-venue';
 
 export function DexReviewSheet({ draft, venue, onPlaced, onClose }: ReviewProps<DexVenueState>) {
-  const t = useWords(dexWords);
-  const showToast = useSay();
   const { go } = useNavigator();
   // A snapshot taken on mount, so a quote refresh cannot change the terms under review.
   const [{ trade, limitOrder }] = useState(venue);
@@ -21,13 +16,8 @@ export function DexReviewSheet({ draft, venue, onPlaced, onClose }: ReviewProps<
     go('DexOrder', { id });
   }
 
-  function confirmPlacement() {
-    onPlaced();
-    showToast(t('orderPlaced'));
-  }
-
   const sheetProps = { side: draft.side, onClose };
   if (trade) return <MarketReviewSheet {...sheetProps} trade={trade} onSent={openReceipt} />;
   if (!limitOrder) return null;
-  return <LimitReviewSheet {...sheetProps} prepared={limitOrder} onPlaced={confirmPlacement} />;
+  return <LimitReviewSheet {...sheetProps} prepared={limitOrder} onPlaced={openReceipt} />;
 }

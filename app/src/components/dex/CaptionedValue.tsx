@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+import { Text } from '../Text';
+
+/** The value of a `Detail`, with a smaller second line. */
+export function CaptionedValue({ value, caption }: { value: string; caption?: string }) {
+  return (
+    <View className="min-w-0 flex-1">
+      <Text size="label" weight="medium" className="text-right">
+        {value}
+      </Text>
+      {caption ? (
+        <Text size="caption" tone="muted" className="text-right">
+          {caption}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
