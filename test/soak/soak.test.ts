@@ -15,7 +15,13 @@ const TIMEOUT_MS = 300_000 + options.operationCount * 30;
 
 const world = testWorld({
   chains: ['ethereum'],
-  env: { ROLE: 'api', CHAT_MESSAGES_PER_MINUTE: '1000000' },
+  env: {
+    ROLE: 'api',
+    CHAT_MESSAGES_PER_MINUTE: '1000000',
+    EXCHANGE_ORDERS_PER_MINUTE: '1000000',
+    EXCHANGE_OPEN_ORDERS_PER_PAIR: '1000000',
+    MERCHANT_PAYMENTS_PER_MINUTE: '1000000',
+  },
 });
 let context: Awaited<ReturnType<typeof createSoakContext>>;
 let workloads: Awaited<ReturnType<typeof createWorkloads>>;

@@ -34,6 +34,11 @@ export const exchangeError = defineErrors({
     en: 'This would trade with one of your own orders. Cancel that order first.',
     zh: '该委托会与你自己的委托成交，请先撤销原委托。',
   },
+  open_order_limit: {
+    status: 409,
+    en: 'You can have {{max}} open orders in one pair. Cancel one first.',
+    zh: '每个交易对最多可有 {{max}} 笔未成交委托，请先撤销一笔。',
+  },
   order_already_filled: {
     status: 409,
     en: 'This order was filled before it could be cancelled.',

@@ -9,6 +9,7 @@ import { post } from '../ledger/book';
 import type { Context } from '../runtime/context';
 import type { Loop } from '../runtime/feature';
 import { readOrder, requireOwnOrder } from './history';
+import { addToOpenCount, type OpenCounts } from './open-counts';
 import { lockPairs, requirePair } from './pairs';
 import { buildReleasePosting } from './postings';
 import { type Closure, getForcedClosure, selectRestingOrders } from './resting-orders';
@@ -35,7 +36,12 @@ async function closeOrders(ctx: Context, keys: OrderKey[], requestedClosure?: Cl
         return closure ? { ...order, ...closure } : [];
       });
       await post(tx, ...orders.map((order) => buildReleasePosting(pair, order)));
-      await writeTogether(tx, buildPairWrites(tx, { pairId, orders, trades: [] }));
+      const openCountChanges: OpenCounts = new Map();
+      for (const { userId } of orders) addToOpenCount(openCountChanges, userId, -1);
+      await writeTogether(
+        tx,
+        buildPairWrites(tx, { pairId, orders, trades: [], openCountChanges }),
+      );
     });
   }
 }

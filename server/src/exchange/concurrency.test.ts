@@ -3,30 +3,35 @@ import { sql } from 'kysely';
 import { afterEach, beforeAll, expect, test } from 'vitest';
 import { createExchangeTrader } from '../../../dev/exchange/exchange-trader';
 import { outcomeOf } from '../../../dev/world/outcome';
+import type { ServerProcess } from '../../../dev/world/spawn-server';
 import { testWorld } from '../../../dev/world/test-world';
 import { transact } from '../db/transact';
 
 const world = testWorld({ env: { ROLE: 'api' } });
 const createBuyer = (usdt = '10000') => createExchangeTrader(world, { usdt });
 const createSeller = (eth = '10') => createExchangeTrader(world, { eth });
-let servers: { url: string }[];
+let secondProcess: ServerProcess;
 
-/** Sends `count` requests at once, alternating between the two servers. */
+/** Sends `count` requests at once, alternating between the two processes. */
 const sendConcurrently = <Result>(
   count: number,
   send: (via?: { url: string }) => Promise<Result>,
 ) =>
-  Promise.all(Array.from({ length: count }, (_, index) => send(servers[index % servers.length])));
+  Promise.all(
+    Array.from({ length: count }, (_, index) => send(index % 2 === 0 ? world : secondProcess)),
+  );
 
 beforeAll(async () => {
   await world.runLoop('prices');
-  servers = [world, await world.addServer()];
+  secondProcess = await world.spawnServer();
 });
 
 afterEach(async () => {
   expect(await world.mismatches()).toEqual([]);
   world.clock.advance(31 * DAY);
   await world.runLoop('exchange.sweep');
+  // `secondProcess` has its own clock, which did not advance.
+  world.clock.advance(-31 * DAY);
 });
 
 test('copies of one request place one order', async () => {
@@ -53,7 +58,7 @@ test('concurrent takers fill a resting order only once', async () => {
   expect(await buyer.balance('eth')).toBe('1');
 });
 
-test('opposite orders sent to different servers match instead of crossing the book', async () => {
+test('opposite orders sent to different processes match instead of crossing the book', async () => {
   const [buyer, seller] = [await createBuyer(), await createSeller()];
   await sendConcurrently(20, (via) =>
     via === world
@@ -76,7 +81,7 @@ test('of a cancel and a fill sent at once, exactly one succeeds', async () => {
   for (let round = 0; round < 8; round += 1) {
     const order = await seller.placeLimit('sell', '0.1', '3100');
     const outcomes = await Promise.all([
-      outcomeOf(seller.cancelOrder(order, { via: servers[1] })),
+      outcomeOf(seller.cancelOrder(order, { via: secondProcess })),
       outcomeOf(buyer.placeMarket('buy', '0.1')),
     ]);
     expect(outcomes).toBeOneOf([
@@ -86,11 +91,11 @@ test('of a cancel and a fill sent at once, exactly one succeeds', async () => {
   }
 });
 
+// This test kills `secondProcess`, so it must stay last.
 test('a match interrupted by a crash is settled exactly once by the retry', async () => {
   const [buyer, seller] = [await createBuyer(), await createSeller()];
   await seller.placeLimit('sell', '1', '3000');
   await seller.placeLimit('sell', '5', '3100');
-  const child = await world.spawnServer();
   const placeOrder = (via: { url: string }) =>
     buyer.placeMarket('buy', '1.5', { via, idempotencyKey: 'interrupted-order' });
   const blockedWrites = sql`
@@ -98,12 +103,12 @@ test('a match interrupted by a crash is settled exactly once by the retry', asyn
     where relation = 'exchange_trades'::regclass and not granted
       and database = (select oid from pg_database where datname = current_database())`;
 
-  // The table lock stops the child after it has matched and before it can commit.
+  // The table lock stops `secondProcess` after it has matched and before it can commit.
   await transact(world.ctx, async (tx) => {
     await sql`lock table exchange_trades in share mode`.execute(tx.db);
-    const interrupted = expect(placeOrder(child)).rejects.toThrow('fetch failed');
+    const interrupted = expect(placeOrder(secondProcess)).rejects.toThrow('fetch failed');
     await expect.poll(async () => (await blockedWrites.execute(world.ctx.db)).rows).toHaveLength(1);
-    await child.kill();
+    await secondProcess.kill();
     await interrupted;
   });
   expect(await buyer.getBalances()).toEqual({ eth: '0', usdt: '10000' });

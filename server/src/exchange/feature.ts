@@ -8,6 +8,7 @@ import { getBookRoom, publishLoop, readOrderBook, readTrading } from './market-d
 import { createDefaultPairs, exchangePolicy, listPairs, savePair } from './pairs';
 import { placeOrder } from './place-order';
 import { reconcileExchange } from './reconcile';
+import { exchangeSettings } from './settings';
 import { exchangeMigrations } from './tables';
 
 const routes = [
@@ -46,6 +47,7 @@ const socketHandlers = [
 export const exchangeFeature: Feature = {
   name: 'exchange',
   migrations: exchangeMigrations,
+  settings: [exchangeSettings],
   prepare: createDefaultPairs,
   routes,
   socketHandlers,

@@ -8,6 +8,7 @@ import {
 import { calculateFee, calculateTotal } from '@sycee/domain/exchange/pair';
 import { least } from '@sycee/domain/money/units';
 import type { Book } from '../ledger/book';
+import { addToOpenCount, type OpenCounts } from './open-counts';
 import type { Pair } from './pairs';
 import { buildOrderPosting, buildReleasePosting, type Fill } from './postings';
 import type { Closure } from './resting-orders';
@@ -18,6 +19,13 @@ export interface PairChanges {
   pairId: string;
   orders: Order[];
   trades: Trade[];
+  openCountChanges: OpenCounts;
+}
+
+interface OpenOrderLimit {
+  /** Each taker's open orders in the pair before this transaction. */
+  storedCounts: OpenCounts;
+  max: number;
 }
 
 interface MatchPlan {
@@ -65,10 +73,17 @@ function planMatch(pair: Pair, taker: Order, makers: Order[], takerFeeBps: numbe
 export type Matcher = ReturnType<typeof createMatcher>;
 
 /** The top of one pair's book, in memory for the duration of one transaction. */
-export function createMatcher(pair: Pair, ledger: Book) {
+export function createMatcher(pair: Pair, ledger: Book, openOrderLimit: OpenOrderLimit) {
   const queues: Record<OrderSide, Order[]> = { buy: [], sell: [] };
   const changedOrders = new Set<Order>();
   const trades: Trade[] = [];
+  const openCountChanges: OpenCounts = new Map();
+
+  function requireBelowOpenOrderLimit(userId: string): void {
+    const { storedCounts, max } = openOrderLimit;
+    const openCount = (storedCounts.get(userId) ?? 0) + (openCountChanges.get(userId) ?? 0);
+    if (openCount >= max) throw exchangeError('open_order_limit', { max });
+  }
 
   /** Inserts `order` behind every order with the same or a better price. */
   function enqueueOrder(order: Order): void {
@@ -82,6 +97,7 @@ export function createMatcher(pair: Pair, ledger: Book) {
   function closeOrder(order: Order, closure: Closure): void {
     ledger.post(buildReleasePosting(pair, order));
     changedOrders.add({ ...order, ...closure });
+    addToOpenCount(openCountChanges, order.userId, -1);
   }
 
   /** Returns the order after matching. On a refusal it throws and changes nothing. */
@@ -94,6 +110,7 @@ export function createMatcher(pair: Pair, ledger: Book) {
       throw exchangeError(cancelReason === 'self_trade' ? 'self_trade' : 'no_liquidity');
     }
     const restingAmount = cancelReason ? 0n : unfilledAmount;
+    if (restingAmount > 0n) requireBelowOpenOrderLimit(taker.userId);
     ledger.post(buildOrderPosting(pair, taker, fills, restingAmount));
 
     for (const { maker, trade } of fills) {
@@ -101,18 +118,27 @@ export function createMatcher(pair: Pair, ledger: Book) {
       applyTrade(taker, trade, trade.takerFee);
       changedOrders.add(maker);
       trades.push(trade);
+      if (maker.status === 'filled') addToOpenCount(openCountChanges, maker.userId, -1);
     }
     makers.splice(0, fills.filter(({ maker }) => maker.status === 'filled').length);
     if (cancelReason) {
       taker.status = 'cancelled';
       taker.cancelReason = cancelReason;
     }
-    if (restingAmount > 0n) enqueueOrder(taker);
+    if (restingAmount > 0n) {
+      enqueueOrder(taker);
+      addToOpenCount(openCountChanges, taker.userId, 1);
+    }
     changedOrders.add(taker);
     return taker;
   }
 
-  const getChanges = (): PairChanges => ({ pairId: pair.id, orders: [...changedOrders], trades });
+  const getChanges = (): PairChanges => ({
+    pairId: pair.id,
+    orders: [...changedOrders],
+    trades,
+    openCountChanges,
+  });
 
   return { enqueueOrder, closeOrder, submitOrder, getChanges };
 }

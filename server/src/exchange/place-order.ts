@@ -11,15 +11,18 @@ import {
   requireMinTotal,
 } from '@sycee/domain/exchange/pair';
 import { least } from '@sycee/domain/money/units';
+import { MINUTE } from '@sycee/domain/time';
 import { addSeconds } from 'date-fns/addSeconds';
 import { requireActiveAsset } from '../assets/listed-assets';
 import { newId } from '../db/ids';
 import { type Claim, onceBatched } from '../http/idempotency';
+import { limitRate } from '../http/rate-limit';
 import { userAccount } from '../ledger/accounts';
 import { readBalance } from '../ledger/balances';
 import type { Context } from '../runtime/context';
 import { executeOrders, type Submission } from './execute-orders';
 import { exchangePolicy, getMarketPrice, type Pair, requirePair } from './pairs';
+import { exchangeSettings } from './settings';
 import type { Order } from './tables';
 
 /** In multiples of the pair's `minTotal`, which is about how many orders it could reach. */
@@ -100,4 +103,8 @@ export async function prepareSubmission(
 const commitOrder = onceBatched(executeOrders);
 
 export const placeOrder = (ctx: Context, userId: string, claim: Claim, request: OrderRequest) =>
-  commitOrder(ctx, claim, () => prepareSubmission(ctx, userId, request));
+  commitOrder(ctx, claim, async () => {
+    const max = exchangeSettings(ctx.env).EXCHANGE_ORDERS_PER_MINUTE;
+    await limitRate(ctx, { key: `exchange-orders:${userId}`, max, perMs: MINUTE });
+    return prepareSubmission(ctx, userId, request);
+  });

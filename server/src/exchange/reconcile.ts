@@ -39,7 +39,24 @@ async function checkFills(ctx: Context): Promise<Finding[]> {
   }));
 }
 
+async function checkOpenCounts(ctx: Context): Promise<Finding[]> {
+  const { rows } = await sql<{ userId: string; pairId: string }>`
+    with counted as (
+      select user_id, pair_id, count(*) as open_count from exchange_orders
+      where ${IS_OPEN} group by user_id, pair_id)
+    select user_id, pair_id
+    from exchange_open_counts as stored full join counted using (user_id, pair_id)
+    where coalesce(stored.open_count, 0) <> coalesce(counted.open_count, 0)`.execute(ctx.db);
+  if (rows.length === 0)
+    return [{ ok: true, text: 'Open exchange orders and their counters agree' }];
+  return rows.map(({ userId, pairId }) => ({
+    ok: false,
+    text: `The open order counter of user ${userId} in ${pairId} differs from their orders`,
+  }));
+}
+
 export const reconcileExchange = async (ctx: Context): Promise<Finding[]> => [
   ...(await checkHolds(ctx, HOLD_PURPOSE, expectedHolds)),
   ...(await checkFills(ctx)),
+  ...(await checkOpenCounts(ctx)),
 ];

@@ -50,6 +50,7 @@ declare module '../db/tables' {
     /** `seq` is the time priority. It is assigned while the pair's row is locked. */
     exchangeOrders: Order & { seq: Generated<number> };
     exchangeTrades: Trade & { id: Generated<number>; createdAt: Date };
+    exchangeOpenCounts: { userId: string; pairId: string; openCount: number };
     exchangeVolumes: { hour: Date; pairId: string; volume: bigint };
   }
 }
@@ -98,6 +99,13 @@ export const exchangeMigrations = {
     create index on exchange_orders (expires_at) where status in ('open', 'partial');
     create index on exchange_orders (user_id, seq) where status in ('open', 'partial');
     create index on exchange_orders (user_id, seq);
+
+    create table exchange_open_counts (
+      user_id uuid not null,
+      pair_id text collate "C" not null,
+      open_count integer not null,
+      primary key (user_id, pair_id)
+    ) with (fillfactor = 50);
 
     create table exchange_trades (
       id bigint generated always as identity,

@@ -5,6 +5,7 @@ import { wakeLoop } from '../jobs/loops';
 import type { Tx } from '../runtime/context';
 import { PUBLISH_LOOP } from './market-data';
 import type { PairChanges } from './matcher';
+import { buildOpenCountWrite } from './open-counts';
 import type { Order, Trade } from './tables';
 
 const toJson = (rows: object[]) =>
@@ -47,11 +48,13 @@ const updatePair = (pairId: string, lastTrade: Trade | undefined, now: Date): Wr
   where id = ${pairId}`;
 
 /** The statements that store one pair's changes. The new depth is published after the commit. */
-export function buildPairWrites(tx: Tx, { pairId, orders, trades }: PairChanges): Write[] {
+export function buildPairWrites(tx: Tx, changes: PairChanges): Write[] {
+  const { pairId, orders, trades, openCountChanges } = changes;
   if (orders.length === 0) return [];
   wakeLoop(tx, PUBLISH_LOOP);
   const now = tx.clock.now();
   const writes = [upsertOrders(orders), updatePair(pairId, trades.at(-1), now)];
   if (trades.length > 0) writes.push(insertTrades(trades, now), addVolume(pairId, trades, now));
+  if (openCountChanges.size > 0) writes.push(buildOpenCountWrite(pairId, openCountChanges));
   return writes;
 }
