@@ -1,4 +1,3 @@
-import { setAssetPaused } from '@sycee/domain/api/custody-console';
 import * as api from '@sycee/domain/api/exchange';
 import { listTransactions } from '@sycee/domain/api/ledger';
 import { setAccountFrozen } from '@sycee/domain/api/operator';
@@ -7,6 +6,7 @@ import { DAY, HOUR } from '@sycee/domain/time';
 import { afterEach, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createExchangeTrader, TEST_PAIR_ID } from '../../../dev/exchange/exchange-trader';
 import { outcomeOf } from '../../../dev/world/outcome';
+import { pauseAssetDuringTest } from '../../../dev/world/pause-asset';
 import { testWorld } from '../../../dev/world/test-world';
 import { shownPrices } from '../prices/shown-prices';
 
@@ -27,11 +27,6 @@ async function savePair(baseId: string, changes: object) {
 
 async function setPolicy(body: object) {
   await (await createOperator()).call(api.setExchangePolicy, { body });
-}
-
-async function setEthPaused(paused: boolean) {
-  const body = { paused, note: 'Maintenance' };
-  await (await createOperator()).call(setAssetPaused, { params: { id: 'eth' }, body });
 }
 
 async function freezeAccount({ id }: { id: string }) {
@@ -237,18 +232,16 @@ describe('operator controls', () => {
   });
 
   test('a paused asset refuses new orders', async () => {
-    onTestFinished(() => setEthPaused(false));
-    await setEthPaused(true);
+    await pauseAssetDuringTest(world, 'eth');
     expect(await outcomeOf((await createBuyer()).placeLimit('buy', '1', '3000'))).toBe(
       'asset_paused',
     );
   });
 
   test('an order in a paused asset can be cancelled', async () => {
-    onTestFinished(() => setEthPaused(false));
     const seller = await createSeller();
     const order = await seller.placeLimit('sell', '1', '3000');
-    await setEthPaused(true);
+    await pauseAssetDuringTest(world, 'eth');
     expect((await seller.cancelOrder(order)).status).toBe('cancelled');
   });
 

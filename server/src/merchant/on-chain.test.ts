@@ -14,7 +14,9 @@ import { newRecipient, withdrawTo } from '../../../dev/custody/checks';
 import { depositAll, gasPayments, mineUntil, runCustody } from '../../../dev/custody/faucet';
 import { createPayer, createTestStore, sendOnChain } from '../../../dev/merchant/test-store';
 import { outcomeOf } from '../../../dev/world/outcome';
+import { pauseAssetDuringTest } from '../../../dev/world/pause-asset';
 import { testWorld } from '../../../dev/world/test-world';
+import { updateUser } from '../auth/users';
 
 const world = testWorld({ chains: ['ethereum', 'bitcoin', 'tron'], env: { ROLE: 'api' } });
 const getFaucetAddress = () => localEvm(world.chain('ethereum')).faucet.address;
@@ -47,6 +49,14 @@ describe('payments', () => {
     const store = await createTestStore(world);
     await store.payOnChain(await store.createOrder({ asset: 'btc', amount: '0.001' }));
     expect(await store.owner.balance('usdt')).toBe('63.891935');
+  });
+
+  test('a frozen account is credited, and its coin is not converted', async () => {
+    const store = await createTestStore(world);
+    const order = await store.createOrder({ asset: 'btc', amount: '0.001' });
+    await updateUser(world.ctx, store.owner.id, { frozen: true });
+    await store.payOnChain(order);
+    expect(await store.owner.balance('btc')).toBe('0.001');
   });
 
   test('an order below the minimum deposit has no address', async () => {
@@ -175,6 +185,13 @@ describe('refunds', () => {
     );
     expect(outcomes.toSorted()).toEqual(['accepted', 'refund_not_due']);
     expect(await payer.balance('usdt')).toBe('30');
+  });
+
+  test('a refund to a Sycee ID is refused while the asset is paused', async () => {
+    const { sendRefund } = await createOverpaidOrder();
+    const { publicId } = await world.signUp();
+    await pauseAssetDuringTest(world, 'usdt');
+    expect(await outcomeOf(sendRefund({ kind: 'account', publicId }))).toBe('asset_paused');
   });
 
   test('another merchant cannot refund the payment', async () => {

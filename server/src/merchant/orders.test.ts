@@ -12,8 +12,8 @@ import { createPayer, createTestStore, payFromBalance } from '../../../dev/merch
 import { conversionDesk } from '../../../dev/prices/conversion-desk';
 import { apiClient } from '../../../dev/world/api-client';
 import { outcomeOf } from '../../../dev/world/outcome';
+import { pauseAssetDuringTest } from '../../../dev/world/pause-asset';
 import { testWorld } from '../../../dev/world/test-world';
-import { assetCache } from '../assets/listed-assets';
 import { updateUser } from '../auth/users';
 
 const world = testWorld({ env: { ROLE: 'api', STOREFRONT_ORDERS_PER_CLIENT_HOURLY: '3' } });
@@ -173,12 +173,7 @@ describe('paying from a balance', () => {
   test('is refused while the asset is paused', async () => {
     const [store, payer] = [await createTestStore(world), await createPayer(world, '50', 'usdc')];
     const order = await store.createOrder({ asset: 'usdc', amount: '50' });
-    await world.ctx.db
-      .updateTable('assets')
-      .set({ paused: true })
-      .where('id', '=', 'usdc')
-      .execute();
-    assetCache.invalidate(world.ctx);
+    await pauseAssetDuringTest(world, 'usdc');
     expect(await outcomeOf(payFromBalance(payer, order))).toBe('asset_paused');
   });
 

@@ -1,4 +1,5 @@
 import { writePaymentRequest } from '@sycee/domain/addresses/write-payment-request';
+import { merchantError } from '@sycee/domain/api/merchant-errors';
 import type { PublicOrder } from '@sycee/domain/api/merchant-orders';
 import type { Chain } from '@sycee/domain/chains/chain';
 import { getAmountDue } from '@sycee/domain/merchant/order';
@@ -35,6 +36,7 @@ async function buildInstructions(
 ): Promise<ChainInstructions | undefined> {
   const due = getAmountDue(order);
   if (due === 0n) return undefined;
+  if (order.isOwnerFrozen) throw merchantError('store_unavailable');
   const networks = await listPayableNetworks(ctx, order);
   const findNetwork = (key?: string | null) => networks.find(({ chain }) => chain.key === key);
   const network = findNetwork(requestedChain) ?? findNetwork(order.chain) ?? networks[0];

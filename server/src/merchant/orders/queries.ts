@@ -1,3 +1,4 @@
+import type { KycStatus } from '@sycee/domain/api/auth';
 import { requestError } from '@sycee/domain/api/request-errors';
 import { sql } from 'kysely';
 import { isAny } from '../../db/is-any';
@@ -8,6 +9,8 @@ import type { OrderRow } from '../tables';
 export interface Order extends OrderRow {
   storeName: string;
   ownerId: string;
+  ownerKycStatus: KycStatus;
+  isOwnerFrozen: boolean;
   hasWebhook: boolean;
   refundDue: boolean;
 }
@@ -23,10 +26,13 @@ export const selectOrders = ({ db }: Context) =>
   db
     .selectFrom('merchantOrders as orders')
     .innerJoin('merchantStores as store', 'store.id', 'orders.storeId')
+    .innerJoin('users as owner', 'owner.id', 'store.ownerId')
     .selectAll('orders')
     .select([
       'store.name as storeName',
       'store.ownerId',
+      'owner.kycStatus as ownerKycStatus',
+      'owner.frozen as isOwnerFrozen',
       sql<boolean>`store.webhook_url is not null`.as('hasWebhook'),
       hasRefundDue.as('refundDue'),
     ]);

@@ -2,22 +2,25 @@ import { ledgerError } from '@sycee/domain/api/ledger';
 import type { StorefrontPayment } from '@sycee/domain/api/merchant-checkout';
 import { merchantError } from '@sycee/domain/api/merchant-errors';
 import { orRefusal, SyceeError } from '@sycee/domain/errors';
-import { getAmountDue, type OrderState } from '@sycee/domain/merchant/order';
+import { getAmountDue } from '@sycee/domain/merchant/order';
 import { parsePositiveAmount } from '@sycee/domain/money/parse-amount';
 import { toDecimal } from '@sycee/domain/money/units';
+import { MINUTE } from '@sycee/domain/time';
 import type { Party } from '../../auth/parties';
 import { newId } from '../../db/ids';
 import { writeTogether } from '../../db/transact';
 import { type Claim, once, onceBatched } from '../../http/idempotency';
+import { limitRate } from '../../http/rate-limit';
 import { userAccount } from '../../ledger/accounts';
 import { openBook, type Posting } from '../../ledger/book';
 import type { Context, Tx } from '../../runtime/context';
 import { loadAssetLookup } from '../asset-lookup';
 import { buildOrder } from '../orders/create';
 import { getLockedOrder, lockOrders, type Order } from '../orders/queries';
+import { merchantSettings } from '../settings';
 import { requireActiveStore } from '../stores';
 import { buildMerchantActivity, type IncomingPayment, recordPayments } from './record';
-import { lockPositions } from './settlement';
+import { listSettlementAccounts, lockSettlementTallies } from './settlement';
 
 export const BALANCE_PAYMENT_KIND = 'merchant.payment';
 
@@ -28,12 +31,13 @@ interface PaymentRequest {
 }
 
 /** Throws unless the order can take a payment at `now`. */
-export function requireAmountDue(order: OrderState, now: Date): bigint {
+export function requireAmountDue(order: Order, now: Date): bigint {
   const due = getAmountDue(order);
   if (order.status !== 'expired' && due === 0n) throw merchantError('payment_order_paid');
   if (order.status === 'expired' || now >= order.expiresAt) {
     throw merchantError('payment_order_expired');
   }
+  if (order.isOwnerFrozen) throw merchantError('store_unavailable');
   return due;
 }
 
@@ -65,12 +69,13 @@ function buildPosting(order: Order, payer: Party, payment: IncomingPayment): Pos
 async function payOrders(tx: Tx, requests: PaymentRequest[]) {
   const orderIds = requests.map(({ orderId }) => orderId);
   const orders = await lockOrders(tx, orderIds);
-  await lockPositions(tx, orders);
+  await lockSettlementTallies(tx, orders);
   const accounts = requests.flatMap(({ orderId, payer }) => {
     const order = orders.get(orderId);
     return order ? [payer.id, order.ownerId].map((id) => userAccount(id, order.asset)) : [];
   });
-  const book = await openBook(tx, accounts);
+  // Settlement's accounts are locked in the same statement, to keep the ledger's lock order.
+  const book = await openBook(tx, [...accounts, ...listSettlementAccounts(orders)]);
   const getAsset = await loadAssetLookup(tx);
   const now = tx.clock.now();
   const payments: IncomingPayment[] = [];
@@ -107,16 +112,26 @@ const commitPayment = onceBatched(async (tx, requests: PaymentRequest[]) => ({
   writes: [],
 }));
 
+/** Payments are free and each sends a webhook, so dust could otherwise flood a store. */
+function limitPaymentRate(ctx: Context, payer: Party) {
+  const max = merchantSettings(ctx.env).MERCHANT_PAYMENTS_PER_MINUTE;
+  return limitRate(ctx, { key: `merchant-payments:${payer.id}`, max, perMs: MINUTE });
+}
+
 export const payOrder = (ctx: Context, claim: Claim, request: PaymentRequest) =>
-  commitPayment(ctx, claim, async () => ({ ...request, orderId: request.orderId.toLowerCase() }));
+  commitPayment(ctx, claim, async () => {
+    await limitPaymentRate(ctx, request.payer);
+    return { ...request, orderId: request.orderId.toLowerCase() };
+  });
 
 /** The order and its payment share one transaction, so a retry can never create a second order. */
-export const payStorefront = (
+export async function payStorefront(
   ctx: Context,
   claim: Claim,
   { storeId, payer, ...request }: StorefrontPayment & { storeId: string; payer: Party },
-) =>
-  once(ctx, claim, async (tx) => {
+) {
+  await limitPaymentRate(ctx, payer);
+  return once(ctx, claim, async (tx) => {
     const store = await requireActiveStore(tx, storeId);
     const order = await buildOrder(tx, store, { ...request, fromStorefront: true });
     await tx.db.insertInto('merchantOrders').values(order).execute();
@@ -125,3 +140,4 @@ export const payStorefront = (
     if (outcome instanceof SyceeError) throw outcome;
     return outcome;
   });
+}

@@ -4,6 +4,7 @@ import { requireAsset } from '../../assets/listed-assets';
 import type { Deposit, DepositReceiver } from '../../custody/hooks';
 import { isAny } from '../../db/is-any';
 import { userAccount } from '../../ledger/accounts';
+import { openBook } from '../../ledger/book';
 import type { Tx } from '../../runtime/context';
 import { buildBulkInsert } from '../bulk-insert';
 import { notifyOwners } from '../orders/events';
@@ -11,7 +12,7 @@ import { ORDER_ADDRESS_PURPOSE } from '../orders/networks';
 import { getLockedOrder, lockOrders, requireOrder } from '../orders/queries';
 import { requireAmountDue } from './from-balance';
 import { buildMerchantActivity, type IncomingPayment, recordPayments, toSeenRow } from './record';
-import { lockPositions } from './settlement';
+import { listSettlementAccounts, lockSettlementTallies } from './settlement';
 
 /** What `orders.pending` must equal. */
 export const pendingSum = sql<bigint>`(
@@ -56,7 +57,10 @@ export const orderDepositReceiver: DepositReceiver = {
 
   async final(tx, deposits) {
     const orders = await lockOrders(tx, getOrderIds(deposits));
-    await lockPositions(tx, orders);
+    await lockSettlementTallies(tx, orders);
+    // House accounts sort before the accounts that custody locks next to post the deposits.
+    const houseAccounts = listSettlementAccounts(orders).filter(({ kind }) => kind === 'house');
+    await openBook(tx, houseAccounts);
     return deposits.map((deposit) => {
       const order = getLockedOrder(orders, deposit.ownerId);
       return {

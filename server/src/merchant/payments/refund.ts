@@ -6,7 +6,7 @@ import {
 } from '@sycee/domain/api/merchant-orders';
 import { requestError } from '@sycee/domain/api/request-errors';
 import { toDecimal } from '@sycee/domain/money/units';
-import { requireAsset } from '../../assets/listed-assets';
+import { requireActiveAsset } from '../../assets/listed-assets';
 import { wholeUnits } from '../../assets/networks';
 import type { Caller } from '../../auth/caller';
 import { getUser, getUserByPublicId } from '../../auth/users';
@@ -71,7 +71,10 @@ function resolveRecipient(tx: Tx, { payerId }: PaymentRow, destination: RefundDe
 async function refundToAccount(tx: Tx, owner: Owner, paymentId: string, to: RefundDestination) {
   const payment = await lockRefundablePayment(tx, owner, paymentId);
   const sender = { ...owner, displayName: payment.storeName };
-  const money = { asset: await requireAsset(tx, payment.asset), amount: payment.refundAmount };
+  const money = {
+    asset: await requireActiveAsset(tx, payment.asset),
+    amount: payment.refundAmount,
+  };
   const posting = transferPosting(sender, await resolveRecipient(tx, payment, to), money);
   await post(tx, { ...posting, kind: REFUND_KIND });
   const transactionId = posting.reference;

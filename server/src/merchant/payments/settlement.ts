@@ -1,12 +1,20 @@
 import { type DealTerms, priceDeal } from '@sycee/domain/convert/deal';
 import { orRefusal, SyceeError } from '@sycee/domain/errors';
 import { rescale } from '@sycee/domain/money/units';
-import { createExchangeMoves, exceedsPositionCap } from '../../convert/admit';
+import { createExchangeMoves, exceedsPositionCap, limitLeftOf } from '../../convert/admit';
 import { convertPolicy } from '../../convert/policy';
 import { selectRate } from '../../convert/select-rate';
-import { lockTallies, positionKey, storeTallies, type Tallies } from '../../convert/tallies';
+import {
+  addToTally,
+  lockTallies,
+  positionKey,
+  storeTallies,
+  type Tallies,
+  turnoverKey,
+} from '../../convert/tallies';
 import { newId } from '../../db/ids';
 import { writeTogether } from '../../db/transact';
+import { type Account, feeAccount, reserveAccount, userAccount } from '../../ledger/accounts';
 import { accountsOf, openBook, type Posting } from '../../ledger/book';
 import { soundUsdPrice, usdValue } from '../../prices/sound-prices';
 import type { Context, Tx } from '../../runtime/context';
@@ -36,27 +44,44 @@ export async function findSellRate(ctx: Context, baseId: string, quoteId: string
   return rate === 0n ? undefined : rate;
 }
 
-/** Undefined if the order needs no conversion, or if either asset is paused or unpriced. */
+/** Undefined if no conversion is needed, the owner is frozen, or an asset is paused or unpriced. */
 export async function findSettlementTerms(
   ctx: Context,
   getAsset: AssetLookup,
   order: Order,
 ): Promise<DealTerms | undefined> {
   const [asset, target] = [getAsset(order.asset), getAsset(order.settlementAsset)];
-  if (!needsConversion(order) || asset.paused || target.paused) return undefined;
+  if (!needsConversion(order) || order.isOwnerFrozen || asset.paused || target.paused)
+    return undefined;
   const rate = await findSellRate(ctx, asset.id, target.id);
   if (rate === undefined) return undefined;
   const feeBasisPoints = BigInt((await convertPolicy.read(ctx)).feeBasisPoints);
   return { side: 'sell', asset, currency: { decimals: target.precision }, rate, feeBasisPoints };
 }
 
-/** Conversions lock the house's positions before any ledger account; call this in the same order. */
-export async function lockPositions(tx: Tx, orders: LockedOrders): Promise<Tallies> {
+/** Conversions lock their tallies before any ledger account; call this in the same order. */
+export async function lockSettlementTallies(tx: Tx, orders: LockedOrders): Promise<Tallies> {
   const keys = [...orders.values()]
     .filter(needsConversion)
-    .flatMap((order) => [positionKey(order.asset), positionKey(order.settlementAsset)]);
+    .flatMap((order) => [
+      turnoverKey(order.ownerId),
+      positionKey(order.asset),
+      positionKey(order.settlementAsset),
+    ]);
   return keys.length > 0 ? lockTallies(tx, keys) : new Map();
 }
+
+/** Every ledger account that settling a payment of `orders` can change. */
+export const listSettlementAccounts = (orders: LockedOrders): Account[] =>
+  [...orders.values()]
+    .filter(needsConversion)
+    .flatMap(({ ownerId, asset, settlementAsset }) => [
+      feeAccount(settlementAsset),
+      reserveAccount(asset),
+      reserveAccount(settlementAsset),
+      userAccount(ownerId, asset),
+      userAccount(ownerId, settlementAsset),
+    ]);
 
 async function planSettlement(
   tx: Tx,
@@ -108,7 +133,8 @@ async function planSettlement(
 
 /**
  * Converts the applied part of credited payments through the house's reserves, and returns the
- * results by payment id. A payment that the reserve or a position cap cannot take keeps its coin.
+ * results by payment id. A payment keeps its coin if it exceeds the reserve, a position cap or
+ * the owner's daily conversion limit.
  */
 export async function settlePayments(tx: Tx, orders: LockedOrders, payments: PaymentRow[]) {
   const getAsset = await loadAssetLookup(tx);
@@ -122,7 +148,7 @@ export async function settlePayments(tx: Tx, orders: LockedOrders, payments: Pay
   if (plans.length === 0) return settlements;
 
   const policy = await convertPolicy.read(tx);
-  const tallies = await lockPositions(tx, orders);
+  const tallies = await lockSettlementTallies(tx, orders);
   const accounts = plans.flatMap(({ posting }) => accountsOf(posting));
   const book = await openBook(tx, accounts);
   for (const { paymentId, order, settlement, usdCents, posting } of plans) {
@@ -130,12 +156,12 @@ export async function settlePayments(tx: Tx, orders: LockedOrders, payments: Pay
       { side: 'sell', asset: order.asset, usdCents, positionChange: usdCents },
       { side: 'buy', asset: order.settlementAsset, usdCents, positionChange: -usdCents },
     ] as const;
+    const owner = { id: order.ownerId, kycStatus: order.ownerKycStatus };
+    if (usdCents > limitLeftOf(owner, policy, tallies)) continue;
     if (legs.some((leg) => exceedsPositionCap(leg, { policy, tallies }))) continue;
     if (orRefusal(() => book.post(posting)) instanceof SyceeError) continue;
-    for (const { asset, positionChange } of legs) {
-      const key = positionKey(asset);
-      tallies.set(key, (tallies.get(key) ?? 0n) + positionChange);
-    }
+    addToTally(tallies, turnoverKey(order.ownerId), usdCents);
+    for (const leg of legs) addToTally(tallies, positionKey(leg.asset), leg.positionChange);
     settlements.set(paymentId, settlement);
   }
   await writeTogether(tx, [...book.writes(), storeTallies(tallies)]);
