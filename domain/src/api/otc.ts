@@ -165,7 +165,7 @@ export const orderSchema = orderSummarySchema.extend({
   conversationId: z.string(),
   /** What the caller pays, in `feeSymbol`: zero for the taker. */
   fee: decimalText,
-  /** Both are null once the order has ended. */
+  /** Both are null unless the caller can still act on the order. */
   paymentDetails: z.string().nullable(),
   counterpartyLegalName: z.string().nullable(),
   /** The caller's own appeal statements. */
@@ -308,6 +308,12 @@ export const markOrderPaid = endpoint({
   summary: 'As the buyer, mark the fiat as sent before the deadline',
 });
 
+export const reportLatePayment = endpoint({
+  ...orderAction,
+  path: '/otc/orders/:id/late-payment',
+  summary: 'As the buyer of a timed-out order, tell the seller that the fiat was sent',
+});
+
 export const cancelOrder = endpoint({
   ...orderAction,
   path: '/otc/orders/:id/cancel',
@@ -317,7 +323,7 @@ export const cancelOrder = endpoint({
 export const releaseOrder = endpoint({
   ...orderAction,
   path: '/otc/orders/:id/release',
-  summary: 'As the seller, release the escrow of a paid or disputed order',
+  summary: 'As the seller, release a paid or disputed order, or one with a late payment',
 });
 
 export const uploadAppealImage = endpoint({

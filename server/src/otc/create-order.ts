@@ -8,7 +8,6 @@ import {
   type OrderAmounts,
   priceOrder,
 } from '@sycee/domain/otc/pricing';
-import { sql } from 'kysely';
 import { requireActiveAsset } from '../assets/listed-assets';
 import type { Caller } from '../auth/caller';
 import { openOrderChat } from '../chat/pairs';
@@ -34,9 +33,15 @@ async function requireBelowUnpaidLimit(tx: Tx, takerId: string): Promise<void> {
   const unpaidOrders = await tx.db
     .selectFrom('otcOrders')
     .select('id')
+    .where('closedAt', 'is', null)
     .where('status', '=', 'escrowed')
     .where('deadline', '>', tx.clock.now())
-    .where(sql`case advert_side when 'sell' then buyer_id else seller_id end`, '=', takerId)
+    .where(({ and, or }) =>
+      or([
+        and({ advertSide: 'sell', buyerId: takerId }),
+        and({ advertSide: 'buy', sellerId: takerId }),
+      ]),
+    )
     .execute();
   if (unpaidOrders.length >= MAX_UNPAID_ORDERS) {
     throw otcError('otc_unpaid_order_limit', { max: MAX_UNPAID_ORDERS });
@@ -51,7 +56,7 @@ async function lockAdvert(tx: Tx, takerId: string, request: OrderRequest): Promi
     .executeTakeFirstOrThrow(() => otcError('otc_advert_unavailable'));
   if (advert.advertiserId === takerId) throw otcError('otc_own_advert');
   if (advert.version !== request.advertVersion) throw otcError('otc_advert_changed');
-  if (advert.market !== api.NFT_MARKET) await requireActiveAsset(tx, advert.asset);
+  await requireActiveAsset(tx, advert.market === api.NFT_MARKET ? ITEM_FEE_ASSET : advert.asset);
   return advert;
 }
 

@@ -1,6 +1,7 @@
 import { type OrderBase, PAYMENT_TIMEOUT_MS, type Role } from '@sycee/domain/api/otc';
 import { itemOf } from '@sycee/domain/money/item-asset';
 import { withMinorUnits } from '@sycee/domain/money/minor-units';
+import { hasLatePayment } from '@sycee/domain/otc/late-payment';
 import { MINUTE } from '@sycee/domain/time';
 import type { Letter } from '../mail/queue-mail';
 
@@ -12,6 +13,15 @@ function describeStatus(order: OrderBase, role: Role): Record<'subject' | 'text'
   const { asset, rulingNote } = order;
   const crypto = itemOf(asset.id) ? asset.symbol : `${order.cryptoAmount} ${asset.symbol}`;
   const fiat = `${withMinorUnits(order.fiatAmount, order.fiat)} ${order.fiat}`;
+  if (hasLatePayment(order)) {
+    return {
+      subject: ['has a late payment to check', '有一笔超时付款待核实'],
+      text: [
+        `The order timed out, but the buyer says they sent ${fiat}. This email is not proof of payment: check your own account. If the money arrived, open the order in Sycee and release ${crypto}, or send the money back.`,
+        `订单已超时，但买家称已支付 ${fiat}。本邮件不是付款凭证，请先核实。如已到账，请在元宝中打开订单并放行 ${crypto}，或将款项退回买家。`,
+      ],
+    };
+  }
   switch (order.status) {
     case 'escrowed':
       return {
@@ -49,8 +59,8 @@ function describeStatus(order: OrderBase, role: Role): Record<'subject' | 'text'
         text:
           order.cancelReason === 'timeout'
             ? [
-                `It was not marked as paid within ${TIMEOUT_MINUTES} minutes. ${crypto} went back to the seller, and no payment is due.`,
-                `订单未在 ${TIMEOUT_MINUTES} 分钟内标记付款，${crypto} 已退回卖家，无需再付款。`,
+                `It was not marked as paid within ${TIMEOUT_MINUTES} minutes. ${crypto} went back to the seller, and no payment is due. A buyer who has already paid can report it on the order in Sycee.`,
+                `订单未在 ${TIMEOUT_MINUTES} 分钟内标记付款，${crypto} 已退回卖家，无需再付款。买家如已付款，可在元宝的订单页面告知卖家。`,
               ]
             : [
                 `The buyer cancelled. ${crypto} is back in your custodial account.`,

@@ -1,3 +1,5 @@
+import { toDecimal } from '@sycee/domain/money/units';
+import { hasLatePayment } from '@sycee/domain/otc/late-payment';
 import { allocateFee } from '@sycee/domain/otc/pricing';
 import { sql } from 'kysely';
 import { requireAsset } from '../assets/listed-assets';
@@ -58,14 +60,16 @@ export async function lockEscrow(tx: Tx, order: OrderRow): Promise<void> {
   });
 }
 
+/** After a timeout the escrow is empty, so the same posting refills it from the seller's balance. */
 export async function releaseEscrow(tx: Tx, order: OrderRow): Promise<void> {
   const { asset, feeAsset, buyerId } = order;
-  const { buyerFee } = allocateFee(order.advertSide, order.fee);
+  const { buyerFee, sellerFee } = allocateFee(order.advertSide, order.fee);
   const amount = order.cryptoAmount - buyerFee;
   await post(tx, {
     kind: 'otc.release',
     reference: order.id,
     moves: [
+      ...(hasLatePayment(order) ? buildEscrowMoves(order) : []),
       { from: getEscrowAccount(order, asset), to: userAccount(buyerId, asset), amount },
       { from: getEscrowAccount(order, feeAsset), to: feeAccount(feeAsset), amount: order.fee },
     ],
@@ -79,7 +83,8 @@ export async function releaseEscrow(tx: Tx, order: OrderRow): Promise<void> {
       },
     ],
   });
-  await updateActivity(tx, [order.id], { status: 'confirmed' });
+  const fee = toDecimal(sellerFee, (await requireAsset(tx, feeAsset)).decimals);
+  await updateActivity(tx, [order.id], { status: 'confirmed', fee });
 }
 
 /** Returns the whole escrow, fee included, to the seller. */

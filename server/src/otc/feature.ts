@@ -26,7 +26,13 @@ import {
 } from './own-adverts';
 import { listOrders, readOrder } from './read-orders';
 import { otcMigrations } from './tables';
-import { cancelOrder, expireOverdueOrders, markOrderPaid, releaseOrder } from './transitions';
+import {
+  cancelOrder,
+  expireOverdueOrders,
+  markOrderPaid,
+  releaseOrder,
+  reportLatePayment,
+} from './transitions';
 
 const ADVERTS_PER_HOUR = 120;
 const ORDERS_PER_HOUR = 60;
@@ -62,9 +68,15 @@ const orderRoutes = [
     return createOrder(ctx, user, claim, body);
   }),
   route(api.listOrders, (ctx, { user, query }) => listOrders(ctx, user.id, query)),
-  route(api.getOrder, (ctx, { user, params }) => readOrder(ctx, user.id, params.id)),
+  route(api.getOrder, (ctx, { user, session, params }) =>
+    readOrder(ctx, { user, session }, params.id),
+  ),
   route(api.markOrderPaid, async (ctx, { user, params }) => {
     await markOrderPaid(ctx, user.id, params.id);
+    return {};
+  }),
+  route(api.reportLatePayment, async (ctx, { user, params }) => {
+    await reportLatePayment(ctx, user.id, params.id);
     return {};
   }),
   route(api.cancelOrder, async (ctx, { user, params }) => {

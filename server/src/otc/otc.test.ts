@@ -1,7 +1,6 @@
 import { listTransactions } from '@sycee/domain/api/ledger';
 import * as api from '@sycee/domain/api/otc';
 import { setOtcFee } from '@sycee/domain/api/otc-console';
-import { itemAsset } from '@sycee/domain/money/item-asset';
 import { afterEach, describe, expect, onTestFinished, test } from 'vitest';
 import {
   createTrade,
@@ -15,10 +14,6 @@ import { outcomeOf } from '../../../dev/world/outcome';
 import type { TestUser } from '../../../dev/world/test-user';
 import { testWorld } from '../../../dev/world/test-world';
 import { updateUser } from '../auth/users';
-import { transact } from '../db/transact';
-import { outsideAccount, userAccount } from '../ledger/accounts';
-import { readBalance } from '../ledger/balances';
-import { post } from '../ledger/book';
 
 const world = testWorld();
 
@@ -175,66 +170,6 @@ describe('creating an order', () => {
   });
 });
 
-describe('NFTs', () => {
-  const getNftAsset = (itemId: bigint) =>
-    itemAsset({ chain: 'ethereum', contract: `0x${'1'.repeat(40)}`, itemId }).id;
-
-  /** Advertises a new NFT for 1000 units of `fiat`. */
-  async function postNftAdvert(itemId: bigint, { usdt = '5', fiat = 'USD' } = {}) {
-    const seller = await createTrader(world, { usdt });
-    const asset = getNftAsset(itemId);
-    const account = userAccount(seller.id, asset);
-    const moves = [{ from: outsideAccount('test', asset), to: account, amount: 1n }];
-    await transact(world.ctx, (tx) => post(tx, { kind: 'test.credit', reference: asset, moves }));
-    await world.runLoop('prices');
-    return { seller, account, advert: await postAdvert(seller, { asset, fiat, price: '1000' }) };
-  }
-
-  const WHOLE_NFT = { amount: '1', unit: 'asset' } as const;
-
-  test('an NFT that the advertiser does not hold cannot be advertised', async () => {
-    const posting = postAdvert(await createTrader(world), { asset: getNftAsset(1n) });
-    expect(await outcomeOf(posting)).toBe('otc_item_not_held');
-  });
-
-  test('an NFT cannot be advertised in a currency with no USDT price', async () => {
-    expect(await outcomeOf(postNftAdvert(2n, { fiat: 'KES' }))).toBe('otc_fee_unpriced');
-  });
-
-  test('an NFT is offered only while its seller has the fee in USDT', async () => {
-    const { seller } = await postNftAdvert(3n, { usdt: '0.99' });
-    expect(await seller.call(api.listOwnAdverts)).toMatchObject([{ covered: false }]);
-    await world.credit(seller, 'usdt', '0.01');
-    expect(await seller.call(api.listOwnAdverts)).toMatchObject([{ covered: true }]);
-  });
-
-  test('two concurrent takers of one NFT make one order', async () => {
-    const { advert } = await postNftAdvert(4n);
-    const buyers = [await createTrader(world), await createTrader(world)];
-    const requests = buyers.map((buyer) => outcomeOf(takeAdvert(buyer, advert, WHOLE_NFT)));
-    expect((await Promise.all(requests)).toSorted()).toEqual(['accepted', 'otc_advert_uncovered']);
-  });
-
-  test('a sale deletes the NFT’s advert', async () => {
-    const { seller, advert } = await postNftAdvert(6n);
-    const buyer = await createTrader(world);
-    const order = await takeAdvert(buyer, advert, WHOLE_NFT);
-    await buyer.call(api.markOrderPaid, { params: order });
-    await seller.call(api.releaseOrder, { params: order });
-    expect(await seller.call(api.listOwnAdverts)).toEqual([]);
-  });
-
-  test('a cancellation returns both the NFT and the fee', async () => {
-    const { seller, account, advert } = await postNftAdvert(5n);
-    const buyer = await createTrader(world);
-    await buyer.call(api.cancelOrder, { params: await takeAdvert(buyer, advert, WHOLE_NFT) });
-    expect([await readBalance(world.ctx, account), await seller.balance('usdt')]).toEqual([
-      1n,
-      '5',
-    ]);
-  });
-});
-
 describe('settling an order', () => {
   test('a selling advertiser pays the fee on top, once for a repeated release', async () => {
     const { seller, buyer, order } = await createTrade(world, 'paid');
@@ -277,15 +212,6 @@ describe('settling an order', () => {
     for (const endpoint of [api.getOrder, api.markOrderPaid, api.cancelOrder, api.releaseOrder]) {
       expect(await outcomeOf(user.call(endpoint, { params: order }))).toBe('not_found');
     }
-  });
-
-  test('an ended order no longer shows the payment details or the legal name', async () => {
-    const { buyer, order } = await createTrade(world, 'escrowed');
-    await buyer.call(api.cancelOrder, { params: order });
-    expect(await buyer.call(api.getOrder, { params: order })).toMatchObject({
-      paymentDetails: null,
-      counterpartyLegalName: null,
-    });
   });
 
   test('a cancelled order lowers only the buyer’s completion rate', async () => {

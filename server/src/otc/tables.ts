@@ -158,6 +158,8 @@ export const otcMigrations = {
     );
     create index on otc_orders (buyer_id, seq);
     create index on otc_orders (seller_id, seq);
+    create index on otc_orders (buyer_id, seq) where closed_at is null;
+    create index on otc_orders (seller_id, seq) where closed_at is null;
     create index on otc_orders (deadline) where status = 'escrowed';
     create index on otc_orders (seq) where closed_at is null;
 

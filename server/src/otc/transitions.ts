@@ -3,6 +3,8 @@ import { requestError } from '@sycee/domain/api/request-errors';
 import type { SyceeError } from '@sycee/domain/errors';
 import { itemOf } from '@sycee/domain/money/item-asset';
 import { otcError } from '@sycee/domain/otc/errors';
+import { hasLatePayment } from '@sycee/domain/otc/late-payment';
+import { requireActiveAsset } from '../assets/listed-assets';
 import { transact } from '../db/transact';
 import type { Context, Tx } from '../runtime/context';
 import { refundEscrow, releaseEscrow } from './escrow';
@@ -89,6 +91,17 @@ export const markOrderPaid = (ctx: Context, userId: string, id: string) =>
     await changeStatus(tx, order, { status: 'paid', paidAt: tx.clock.now() }, userId);
   });
 
+/** Moves no funds: the order stays cancelled unless the seller releases it. */
+export async function reportLatePayment(ctx: Context, userId: string, id: string): Promise<void> {
+  await expireOrder(ctx, id);
+  await transact(ctx, async (tx) => {
+    const order = await lockOrderAs(tx, 'buyer', userId, id);
+    if (order.paidAt) return;
+    if (order.cancelReason !== 'timeout') throw createStatusError(order);
+    await changeStatus(tx, order, { status: 'cancelled', paidAt: tx.clock.now() }, userId);
+  });
+}
+
 export const cancelOrder = (ctx: Context, userId: string, id: string) =>
   transact(ctx, async (tx) => {
     const order = await lockOrderAs(tx, 'buyer', userId, id);
@@ -101,6 +114,11 @@ export const releaseOrder = (ctx: Context, userId: string, id: string) =>
   transact(ctx, async (tx) => {
     const order = await lockOrderAs(tx, 'seller', userId, id);
     if (order.status === 'released') return;
-    if (order.status !== 'paid' && order.status !== 'disputed') throw createStatusError(order);
-    await closeWithRelease(tx, order, { status: 'released' }, userId);
+    if (hasLatePayment(order)) {
+      // This debits the seller again. `feeAsset` is the traded asset, except for an NFT.
+      await requireActiveAsset(tx, order.feeAsset);
+    } else if (order.status !== 'paid' && order.status !== 'disputed') {
+      throw createStatusError(order);
+    }
+    await closeWithRelease(tx, order, { status: 'released', cancelReason: null }, userId);
   });
