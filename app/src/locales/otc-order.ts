@@ -10,6 +10,7 @@ export const otcOrderWords = defineWords('otc-order', {
   paid: ['Awaiting release', '待放行'],
   released: ['Completed', '已完成'],
   cancelled: ['Cancelled', '已取消'],
+  paidLate: ['Paid late', '超时付款'],
   disputed: ['In appeal', '申诉中'],
   resolved: ['Resolved', '已裁定'],
 
@@ -45,6 +46,14 @@ export const otcOrderWords = defineWords('otc-order', {
     'An operator will decide. Add your evidence, or release if the money has arrived.',
     '运营人员将进行裁定。请提交你的证据；如已到账，也可直接放行。',
   ],
+  'buyer.paidLate': [
+    'We told the seller, who can still release or send your money back. Send them your receipt in the chat.',
+    '已通知卖家，对方仍可放行或退款。请在聊天中发送付款凭证。',
+  ],
+  'seller.paidLate': [
+    'The order timed out, but the buyer says they paid. If the money is in your account, release from your balance or send it back.',
+    '订单已超时，但买家称已付款。如款项已到账，请从余额中放行，或将款项退回。',
+  ],
   'cancelled.buyer': [
     'The buyer cancelled. The escrow went back to the seller.',
     '买家已取消订单，担保资产已退回卖家。',
@@ -79,6 +88,12 @@ export const otcOrderWords = defineWords('otc-order', {
     'Sycee does not send it for you. Confirm only if you have paid {{amount}} yourself. You cannot cancel after this.',
     '元宝不会代你付款。请确认你已自行支付 {{amount}}，确认后无法取消订单。',
   ],
+  reportLatePayment: ['Already paid?', '已经付款？'],
+  reportLatePaymentText: [
+    'Do not pay now: the crypto has left escrow. If you already sent {{amount}}, we will ask the seller to release it or send your money back.',
+    '资产已退出担保，请勿再付款。如你已支付 {{amount}}，我们将请卖家放行或退款。',
+  ],
+  tellSeller: ['Tell the seller', '通知卖家'],
   cancelOrder: ['Cancel order', '取消订单'],
   cancelOrderText: [
     'Do not cancel if you have paid: the crypto goes back to the seller. Cancelling lowers your completion rate.',

@@ -1,4 +1,5 @@
 import type { OrderBase } from '@sycee/domain/api/otc';
+import { hasLatePayment } from '@sycee/domain/otc/late-payment';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -33,5 +34,6 @@ function CountdownBadge({ deadline }: { deadline: string }) {
 export function OrderStatusBadge({ order }: { order: OrderBase }) {
   const t = useWords(otcOrderWords);
   if (order.status === 'escrowed') return <CountdownBadge deadline={order.deadline} />;
+  if (hasLatePayment(order)) return <Badge tone="warn" icon={Hourglass} label={t('paidLate')} />;
   return <Badge {...STATUS_STYLES[order.status]} label={t(order.status)} />;
 }

@@ -102,7 +102,7 @@ export function createApi(
 }
 
 // These are refused before the key is looked at, so they say nothing of an earlier try.
-const settlesKey = (status: number) => status < 500 && ![401, 403, 429].includes(status);
+export const settlesKey = (status: number) => status < 500 && ![401, 403, 429].includes(status);
 
 /** Whether a failed call may have taken effect all the same. */
 export const isUnanswered = (error: unknown) => error instanceof SyceeError && error.status >= 500;

@@ -5,11 +5,12 @@ import { Button } from '@/components/Button';
 import { Card, Detail } from '@/components/Card';
 import { Chips, Segmented } from '@/components/choices';
 import { Field, FieldFrame } from '@/components/fields';
-import { ErrorNotice, Notice } from '@/components/Notice';
+import { Notice } from '@/components/Notice';
 import { NftIdentityCard } from '@/components/otc/NftIdentityCard';
 import { PriceWarning } from '@/components/otc/PriceWarning';
 import { TextCard } from '@/components/otc/TextCard';
 import { Sheet } from '@/components/sheet/Sheet';
+import { TransferErrorNotice } from '@/components/TransferErrorNotice';
 import { formatAmount, formatFiat } from '@/core/format/numbers';
 import { formatLimits } from '@/core/otc/format';
 import { useTradedAsset } from '@/core/otc/use-traded-asset';
@@ -66,7 +67,7 @@ export function TakeAdvertSheet({ initialAdvert, onClose }: TakeAdvertSheetProps
 
   const footer = (
     <>
-      <ErrorNotice error={form.submitError} />
+      <TransferErrorNotice error={form.submitError} />
       <Button
         label={t('placeOrder')}
         needsConnection

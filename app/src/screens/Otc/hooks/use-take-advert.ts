@@ -14,6 +14,7 @@ import { otcError } from '@sycee/domain/otc/errors';
 import { type AmountUnit, convertFiatToCrypto, priceOrder } from '@sycee/domain/otc/pricing';
 import { useState } from 'react';
 import { usePinPrompt } from '@/components/pin/PinPrompt';
+import { isUnanswered } from '@/core/api/client';
 import { refresh, useApi } from '@/core/api/hooks';
 import { formatFiat } from '@/core/format/numbers';
 import { getTakerRole } from '@/core/otc/format';
@@ -59,11 +60,13 @@ export function useTakeAdvert(initialAdvert: Advert, onCreated: (orderId: string
     advert.paymentMethods.find((method) => method === chosenMethod) ?? advert.paymentMethods[0];
   const balanceText = balances?.find(({ tokenId }) => tokenId === asset.id)?.amount ?? '0';
   const balance = parseAmount(balanceText, asset.decimals);
+  // After a lost reply the escrow may already be debited, and the retry must stay possible.
+  const checksBalance = role === 'seller' && !submission.busy && !isUnanswered(submission.error);
 
   const result = orRefusal(() => {
     if (!input.amount.trim()) return undefined;
     const { cryptoAmount, fiatAmount } = priceOrder(pricing, input.amount, input.unit);
-    if (role === 'seller' && cryptoAmount > balance) throw ledgerError('insufficient_funds');
+    if (checksBalance && cryptoAmount > balance) throw ledgerError('insufficient_funds');
     return {
       asset: toDecimal(cryptoAmount, asset.decimals),
       fiat: toDecimal(fiatAmount, currencyOf(fiat).decimals),

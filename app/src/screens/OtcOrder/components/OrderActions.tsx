@@ -6,7 +6,9 @@ import {
   markOrderPaid,
   type Order,
   releaseOrder,
+  reportLatePayment,
 } from '@sycee/domain/api/otc';
+import { hasLatePayment } from '@sycee/domain/otc/late-payment';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -68,9 +70,56 @@ function UnpaidOrderActions({ order }: { order: Order }) {
   );
 }
 
-function PaidOrderActions({ order }: { order: Order }) {
+function TimedOutOrderActions({ order }: { order: Order }) {
+  const t = useWords(otcOrderWords);
+  const { back } = useNavigator();
+  const [isConfirming, setConfirming] = useState(false);
+  const reportAction = useAction(reportLatePayment, AFFECTED_ENDPOINTS);
+  return (
+    <View className="flex-row gap-3">
+      <Button
+        className="flex-1"
+        kind="secondary"
+        label={t('reportLatePayment')}
+        needsConnection
+        onPress={() => setConfirming(true)}
+      />
+      <Button className="flex-1" label={t('done')} onPress={back} />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('markPaidTitle')}
+          text={t('reportLatePaymentText', { amount: formatFiat(order.fiatAmount, order.fiat) })}
+          confirmLabel={t('tellSeller')}
+          onConfirm={() => reportAction.mutateAsync({ params: { id: order.id } })}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A late payment has no escrow to appeal for, so its parties get the chat instead. */
+function EscalationButton({ order }: { order: Order }) {
   const t = useWords(otcOrderWords);
   const { go } = useNavigator();
+  const { id, conversationId, status } = order;
+  if (hasLatePayment(order)) {
+    const openChat = () => go('Conversation', { id: conversationId });
+    return <Button className="flex-1" kind="secondary" label={t('chat')} onPress={openChat} />;
+  }
+  return (
+    <Button
+      className="flex-1"
+      kind="secondary"
+      label={t(status === 'disputed' ? 'addEvidence' : 'appeal')}
+      needsConnection
+      onPress={() => go('OtcAppeal', { id, conversationId })}
+    />
+  );
+}
+
+function PaidOrderActions({ order }: { order: Order }) {
+  const t = useWords(otcOrderWords);
   const { confirm } = usePinPrompt();
   const { formatQuantity } = useTradedAsset(order.asset);
   const releaseAction = useAction(releaseOrder, AFFECTED_ENDPOINTS);
@@ -86,13 +135,7 @@ function PaidOrderActions({ order }: { order: Order }) {
     <>
       <ErrorNotice error={releaseTask.error} />
       <View className="flex-row gap-3">
-        <Button
-          className="flex-1"
-          kind="secondary"
-          label={t(order.status === 'disputed' ? 'addEvidence' : 'appeal')}
-          needsConnection
-          onPress={() => go('OtcAppeal', { ...params, conversationId: order.conversationId })}
-        />
+        <EscalationButton order={order} />
         {order.role === 'seller' && (
           <Button
             className="flex-1"
@@ -110,9 +153,12 @@ function PaidOrderActions({ order }: { order: Order }) {
 export function OrderActions({ order }: { order: Order }) {
   const t = useWords();
   const { back } = useNavigator();
-  const { status, role } = order;
+  const { status, role, cancelReason } = order;
   if (status === 'escrowed' && role === 'buyer') return <UnpaidOrderActions order={order} />;
-  if (status === 'paid' || status === 'disputed') return <PaidOrderActions order={order} />;
+  if (status === 'paid' || status === 'disputed' || hasLatePayment(order)) {
+    return <PaidOrderActions order={order} />;
+  }
+  if (cancelReason === 'timeout' && role === 'buyer') return <TimedOutOrderActions order={order} />;
   if (status === 'escrowed') return <Button kind="secondary" label={t('close')} onPress={back} />;
   return <Button label={t('done')} onPress={back} />;
 }

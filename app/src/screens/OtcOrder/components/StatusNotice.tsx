@@ -1,4 +1,5 @@
 import type { Order } from '@sycee/domain/api/otc';
+import { hasLatePayment } from '@sycee/domain/otc/late-payment';
 import { Notice } from '@/components/Notice';
 import { otcWords } from '@/locales/otc';
 import { otcOrderWords } from '@/locales/otc-order';
@@ -9,6 +10,7 @@ export function StatusNotice({ order }: { order: Order }) {
   const t = useWords(otcOrderWords);
   const method = useWords(otcWords)(order.paymentMethod);
   const { status, role, cancelReason, ruling, rulingNote } = order;
+  if (hasLatePayment(order)) return <Notice tone="warn">{t(`${role}.paidLate`)}</Notice>;
   switch (status) {
     case 'cancelled':
       return cancelReason && <Notice>{t(`cancelled.${cancelReason}`)}</Notice>;

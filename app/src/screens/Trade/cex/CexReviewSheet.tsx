@@ -42,7 +42,9 @@ function usePlaceOrder({ draft, venue, isFarPriceConfirmed, onPlaced }: CexRevie
         lifetimeSeconds: draft.lifetimeSeconds,
         farPriceConfirmed: isFarPriceConfirmed,
       };
-      return confirm(summary, () => api.call(placeExchangeOrder, { body }));
+      return confirm(summary, () =>
+        venue.unansweredOrders.trackRequest(draft, order, api.call(placeExchangeOrder, { body })),
+      );
     },
     onSuccess(placement) {
       if (!placement) return;
@@ -61,14 +63,15 @@ export function CexReviewSheet(props: CexReviewProps) {
   const getFiatValue = useWorth();
   const placement = usePlaceOrder(props);
   // A snapshot: a retry must send the same body to reuse its idempotency key.
-  const [order] = useState(venue.order);
+  const [earlierOrder] = useState(venue.unansweredOrders.findOrder(draft));
+  const [order] = useState(earlierOrder ?? venue.order);
   if (!order) return null;
 
   const isLimit = draft.kind === 'limit';
   const summary = t(`${draft.side}Asset`, { asset: formatExactAmount(order.amount, pair.base) });
   const footer = (
     <>
-      {isUnanswered(placement.error) ? (
+      {isUnanswered(placement.error) || (earlierOrder && !placement.error) ? (
         <Notice tone="warn">{t('unanswered')}</Notice>
       ) : (
         <ErrorNotice error={placement.error} />

@@ -1,7 +1,7 @@
 import { isUnanswered } from '@/core/api/client';
 import { sendWords } from '@/locales/send';
 import { useWords } from '@/locales/use-words';
-import { ErrorNotice, Notice } from '../Notice';
+import { ErrorNotice, Notice } from './Notice';
 
 /** The failure of a request that moves money. Without a reply, it may have taken effect. */
 export function TransferErrorNotice({ error }: { error: unknown }) {
