@@ -19,8 +19,8 @@ export const custodyWords = defineWords('custodyConsole', {
     '该账户或该收款地址 24 小时内有提币在链上失败。每次失败的网络费都由储备金承担。',
   ],
   repeatText: [
-    'The database was missing a payment to this address. Check that it was not this one.',
-    '数据库曾缺少一笔转往该地址的付款记录，请确认那不是本笔提币。',
+    'The database was missing a payment to this address or of this amount. Check that it was not this one.',
+    '数据库曾缺少一笔转往该地址或金额相同的付款记录，请确认那不是本笔提币。',
   ],
   largeText: [
     'With this, the account’s withdrawals of the last 24 hours pass the review threshold.',

@@ -12,6 +12,11 @@ export const custodyConsoleError = defineErrors({
     en: 'The amount has changed. Open the incident again to see it.',
     zh: '金额已发生变化，请重新打开该事件查看。',
   },
+  incident_claimed: {
+    status: 409,
+    en: 'This payment may belong to a swap that is still open. Try again once the swap has closed.',
+    zh: '这笔付款可能属于一笔尚未结束的闪兑，请在闪兑结束后再试。',
+  },
   loss_uncovered: {
     status: 409,
     en: 'The reserve is {{short}} {{symbol}} short of covering this. Deposit to it first.',

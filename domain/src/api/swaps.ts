@@ -33,6 +33,15 @@ export const swapError = defineErrors({
     en: '{{limit}} of your swaps are still waiting for their payment. Let one confirm, or cancel it.',
     zh: '你有 {{limit}} 笔闪兑仍在等待付款，请等待确认或先取消一笔。',
   },
+  swap_too_many_refunds: {
+    status: 409,
+    en: 'Too many of your swaps were refunded in the last 24 hours. Try again tomorrow.',
+    zh: '你在 24 小时内被退款的闪兑过多，请明天再试。',
+  },
+  swap_quote_mismatch: {
+    en: 'The quote does not match what you entered, so it was discarded.',
+    zh: '报价与你输入的内容不符，已被丢弃。',
+  },
   swap_not_cancellable: {
     status: 409,
     en: 'This swap can no longer be cancelled.',

@@ -5,7 +5,12 @@ import type { Context } from '../runtime/context';
 import { sharedCache } from '../runtime/shared-cache';
 
 export const assetCache = sharedCache('assets', async ({ db }) => {
-  const rows = await db.selectFrom('assets').selectAll().orderBy('id').execute();
+  const rows = await db
+    .selectFrom('assets')
+    .select(['id', 'symbol', 'name', 'decimals', 'precision', 'paused'])
+    .select(['minDeposit', 'hotCap', 'flatFee'])
+    .orderBy('id')
+    .execute();
   const tokens = await db.selectFrom('listedTokens').selectAll().execute();
   const listings = rows.map(({ minDeposit, hotCap, flatFee, ...asset }) => ({
     asset,

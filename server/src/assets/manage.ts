@@ -21,7 +21,7 @@ export async function listableTokens(ctx: Context) {
 const change = (
   ctx: Context,
   id: string,
-  changes: AssetLimits | { paused: boolean },
+  changes: AssetLimits | { paused: boolean; pausedByIncident: boolean },
   entry: Omit<AuditEntry, 'subject'>,
 ) =>
   transact(ctx, async (tx) => {
@@ -45,7 +45,8 @@ export const manageRoutes = [
 
   route(api.setAssetPaused, (ctx, { user, params, body: { paused, note } }) => {
     const action = paused ? 'asset.pause' : 'asset.resume';
-    return change(ctx, params.id, { paused }, { operatorId: user.id, action, note });
+    const changes = { paused, pausedByIncident: false };
+    return change(ctx, params.id, changes, { operatorId: user.id, action, note });
   }),
 
   route(api.setAssetLimits, async (ctx, { user, params, body }) => {

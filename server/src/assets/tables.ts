@@ -1,4 +1,5 @@
 import type { Asset } from '@sycee/domain/money/asset';
+import type { Generated } from 'kysely';
 
 /** In the ledger's units. */
 export interface AssetLimits {
@@ -11,7 +12,8 @@ export interface AssetLimits {
 
 declare module '../db/tables' {
   interface Tables {
-    assets: Asset & AssetLimits;
+    /** With `pausedByIncident`, custody set `paused` and clears it when its incidents are resolved. */
+    assets: Asset & AssetLimits & { pausedByIncident: Generated<boolean> };
     /** Contracts that the operator listed, beyond the verified ones that ship. */
     listedTokens: { asset: string; chain: string; contract: string; decimals: number };
   }

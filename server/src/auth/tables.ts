@@ -10,6 +10,8 @@ interface UsersTable {
   role: Generated<Me['role']>;
   kycStatus: Generated<KycStatus>;
   frozen: Generated<boolean>;
+  /** Custody set `frozen`, and clears it when the account's incidents are resolved. */
+  frozenByIncident: Generated<boolean>;
   fiatCurrency: Generated<string>;
   language: Language;
   signingPublicKey: string | null;

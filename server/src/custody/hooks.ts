@@ -41,7 +41,7 @@ export interface DepositReceiver {
   seen?(tx: Tx, deposits: Deposit[]): Promise<void>;
   /**
    * The id of the user who is credited for `ownerId`. With this method, a deposit from a screened
-   * address is held for review as that user's case.
+   * address is held for review as that user's case, and a reorganised credit freezes that user.
    */
   getBeneficiaryId?(ctx: Context, ownerId: string): Promise<string>;
   /** Replaced or reorganised away before it was final, or rejected in review. */
@@ -74,10 +74,20 @@ export interface PayoutWatcher {
   changed(tx: Tx, payout: PayoutNews): Promise<void>;
 }
 
+/** A payment from a custody address that the database has no record of. */
+export interface UnknownSpend {
+  chain: string | null;
+  asset: string | null;
+  address: string | null;
+  amount: bigint;
+}
+
 declare module '../runtime/feature' {
   interface Feature {
     depositReceivers?: DepositReceiver[];
     payoutWatchers?: PayoutWatcher[];
+    /** True while an open record may own `spend`, which prevents booking it as a loss. */
+    mayClaimSpend?(ctx: Context, spend: UnknownSpend): Promise<boolean>;
   }
 }
 

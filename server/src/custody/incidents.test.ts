@@ -5,12 +5,15 @@ import {
   listReviews,
   setAssetLimits,
 } from '@sycee/domain/api/custody-console';
+import { sendTransfer } from '@sycee/domain/api/ledger';
+import { setAccountFrozen } from '@sycee/domain/api/operator';
 import { transferCall } from '@sycee/domain/evm/calls';
 import { hexlify, parseEther, Transaction, toQuantity, Wallet } from 'ethers';
 import { afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { localEvm } from '../../../dev/chains/evm/local-evm-chain';
 import { holdingsOf, mineUntilIdle, newRecipient, withdrawTo } from '../../../dev/custody/checks';
 import { deposit, depositAll, gasPayments, runCustody } from '../../../dev/custody/faucet';
+import { outcomeOf } from '../../../dev/world/outcome';
 import type { TestUser } from '../../../dev/world/test-user';
 import { testWorld } from '../../../dev/world/test-world';
 import { requireNetwork } from '../assets/networks';
@@ -139,11 +142,82 @@ test('a payout that is recreated with another amount goes to review', async () =
   ]);
 });
 
-test('the scheduled check pauses an asset that is short', async () => {
+/** Sends `units` of USDT with no database record, and books it as the reserve's loss. */
+async function bookUnknownSpend(units: bigint): Promise<string> {
+  const { address } = await newRecipient(world, chain);
+  await sendUsdt(await getHotWallet(), address, units);
+  await settle();
+  await closeAll();
+  return address;
+}
+
+async function readReviewReason(payoutId: string) {
+  const { items } = await operator.call(listReviews, { query: {} });
+  return items.find(({ id }) => id === payoutId)?.reason;
+}
+
+test('a withdrawal to the address of a closed unknown spend goes to review', async () => {
+  const to = await bookUnknownSpend(12_000_000n);
+  const user = await world.signUp();
+  await world.credit(user, 'usdt', '50');
+  const { id } = await withdrawTo(user, { asset: 'usdt', chain, to, amount: '12' });
+  expect(await readReviewReason(id)).toBe('repeat');
+});
+
+test('a refund with the amount of a closed unknown spend goes to review', async () => {
+  await bookUnknownSpend(13_000_000n);
+  const order = {
+    purpose: 'refund',
+    reference: 'payment',
+    user: await world.signUp(),
+    from: reserveAccount('usdt'),
+    network: await requireNetwork(world.ctx, 'usdt', chain),
+    to: (await newRecipient(world, chain)).address,
+    amount: parseEther('13'),
+  };
+  const { id } = await transact(world.ctx, (tx) => startPayout(tx, order));
+  expect(await readReviewReason(id)).toBe('repeat');
+});
+
+const tryTransfer = (user: TestUser, asset: string, amount = '0.1') =>
+  outcomeOf(user.call(sendTransfer, { body: { to: operator.publicId, asset, amount } }));
+
+const setFrozen = ({ id }: TestUser, frozen: boolean) =>
+  operator.call(setAccountFrozen, { params: { id }, body: { frozen, note: 'Checked' } });
+
+async function createEthHolder(): Promise<TestUser> {
+  const user = await world.signUp();
+  await world.credit(user, 'eth', '1');
+  return user;
+}
+
+/** Changes the hot wallet's ETH without a transaction, then runs the scheduled check. */
+async function changeHotBalance(change: bigint): Promise<void> {
   const { provider } = local();
-  const left = (await provider.getBalance(hot())) - parseEther('0.25');
-  await provider.send('anvil_setBalance', [hot(), toQuantity(left)]);
+  const balance = BigInt(await provider.send('eth_getBalance', [hot(), 'latest']));
+  await provider.send('anvil_setBalance', [hot(), toQuantity(balance + change)]);
   await audit();
+}
+
+test('a shortfall that the reserve covers does not stop transfers', async () => {
+  await changeHotBalance(-parseEther('0.1'));
+  expect(await tryTransfer(await createEthHolder(), 'eth')).toBe('accepted');
+  await closeAll();
+});
+
+test('a shortfall above the reserve stops transfers until the funds are back', async () => {
+  const user = await world.signUp();
+  await deposit(world, user, 'eth', '10');
+  await settle();
+  await changeHotBalance(-parseEther('12'));
+  expect(await tryTransfer(user, 'eth')).toBe('asset_paused');
+  await changeHotBalance(parseEther('12'));
+  expect(await tryTransfer(user, 'eth')).toBe('accepted');
+  await closeAll();
+});
+
+test('the scheduled check pauses an asset that is short', async () => {
+  await changeHotBalance(-parseEther('0.25'));
   await audit();
   expect(await paused()).toEqual(['eth']);
   expect(await incidents()).toMatchObject([{ kind: 'shortfall', amount: '0.25' }]);
@@ -151,10 +225,11 @@ test('the scheduled check pauses an asset that is short', async () => {
 });
 
 /** Credits a deposit too small to sweep, then takes its block away. Returns how to mine it again. */
-async function reorganiseBehindCredit(user: TestUser) {
+async function reorganiseBehindCredit(user: TestUser, onCredited?: () => Promise<unknown>) {
   const { provider } = local();
   const before = await provider.getBlockNumber();
   const mined = await provider.getTransaction(await deposit(world, user, 'usdc', '2'));
+  await onCredited?.();
   await local().reorganize((await provider.getBlockNumber()) - before);
   await runCustody(world, chain);
   expect(await paused()).toEqual(['usdc']);
@@ -177,10 +252,50 @@ test('a credit that is reorganised away and mined again is not credited twice', 
 test('one that is taken back from its owner is credited anew if it is mined again', async () => {
   const user = await world.signUp({ role: 'operator' });
   const mineAgain = await reorganiseBehindCredit(user);
+  await setFrozen(user, false);
   await expect(closeAll(undefined, user)).rejects.toMatchObject({ code: 'own_case' });
   await expect(closeAll()).rejects.toMatchObject({ code: 'loss_uncovered' });
   await closeAll(user.publicId);
   expect([await user.balance('usdc'), await world.mismatches()]).toEqual(['0', []]);
   await mineAgain();
   expect(await user.balance('usdc')).toBe('2');
+});
+
+test('a reorganised credit freezes its owner and no other holder', async () => {
+  const [owner, otherHolder] = [await createEthHolder(), await world.signUp()];
+  await world.credit(otherHolder, 'usdc', '1');
+  await reorganiseBehindCredit(owner);
+  expect(await tryTransfer(owner, 'eth')).toBe('account_frozen');
+  expect(await tryTransfer(otherHolder, 'usdc')).toBe('accepted');
+  await closeAll(owner.publicId);
+});
+
+test('the freeze ends when the deposit is mined again', async () => {
+  const owner = await world.signUp();
+  await (await reorganiseBehindCredit(owner))();
+  expect(await tryTransfer(owner, 'usdc')).toBe('accepted');
+  await closeAll();
+});
+
+test('the freeze ends when the credit is taken back', async () => {
+  const owner = await createEthHolder();
+  await reorganiseBehindCredit(owner);
+  await closeAll(owner.publicId);
+  expect(await tryTransfer(owner, 'eth')).toBe('accepted');
+});
+
+test('an operator’s freeze outlasts the incident', async () => {
+  const owner = await createEthHolder();
+  await reorganiseBehindCredit(owner);
+  await setFrozen(owner, true);
+  await closeAll(owner.publicId);
+  expect(await tryTransfer(owner, 'eth')).toBe('account_frozen');
+});
+
+test('an owner who has spent the credit stays frozen', async () => {
+  await deposit(world, 'reserve', 'usdc', '2');
+  const owner = await createEthHolder();
+  await reorganiseBehindCredit(owner, () => tryTransfer(owner, 'usdc', '2'));
+  await closeAll(owner.publicId);
+  expect(await tryTransfer(owner, 'eth')).toBe('account_frozen');
 });

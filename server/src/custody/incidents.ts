@@ -2,10 +2,12 @@ import { sql } from 'kysely';
 import { denominationOf } from '../assets/networks';
 import { findUsers } from '../auth/users';
 import { newId } from '../db/ids';
+import { transact } from '../db/transact';
 import { queueMail } from '../mail/queue-mail';
 import { audit } from '../operator/audit';
 import type { Context, Tx } from '../runtime/context';
 import { incidentLetter } from './letters';
+import { freezeForIncident, liftRestrictions, pauseIfUnbacked } from './restrictions';
 import type { IncidentRow } from './tables';
 
 type NewIncident = Pick<IncidentRow, 'key' | 'kind' | 'asset'> &
@@ -26,7 +28,11 @@ export const isRestoreOpen = async (ctx: Context) => (await readHalts(ctx))(null
 
 /** Stops the asset's withdrawals until an operator closes the incident. */
 export async function raiseIncident(tx: Tx, { amount = 0n, ...incident }: NewIncident) {
-  const { kind, asset, chain, txHash } = incident;
+  const { key, kind, asset, chain, txHash, userId } = incident;
+  const previous = await openIncidents(tx)
+    .select('amount')
+    .where('key', '=', key)
+    .executeTakeFirst();
   const wasHalted = (await readHalts(tx))(asset);
   await tx.db
     .insertInto('custodyIncidents')
@@ -35,6 +41,11 @@ export async function raiseIncident(tx: Tx, { amount = 0n, ...incident }: NewInc
       conflict.column('key').where('closedAt', 'is', null).doUpdateSet({ amount }),
     )
     .execute();
+  // A repeated report of the same loss does not undo an operator's unfreeze or resume.
+  if (amount > (previous?.amount ?? 0n)) {
+    if (userId) await freezeForIncident(tx, userId);
+    else if (asset) await pauseIfUnbacked(tx, asset);
+  }
   if (wasHalted) return;
 
   const symbol = asset && (await denominationOf(tx, asset)).symbol;
@@ -47,10 +58,13 @@ export async function raiseIncident(tx: Tx, { amount = 0n, ...incident }: NewInc
 }
 
 /** The money is there after all. The incidents stay open, with nothing left to book. */
-export const clearIncidentAmounts = ({ db }: Context, by: 'key' | 'txHash', values: string[]) =>
-  db
-    .updateTable('custodyIncidents')
-    .set({ amount: 0n })
-    .where('closedAt', 'is', null)
-    .where(by, '=', sql<string>`any(${values})`)
-    .execute();
+export const clearIncidentAmounts = (ctx: Context, by: 'key' | 'txHash', values: string[]) =>
+  transact(ctx, async (tx) => {
+    await tx.db
+      .updateTable('custodyIncidents')
+      .set({ amount: 0n })
+      .where('closedAt', 'is', null)
+      .where(by, '=', sql<string>`any(${values})`)
+      .execute();
+    await liftRestrictions(tx);
+  });

@@ -14,6 +14,15 @@ import { definePolicy } from '../operator/policy';
 import { USD_DECIMALS, usdValue } from '../prices/sound-prices';
 import { type Context, fromNow, type Tx } from '../runtime/context';
 
+export const WITHDRAWAL_PURPOSE = 'withdrawal';
+const REPEAT_WINDOW_MS = 30 * DAY;
+
+interface NewPayout extends Money {
+  purpose: string;
+  chain: string;
+  to: string;
+}
+
 export const withdrawalPolicy = definePolicy(
   'withdrawals',
   z.object({
@@ -70,22 +79,43 @@ async function hasRecentRevert(tx: Tx, userId: string, to: string): Promise<bool
   return revertedPayout !== undefined;
 }
 
+/**
+ * Whether a recent unknown spend, open or closed, may have been this payout. A debt such as a
+ * merchant's refund can be sent again to another address, so its amount is enough for a match.
+ */
+async function mayRepeatUnknownSpend(tx: Tx, payout: NewPayout): Promise<boolean> {
+  const { purpose, chain, asset, amount, to: address } = payout;
+  const spend = await tx.db
+    .selectFrom('custodyIncidents')
+    .select('id')
+    .where('kind', '=', sql.lit('unknown_spend'))
+    .where('createdAt', '>', fromNow(tx, -REPEAT_WINDOW_MS))
+    .where('amount', '>', 0n)
+    .where((row) => row.and({ chain, asset: asset.id }))
+    .where((row) => row.or(purpose === WITHDRAWAL_PURPOSE ? { address } : { address, amount }))
+    .limit(1)
+    .executeTakeFirst();
+  return spend !== undefined;
+}
+
 export const screenPayout = async (ctx: Context, userId: string, recipient: string) => [
   ...(await screenAddress(ctx, recipient)),
   ...(await screenUser(ctx, userId)),
 ];
 
 /** Whether a payout waits for an operator. Several small ones count as one large one. */
-export async function assess(tx: Tx, userId: string, money: Money, to: string) {
+export async function assess(tx: Tx, userId: string, payout: NewPayout) {
+  const { asset, to } = payout;
   const hits = await screenPayout(tx, userId, to);
-  const value = (await usdValue(tx, money)) ?? null;
+  const value = (await usdValue(tx, payout)) ?? null;
   const sent = await sentInLastDay(tx, userId);
   const { reviewAbove } = await withdrawalPolicy.read(tx);
   const causes: [ReviewReason, boolean][] = [
     ['screening', hits.length > 0],
+    ['repeat', await mayRepeatUnknownSpend(tx, payout)],
     ['large', sent + (value ?? 0n) > cents(reviewAbove)],
     ['failing', await hasRecentRevert(tx, userId, to)],
-    ['unpriced', value === null && !itemOf(money.asset.id)],
+    ['unpriced', value === null && !itemOf(asset.id)],
   ];
   const reviewReason = causes.find(([, applies]) => applies)?.[0] ?? null;
   return { hits: JSON.stringify(hits), usdValue: value, reviewReason };

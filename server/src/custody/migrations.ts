@@ -149,4 +149,9 @@ export const custodyMigrations = {
 
   '0302_custody_input_addresses': `
     alter table custody_deposits add input_addresses text[] not null default '{}'`,
+
+  '0303_custody_restrictions': `
+    alter table users add frozen_by_incident boolean not null default false;
+    alter table assets add paused_by_incident boolean not null default false;
+    create index on custody_incidents (created_at) where kind = 'unknown_spend'`,
 };

@@ -77,7 +77,13 @@ export async function startPayout(tx: Tx, order: PayoutOrder): Promise<{ id: str
   }
 
   const fee = order.fee ?? { asset, amount: 0n };
-  const assessment = await assess(tx, user.id, { asset, amount }, address);
+  const assessment = await assess(tx, user.id, {
+    purpose,
+    chain: chain.key,
+    asset,
+    amount,
+    to: address,
+  });
   const payout = await tx.db
     .insertInto('custodyPayouts')
     .values({

@@ -1,10 +1,6 @@
-import { execFile, spawnSync } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { cancelWithdrawal, getWithdrawal } from '@sycee/domain/api/custody';
 import { closeIncident, listIncidents } from '@sycee/domain/api/custody-console';
+import { sendTransfer } from '@sycee/domain/api/ledger';
 import { HOUR } from '@sycee/domain/time';
 import { expect, onTestFinished, test } from 'vitest';
 import {
@@ -15,12 +11,11 @@ import {
   withdrawTo,
 } from '../../../dev/custody/checks';
 import { depositAll, gasPayments, type Payment, runCustody } from '../../../dev/custody/faucet';
-import { createThrowawayDatabase } from '../../../dev/world/database';
+import { createBackup, hasPgDump } from '../../../dev/world/backup';
 import type { TestUser } from '../../../dev/world/test-user';
 import { startWorld, type World } from '../../../dev/world/world';
 
-const run = promisify(execFile);
-const withPgDump = test.skipIf(spawnSync('pg_dump', ['--version']).error);
+const withPgDump = test.runIf(hasPgDump());
 
 const ROUTES = [
   { chain: 'ethereum', asset: 'usdt', held: '900', amount: '100' },
@@ -45,23 +40,6 @@ async function startFunded() {
   return { world, user };
 }
 
-/** Dumps the database. What it returns starts a server on that dump and the same chains. */
-async function backUp(world: World) {
-  const stateDir = await mkdtemp(join(tmpdir(), 'sycee-backup-'));
-  onTestFinished(() => rm(stateDir, { recursive: true }));
-  const dump = join(stateDir, 'sycee.dump');
-  await run('pg_dump', ['--format=custom', `--file=${dump}`, `${world.env.DATABASE_URL}`]);
-  return async (): Promise<World> => {
-    const { url: databaseUrl, drop } = await createThrowawayDatabase();
-    onTestFinished(() => drop().then(() => {}));
-    await run('pg_restore', ['--single-transaction', `--dbname=${databaseUrl}`, dump]);
-    const env = { ...world.env, DATABASE_URL: databaseUrl, PORT: '0' };
-    const restored = await startWorld({ kept: { databaseUrl, stateDir }, env });
-    onTestFinished(restored.stop);
-    return { ...restored, chains: world.chains, chain: world.chain };
-  };
-}
-
 const withdrawOnEach = (world: World, user: TestUser) =>
   onEach(async (route) => {
     const { address: to, payments } = await newRecipient(world, route.chain);
@@ -76,7 +54,7 @@ withPgDump('after a restore nothing is paid twice, and every address keeps its o
   const { world, user } = await startFunded();
   const latecomer = await world.signUp();
   const queued = await withdrawOnEach(world, user);
-  const restore = await backUp(world);
+  const restore = await createBackup(world);
 
   const forgotten = await withdrawOnEach(world, user);
   await depositAll(world, fundsOf(latecomer));
@@ -85,6 +63,7 @@ withPgDump('after a restore nothing is paid twice, and every address keeps its o
   await settle(world);
 
   const restored = await restore();
+  onTestFinished(restored.stop);
   const again = await restored.signUp(user);
   const operator = await restored.signUp({ role: 'operator' });
   const incidents = async () => (await operator.call(listIncidents, { query: {} })).items;
@@ -110,6 +89,10 @@ withPgDump('after a restore nothing is paid twice, and every address keeps its o
     '100 trx',
     '100 usdt',
   ]);
+  const transfer = { to: latecomer.publicId, asset: 'usdt', amount: '1' };
+  await expect(again.call(sendTransfer, { body: transfer })).rejects.toMatchObject({
+    code: 'asset_paused',
+  });
   for (const { id, amount } of await incidents()) await close(id, amount);
 
   const fresh = await withdrawOnEach(restored, again);
@@ -132,11 +115,12 @@ withPgDump('after a restore nothing is paid twice, and every address keeps its o
 withPgDump('nor after one that leaves no trace, while the first payment is unmined', async () => {
   const { world, user } = await startFunded();
   const queued = await withdrawOnEach(world, user);
-  const restore = await backUp(world);
+  const restore = await createBackup(world);
   await onEach(({ chain }) => world.chain(chain).setAutomine(false));
   await onEach(({ chain }) => runCustody(world, chain));
 
   const restored = await restore();
+  onTestFinished(restored.stop);
   await restored.ctx.db.deleteFrom('custodyIncidents').execute();
   await onEach(({ chain }) => runCustody(restored, chain));
   const statuses = () => restored.ctx.db.selectFrom('custodyPayouts').select('status').distinct();

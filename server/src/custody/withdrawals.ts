@@ -14,7 +14,7 @@ import { readBalance } from '../ledger/balances';
 import type { Context, Tx } from '../runtime/context';
 import { USER } from './addresses';
 import { isRestoreOpen } from './incidents';
-import { requireWithinDailyLimit } from './limits';
+import { requireWithinDailyLimit, WITHDRAWAL_PURPOSE } from './limits';
 import { quotePayoutFee } from './payout-fee';
 import { refund } from './payout-steps';
 import { type PayoutOrder, startPayout } from './payouts';
@@ -101,7 +101,7 @@ export async function withdraw(ctx: Context, user: User, claim: Claim, request: 
   const terms = getWithdrawalTerms(ctx, user, request);
   await Promise.allSettled([terms]);
   return once(ctx, claim, async (tx) => {
-    const withdrawal = { ...request, purpose: 'withdrawal', reference: user.id };
+    const withdrawal = { ...request, purpose: WITHDRAWAL_PURPOSE, reference: user.id };
     const { id } = await startWithdrawal(tx, user, await terms, withdrawal);
     return { transactionId: id };
   });

@@ -63,7 +63,7 @@ export async function setFrozen(
   refuseOwnCase(operator, userId);
   if (!note) throw operatorError('note_required');
   return transact(ctx, async (tx) => {
-    await updateUser(tx, userId, { frozen });
+    await updateUser(tx, userId, { frozen, frozenByIncident: false });
     const user = await getUser(tx, userId);
     const action = frozen ? 'account.freeze' : 'account.unfreeze';
     await audit(tx, { operatorId: operator.id, action, subject: user.publicId, note });

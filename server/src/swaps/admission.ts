@@ -6,6 +6,7 @@ import type { SyceeError } from '@sycee/domain/errors';
 import type { Asset } from '@sycee/domain/money/asset';
 import { toDecimal } from '@sycee/domain/money/units';
 import { getGrossOutput } from '@sycee/domain/swaps/price-swap';
+import { DAY } from '@sycee/domain/time';
 import { sql } from 'kysely';
 import { type Network, networksOn } from '../assets/networks';
 import { type Customer, exceedsPositionCap, limitLeftOf } from '../convert/admit';
@@ -14,8 +15,9 @@ import { readLiquidity } from '../custody/progress';
 import { reserveAccount, userAccount } from '../ledger/accounts';
 import { readBalance } from '../ledger/balances';
 import { USD_DECIMALS } from '../prices/sound-prices';
-import type { Context } from '../runtime/context';
+import { type Context, fromNow } from '../runtime/context';
 import type { SwapPair } from './pair';
+import { selectUserSwaps } from './records';
 import { readSwapSettings } from './settings';
 import type { SwapTerms } from './terms';
 
@@ -50,6 +52,18 @@ export function findCappedAsset(candidate: Candidate): Asset | undefined {
 
 const selectUnpaidSwaps = ({ db }: Context) =>
   db.selectFrom('swaps').where('status', '=', sql.lit('awaiting_payment'));
+
+/** The reserve pays a refund's gas and earns no fee, so refunds are limited like reservations. */
+async function findUserLimitError(ctx: Context, userId: string): Promise<SyceeError | undefined> {
+  const { SWAP_MAX_UNPAID_PER_USER: limit, SWAP_MAX_DAILY_REFUNDS } = readSwapSettings(ctx.env);
+  const unpaid = await selectUnpaidSwaps(ctx).select('id').where('userId', '=', userId).execute();
+  if (unpaid.length >= limit) return swapError('swap_too_many_unpaid', { limit });
+  const refunded = await selectUserSwaps(ctx, userId)
+    .where('failure', '=', sql.lit('slippage'))
+    .where('createdAt', '>', fromNow(ctx, -DAY))
+    .execute();
+  return refunded.length >= SWAP_MAX_DAILY_REFUNDS ? swapError('swap_too_many_refunds') : undefined;
+}
 
 async function hasGas(ctx: Context, { chain }: Network): Promise<boolean> {
   const { coin } = await networksOn(ctx, chain);
@@ -86,12 +100,8 @@ export async function findObstacle(
   const { pair, terms, policy, tallies } = candidate;
   const { from, to, networks } = pair;
   if (networks) {
-    const limit = readSwapSettings(ctx.env).SWAP_MAX_UNPAID_PER_USER;
-    const unpaid = await selectUnpaidSwaps(ctx)
-      .select('id')
-      .where('userId', '=', user.id)
-      .execute();
-    if (unpaid.length >= limit) return swapError('swap_too_many_unpaid', { limit });
+    const limitError = await findUserLimitError(ctx, user.id);
+    if (limitError) return limitError;
   } else if ((await readBalance(ctx, userAccount(user.id, from.id))) < terms.amountIn) {
     return ledgerError('insufficient_funds', { account: 'user', asset: from.id });
   }

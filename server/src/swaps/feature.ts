@@ -8,6 +8,7 @@ import { payoutWatcher } from './payouts';
 import { createQuote } from './quote';
 import { checkSwapHolds } from './reconcile';
 import { SETTLE_LOOP } from './records';
+import { isPossibleSecondLeg } from './replay';
 import { readSwapSettings } from './settings';
 import { settleDueSwaps } from './settle';
 import { swapMigrations } from './tables';
@@ -32,6 +33,7 @@ export const swapsFeature: Feature = {
   loops: () => [{ name: SETTLE_LOOP, everyMs: 5 * SECOND, run: settleDueSwaps }],
   depositReceivers: [paymentReceiver],
   payoutWatchers: [payoutWatcher],
+  mayClaimSpend: isPossibleSecondLeg,
   labelWalletTransactions: labelSwapLegs,
   reconcile: checkSwapHolds,
 };

@@ -133,6 +133,17 @@ describe('execution', () => {
     expect(await readChainBalance(client, USDC)).toBe('0');
   });
 
+  test('refuses a user who has reached the daily refund limit', async () => {
+    const { client, sendPayment } = await setUpSwap();
+    await sendPayment();
+    await setPrice('usdc', '1.01');
+    await finalizePayments();
+    const server = await world.addServer({ SWAP_MAX_DAILY_REFUNDS: '1' });
+    onTestFinished(server.stop);
+    const quote = await client.quoteOnChain(USDT, USDC, '100');
+    expect(await outcomeOf(client.acceptQuote(quote, server))).toBe('swap_too_many_refunds');
+  });
+
   test('waits for a missing price to return', async () => {
     const { sendPayment, getSwap } = await setUpSwap();
     await sendPayment();

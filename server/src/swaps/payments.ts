@@ -3,6 +3,7 @@ import { least, sum } from '@sycee/domain/money/units';
 import { HOUR } from '@sycee/domain/time';
 import { scanStateOf } from '../chains/scan-state';
 import type { Deposit, DepositReceiver } from '../custody/hooks';
+import { refuseRefundAfterRestore } from '../custody/withdrawals';
 import { isAny } from '../db/is-any';
 import { transact } from '../db/transact';
 import { wakeLoop } from '../jobs/loops';
@@ -34,15 +35,19 @@ async function failUnfunded(tx: Tx, swap: OnChainSwap, failure: SwapFailure): Pr
 
 /** Fails a swap that is past `payBy`, unless pending payments can still complete it. */
 export async function expireSwap(tx: Tx, swap: OnChainSwap): Promise<void> {
-  const pendingPayments = await listPendingPayments(tx, swap);
-  const amountSeen = swap.amountReceived + sum(pendingPayments.map(({ amount }) => amount));
-  const isShort = amountSeen < swap.amountIn;
   // A scanner that is behind may not have read a payment that was mined in time.
   const scan = await scanStateOf(tx, swap.route.fromChain);
-  const isScanCurrent = scan !== undefined && scan.caughtUpAt >= swap.payBy;
+  if (!scan || scan.caughtUpAt < swap.payBy) return;
+  const pendingPayments = await listPendingPayments(tx, swap);
+  const isAwaitingCredit = pendingPayments.some(
+    ({ status, height }) => status === 'seen' && height !== null && height <= scan.finalHeight,
+  );
+  if (isAwaitingCredit) return;
+  const amountSeen = swap.amountReceived + sum(pendingPayments.map(({ amount }) => amount));
+  const isShort = amountSeen < swap.amountIn;
   const timeoutMs = readSwapSettings(tx.env).SWAP_CONFIRMATION_HOURS * HOUR;
   const hasTimedOut = swap.payBy <= fromNow(tx, -timeoutMs);
-  if ((isShort && isScanCurrent) || hasTimedOut) {
+  if (isShort || hasTimedOut) {
     await failUnfunded(tx, swap, isShort && amountSeen > 0n ? 'underpaid' : 'expired');
   }
 }
@@ -55,6 +60,7 @@ export const cancelUnpaidSwap = (ctx: Context, userId: string, id: string) =>
     if (!isUnfunded(swap) || (await readPaymentLeg(tx, swap)).status !== 'unsent') {
       throw swapError('swap_not_cancellable');
     }
+    await refuseRefundAfterRestore(tx, swap.fromAsset);
     await failUnfunded(tx, swap, 'cancelled');
   });
 

@@ -1,11 +1,13 @@
 import { isRefund } from '@sycee/domain/api/swaps';
 import { hasCode } from '@sycee/domain/errors';
+import type { SwapAmounts } from '@sycee/domain/swaps/price-swap';
 import { requireNetwork } from '../assets/networks';
 import { getUser } from '../auth/users';
 import type { PayoutWatcher } from '../custody/hooks';
 import { startPayout } from '../custody/payouts';
+import { post } from '../ledger/book';
 import type { Tx } from '../runtime/context';
-import { creditAccount, getSwapHold } from './postings';
+import { buildExecutePosting, buildReleasePosting, creditAccount, getSwapHold } from './postings';
 import { lockSwap, SWAP_PURPOSE, updateSwap } from './records';
 import type { OnChainSwap } from './tables';
 
@@ -37,8 +39,8 @@ async function creditUndelivered(tx: Tx, swap: OnChainSwap): Promise<void> {
   await updateSwap(tx, swap, { status: 'failed', failure, payoutTxHash: null });
 }
 
-/** Hands the funds in the hold of a `paying_out` or `refunding` swap to custody. */
-export async function queuePayout(tx: Tx, swapId: string): Promise<void> {
+/** Hands the swap's hold to custody. Returns the payout's id, or undefined if it is undeliverable. */
+async function queuePayout(tx: Tx, swapId: string): Promise<string | undefined> {
   const swap = await lockSwap(tx, swapId);
   const { asset, chain, to, amount, fee } = describePayout(swap);
   const network = await requireNetwork(tx, asset, chain);
@@ -54,11 +56,29 @@ export async function queuePayout(tx: Tx, swapId: string): Promise<void> {
       fee: { asset: network.asset, amount: fee },
     });
     await updateSwap(tx, swap, { payoutId: payout.id });
+    return payout.id;
   } catch (error) {
     // `startPayout` throws both before it writes anything.
     if (!hasCode(error, 'withdrawal_too_small', 'withdrawal_address_refused')) throw error;
     await creditUndelivered(tx, swap);
+    return undefined;
   }
+}
+
+export async function payOutput(
+  tx: Tx,
+  swap: OnChainSwap,
+  execution: SwapAmounts & { rate: bigint },
+) {
+  await post(tx, buildExecutePosting(swap, execution));
+  await updateSwap(tx, swap, { status: 'paying_out', ...execution });
+  return queuePayout(tx, swap.id);
+}
+
+export async function refundSwap(tx: Tx, swap: OnChainSwap, failure: 'slippage' | 'unavailable') {
+  await post(tx, buildReleasePosting(swap));
+  await updateSwap(tx, swap, { status: 'refunding', failure });
+  return queuePayout(tx, swap.id);
 }
 
 export const payoutWatcher: PayoutWatcher = {

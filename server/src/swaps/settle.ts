@@ -5,15 +5,15 @@ import { sql } from 'kysely';
 import { convertPolicy } from '../convert/policy';
 import { lockTallies, storeTallies } from '../convert/tallies';
 import { eachInTurn } from '../custody/each-in-turn';
+import { isRestoreOpen } from '../custody/incidents';
 import { transact, writeTogether } from '../db/transact';
-import { post } from '../ledger/book';
 import { type Context, fromNow, type Tx } from '../runtime/context';
 import { addPositions, findCappedAsset, listTallyKeys } from './admission';
 import { computeAmounts, requireOpenPair, requireRate } from './pair';
 import { expireSwap } from './payments';
-import { queuePayout } from './payouts';
-import { buildExecutePosting, buildReleasePosting } from './postings';
-import { lockSwap, updateSwap } from './records';
+import { payOutput, refundSwap } from './payouts';
+import { isOnChain, lockSwap } from './records';
+import { isHistoryScanned, replaySecondLeg } from './replay';
 import type { OnChainSwap } from './tables';
 
 /** How long a funded swap waits for a sound price or a paused asset before it is refunded. */
@@ -38,13 +38,8 @@ async function readMarket(tx: Tx, swap: OnChainSwap) {
   }
 }
 
-async function refundSwap(tx: Tx, swap: OnChainSwap, failure: 'slippage' | 'unavailable') {
-  await post(tx, buildReleasePosting(swap));
-  await updateSwap(tx, swap, { status: 'refunding', failure });
-  await queuePayout(tx, swap.id);
-}
-
-async function executeSwap(tx: Tx, swap: OnChainSwap, fundedAt: Date): Promise<void> {
+async function executeSwap(tx: Tx, swap: OnChainSwap, fundedAt: Date) {
+  if ((await replaySecondLeg(tx, swap)) || (await isRestoreOpen(tx))) return;
   const market = await readMarket(tx, swap);
   if (!market) {
     if (fundedAt <= fromNow(tx, -MARKET_TIMEOUT_MS)) await refundSwap(tx, swap, 'unavailable');
@@ -64,9 +59,7 @@ async function executeSwap(tx: Tx, swap: OnChainSwap, fundedAt: Date): Promise<v
   }
   addPositions(tallies, swap);
   await writeTogether(tx, [storeTallies(tallies)]);
-  await post(tx, buildExecutePosting(swap, amounts));
-  await updateSwap(tx, swap, { status: 'paying_out', rate, ...amounts });
-  await queuePayout(tx, swap.id);
+  return payOutput(tx, swap, { rate, ...amounts });
 }
 
 async function settleSwap(tx: Tx, id: string): Promise<void> {
@@ -79,10 +72,12 @@ async function settleSwap(tx: Tx, id: string): Promise<void> {
 export async function settleDueSwaps(ctx: Context): Promise<void> {
   const dueSwaps = await ctx.db
     .selectFrom('swaps')
-    .select('id')
+    .selectAll()
     .where('status', '=', sql.lit('awaiting_payment'))
     .where((where) => where('fundedAt', 'is not', null).or('payBy', '<=', ctx.clock.now()))
     .orderBy('id')
     .execute();
-  await eachInTurn(dueSwaps, ({ id }) => transact(ctx, (tx) => settleSwap(tx, id)));
+  await eachInTurn(dueSwaps.filter(isOnChain), async (swap) => {
+    if (await isHistoryScanned(ctx, swap)) await transact(ctx, (tx) => settleSwap(tx, swap.id));
+  });
 }

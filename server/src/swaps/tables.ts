@@ -64,4 +64,10 @@ export const swapMigrations = {
       amount numeric(78, 0) not null check (amount > 0)
     );
     create index on swap_credits (swap_id)`,
+
+  '1051_swap_indexes': `
+    create index on swaps (user_id, created_at) where failure = 'slippage';
+    create index on swaps (user_id, id) where status in ('awaiting_payment', 'paying_out', 'refunding');
+    create index on swaps ((route ->> 'depositAddress'));
+    create index on swaps (payout_tx_hash) where payout_tx_hash is not null`,
 };

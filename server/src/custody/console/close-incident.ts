@@ -4,7 +4,7 @@ import { parseAmount } from '@sycee/domain/money/parse-amount';
 import { least, toDecimal } from '@sycee/domain/money/units';
 import { denominationOf } from '../../assets/networks';
 import { custodyChains } from '../../assets/settings';
-import { getUserByPublicId } from '../../auth/users';
+import { getUserByPublicId, updateUser } from '../../auth/users';
 import { scanStateOf } from '../../chains/scan-state';
 import { newId } from '../../db/ids';
 import { transact, writeTogether } from '../../db/transact';
@@ -15,10 +15,12 @@ import { openBook } from '../../ledger/book';
 import { audit } from '../../operator/audit';
 import { refuseOwnCase } from '../../operator/cases';
 import { type Context, fromNow, type Tx } from '../../runtime/context';
+import { USER } from '../addresses';
 import { updateDeposits } from '../deposits/announce';
 import { openIncidents } from '../incidents';
 import { sendLoopName } from '../loop-names';
 import { changePockets } from '../pockets';
+import { liftRestrictions } from '../restrictions';
 import type { IncidentRow } from '../tables';
 import { openTreasury } from '../treasury';
 
@@ -36,6 +38,13 @@ async function requireChainsRead(ctx: Context, restoredAt: Date): Promise<void> 
       (height - scanned) * chain.blockSeconds <= USUAL_LAG_SECONDS &&
       (await rail.isQuiet(scanned));
     if (!isRead) throw custodyConsoleError('restore_unchecked', { chain: chain.name });
+  }
+}
+
+/** Booking a spend as a loss would leave the record that made it to be paid a second time. */
+async function requireUnclaimed(tx: Tx, incident: IncidentRow): Promise<void> {
+  for (const feature of tx.features) {
+    if (await feature.mayClaimSpend?.(tx, incident)) throw custodyConsoleError('incident_claimed');
   }
 }
 
@@ -64,13 +73,17 @@ async function bookLoss(tx: Tx, incident: IncidentRow, userId?: string): Promise
   const isDeposit = kind === 'reorganised' && address !== null;
   if (isDeposit) await changePockets(tx, chain, [{ address, asset: asset.id, amount: -amount }]);
   const borne = moves[0]?.amount ?? 0n;
-  if (!userId || borne === 0n) return;
+  if (!userId) return;
+  // The credit was already spent, so the automatic freeze becomes one that an operator must end.
+  if (borne < amount) await updateUser(tx, userId, { frozenByIncident: false });
+  if (borne === 0n) return;
   if (isDeposit && userId === incident.userId && borne === amount) {
     // Wholly taken back, so it is credited anew if it is ever mined again.
-    await updateDeposits(tx, [{ id: key }])
+    const { numUpdatedRows } = await updateDeposits(tx, [{ id: key }])
       .set({ status: 'dropped' })
-      .execute();
-    return updateActivity(tx, [key], { status: 'failed' });
+      .where('purpose', '=', USER)
+      .executeTakeFirst();
+    if (numUpdatedRows > 0n) return updateActivity(tx, [key], { status: 'failed' });
   }
   const sent = { type: 'send', direction: 'out', chain, txHash, toRef: address } as const;
   return recordActivity(tx, [{ ...sent, id: newId(), userId, asset, amount: borne }]);
@@ -95,6 +108,7 @@ export async function closeIncident(
     if (parseAmount(amount, asset?.decimals ?? 0) !== incident.amount) {
       throw custodyConsoleError('incident_changed');
     }
+    if (incident.kind === 'unknown_spend') await requireUnclaimed(tx, incident);
     const bearer = chargeTo ? await getUserByPublicId(tx, chargeTo) : undefined;
     await bookLoss(tx, incident, bearer?.id);
     await tx.db
@@ -102,6 +116,7 @@ export async function closeIncident(
       .set({ closedAt: tx.clock.now() })
       .where('id', '=', id)
       .execute();
+    await liftRestrictions(tx);
 
     const { kind, chain, txHash } = incident;
     await audit(tx, {

@@ -5,8 +5,8 @@ import { type ChainNetworks, toLedgerUnits } from '../../assets/networks';
 import type { ChainTransaction } from '../../chains/chain-node';
 import { newId } from '../../db/ids';
 import { fromNow, type Tx } from '../../runtime/context';
-import { takes, USER } from '../addresses';
-import type { AddressOwner } from '../hooks';
+import { takes } from '../addresses';
+import { type AddressOwner, receiverOf } from '../hooks';
 import { clearIncidentAmounts, raiseIncident } from '../incidents';
 import type { DepositRow } from '../tables';
 import { announce, idsOf, updateDeposits } from './announce';
@@ -119,7 +119,7 @@ export async function rollBackDeposits(tx: Tx, networks: ChainNetworks, height: 
   await dropDeposits(tx, networks, uncredited);
   for (const { id, status, purpose, ownerId, chain, asset, amount, txHash, address } of rows) {
     if (status !== 'credited') continue;
-    const userId = purpose === USER ? ownerId : null;
+    const userId = await receiverOf(tx, purpose).getBeneficiaryId?.(tx, ownerId);
     const facts = { chain, asset, amount, txHash, address, userId };
     await raiseIncident(tx, { key: id, kind: 'reorganised', ...facts });
   }
