@@ -88,11 +88,11 @@ test('a sign-in with the mailbox alone waits, and the owner is told and ends it'
   await expect(text(ownerPage, 'signed in without your wallet')).toBeVisible();
   await shoot(ownerPage, 'sessions-notice');
   await tap(ownerPage, 'Details');
-  await expect(text(ownerPage, 'Has not proved your wallet')).toBeVisible();
+  await expect(text(ownerPage, 'Not verified with your wallet')).toBeVisible();
   await shoot(ownerPage, 'sessions');
   await tap(ownerPage, 'Sign out Dev tools');
   await tap(ownerPage, 'Sign out');
-  await expect(text(ownerPage, 'Has not proved your wallet')).toBeHidden();
+  await expect(text(ownerPage, 'Not verified with your wallet')).toBeHidden();
   await expect(field(strangerPage, 'Email')).toBeVisible();
 });
 
@@ -127,6 +127,6 @@ test('with the first wallet lost, another replaces it once the wait is over', as
   await shoot(page, 'sessions-replace');
   await tap(page, 'Use this wallet instead');
   await enterPin(page);
-  await expect(text(page, 'this sign-in is proved')).toBeVisible();
+  await expect(text(page, 'this sign-in is verified')).toBeVisible();
   expect((await owner.call(getMe)).chatPublicKey).toBe(identityOf(newPhone).chatPublicKey);
 });

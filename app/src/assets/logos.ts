@@ -1,5 +1,4 @@
 import apechain from '@web3icons/core/svgs/networks/background/apechain.svg.js';
-import base from '@web3icons/core/svgs/networks/background/base.svg.js';
 import berachain from '@web3icons/core/svgs/networks/background/berachain.svg.js';
 import blast from '@web3icons/core/svgs/networks/background/blast.svg.js';
 import bob from '@web3icons/core/svgs/networks/background/bob.svg.js';
@@ -128,6 +127,9 @@ const copies = {
   'wbtc-bridged': wbtc,
   btcb: btc,
 };
+// The icon set's square is too large for a circular mask, which clips its corners.
+const base =
+  '<svg viewBox="0 0 24 24"><rect width="24" height="24" fill="#00F"/><rect x="7" y="7" width="10" height="10" rx="1" fill="#fff"/></svg>';
 const chains = {
   ethereum: eth,
   bitcoin: btc,

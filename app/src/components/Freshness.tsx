@@ -18,7 +18,7 @@ export function Freshness({ pricesAsOf }: { pricesAsOf?: number }) {
   if (online && age < LATE_AFTER_MS) return null;
   const text = [
     !online && t('noConnection'),
-    pricesAsOf && t('pricesAsOf', { time: dates.brief(pricesAsOf) }),
+    pricesAsOf && t('pricesAsOf', { time: dates.formatTimestamp(pricesAsOf) }),
     age > STALE_AFTER_MS && t('stale'),
   ]
     .filter(Boolean)

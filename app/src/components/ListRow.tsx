@@ -3,10 +3,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/theme/palette';
+import { useScreenSize } from '@/theme/use-screen-size';
 import { CARD } from './Card';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
+
+/** A longer value is set one size smaller on a narrow screen. */
+const MAX_FULL_SIZE_VALUE_LENGTH = 11;
 
 export interface ListRowProps {
   title: string;
@@ -45,7 +49,10 @@ export function ListRow(props: ListRowProps) {
     card,
     onPress,
   } = props;
-  const className = `flex-row items-center gap-3 px-4 ${card ? `${CARD} min-h-[68px] py-2.5` : 'min-h-[52px] py-2'}`;
+  const { isNarrow } = useScreenSize();
+  const isLongValue = (value?.length ?? 0) > MAX_FULL_SIZE_VALUE_LENGTH;
+  const spacing = isNarrow && card ? 'gap-2 px-3' : 'gap-3 px-4';
+  const className = `flex-row items-center ${spacing} ${card ? `${CARD} min-h-[68px] py-2.5` : 'min-h-[52px] py-2'}`;
   const content = (
     <>
       {leading ?? (icon && <Icon of={icon} tone={tone ?? 'accent'} />)}
@@ -72,8 +79,10 @@ export function ListRow(props: ListRowProps) {
           {value ? (
             <Text
               weight={card ? 'semibold' : 'regular'}
+              size={isNarrow && isLongValue ? 'label' : 'body'}
               tone={valueTone ?? (card ? 'ink' : 'muted')}
-              numberOfLines={1}
+              numberOfLines={2}
+              className="text-right"
             >
               {value}
             </Text>

@@ -57,9 +57,13 @@ export function PageBody({
   bottomInset,
 }: PageBodyProps & { bottomInset: number }) {
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Number.POSITIVE_INFINITY);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The divider shows that content continues under the footer.
+  const hasOverflow = scroll && contentHeight - scrolled.paddingBottom > viewportHeight;
   const pinned = footer ? (
     <View
-      className="gap-3 bg-page px-5 pt-2 pb-4"
+      className={`gap-3 border-t bg-page px-5 pt-2 pb-4 ${hasOverflow ? 'border-line' : 'border-page'}`}
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >
       {footer}
@@ -76,6 +80,8 @@ export function PageBody({
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
             tabIndex={0}
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
           >
             {children}
           </KeyboardAwareScrollView>

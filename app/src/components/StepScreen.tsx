@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { BackHandler, View } from 'react-native';
+import { useScreenSize } from '@/theme/use-screen-size';
 import { Screen } from './Screen';
 import { Text } from './Text';
 import { StepBar } from './Timeline';
@@ -28,6 +29,7 @@ export function StepScreen({
   footer,
   children,
 }: StepScreenProps) {
+  const { isShort } = useScreenSize();
   const stepBack = useEffectEvent(() => {
     onBack?.();
     return onBack !== undefined;
@@ -44,9 +46,11 @@ export function StepScreen({
       footer={footer}
     >
       {title ? (
-        <View className={`items-center justify-center gap-3 pb-4 ${picture ? 'grow' : 'grow-0'}`}>
+        <View
+          className={`items-center justify-center ${isShort ? 'gap-1 pb-0' : 'gap-3 pb-4'} ${picture ? 'grow' : 'grow-0'}`}
+        >
           {picture && <View className="pb-4">{picture}</View>}
-          <Text role="heading" size="title" center>
+          <Text role="heading" size={isShort ? 'heading' : 'title'} center>
             {title}
           </Text>
           <Text tone="muted" center className="w-full max-w-[320px]">

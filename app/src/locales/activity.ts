@@ -25,7 +25,7 @@ export const activityWords = defineWords('activity', {
   seenOf: ['{{seen}} of {{needed}}', '{{seen}} / {{needed}}'],
   to: ['To', '收款方'],
   from: ['From', '付款方'],
-  side: ['Side', '账户类型'],
+  side: ['Account', '账户类型'],
   chain: ['Chain', '链'],
   youGot: ['You got', '获得'],
   time: ['Time', '时间'],
@@ -43,11 +43,11 @@ export const activityWords = defineWords('activity', {
     '以更高的网络费重新发出同一笔转账，两者只会有一笔被确认。',
   ],
   cancelSendHelp: [
-    'A payment to yourself races this one with a higher fee. If the original confirms first, it stands.',
+    'A payment to yourself, with a higher fee, replaces this one. If the original confirms first, it cannot be cancelled.',
     '将以更高的网络费发出一笔转给自己的交易来取代它。若原交易先被确认，则无法取消。',
   ],
   unblockHelp: [
-    'An empty transaction takes the missing place, so that this one can confirm.',
+    'An empty transaction fills the gap, so that this one can confirm.',
     '用一笔空交易补上缺失的位置，使本交易得以确认。',
   ],
   blocked: [
@@ -64,6 +64,9 @@ export const activityWords = defineWords('activity', {
   ],
   dropped: ['The network dropped it. Nothing moved.', '交易已被网络丢弃，资产未转出。'],
   inReview: ['This withdrawal is waiting for a routine review.', '这笔提币正在等待例行审核。'],
-  queued: ['This withdrawal is queued and goes out by itself.', '这笔提币已排队，将自动发出。'],
+  queued: [
+    'This withdrawal is queued and will be sent automatically.',
+    '这笔提币已排队，将自动发出。',
+  ],
   refunded: ['The amount and the fee are back in your balance.', '金额和手续费已退回你的余额。'],
 });

@@ -76,7 +76,7 @@ export const cashOutWords = defineWords('cashout', {
   accountNumberInvalid: ['Enter the whole account number.', '请输入完整的银行账号。'],
   bankCode: ['Bank code', '银行代码'],
   bankCodeHint: [
-    'A routing number, sort code, SWIFT code or the like.',
+    'Such as a routing number, sort code or SWIFT code.',
     '如联行号、SWIFT 代码或路由号码。',
   ],
   bankCodeInvalid: [

@@ -17,11 +17,11 @@ export const peopleWords = defineWords('chat-people', {
   createGroup: ['Create group', '创建群聊'],
   addMembers: ['Add members', '添加成员'],
   add: ['Add', '添加'],
-  chosen: ['{{count}} chosen', '已选 {{count}} 人'],
+  chosen: ['{{count}} selected', '已选 {{count}} 人'],
 
   saveContact: ['Save to contacts', '保存到联系人'],
   mute: ['Mute', '消息免打扰'],
-  muteHint: ['Leaves this chat out of the count on the tab', '不计入底部标签的未读数'],
+  muteHint: ['No badge on the Chats tab', '不计入底部标签的未读数'],
   block: ['Block', '屏蔽'],
   blockHint: [
     'Stops messages between you, and their group invitations',
@@ -51,7 +51,7 @@ export const peopleWords = defineWords('chat-people', {
 
   safetyNumber: ['Safety number', '安全码'],
   safetyText: [
-    'Compare this with the number on {{name}}’s phone, in person or on a call. If they match, nobody is between you.',
+    'Compare this with the number on {{name}}’s phone, in person or on a call. If they match, only you two can read this chat.',
     '请当面或通过电话与 {{name}} 手机上的安全码核对。若完全一致，则无人能从中窃听。',
   ],
   safetyChanged: [
@@ -74,15 +74,15 @@ export const peopleWords = defineWords('chat-people', {
   submit: ['Send for review', '提交审核'],
   pending: ['In review', '审核中'],
   approved: ['Certified', '已认证'],
-  rejected: ['Refused: {{note}}', '未通过：{{note}}'],
+  rejected: ['Rejected: {{note}}', '未通过：{{note}}'],
   revoked: ['Revoked: {{note}}', '已撤销：{{note}}'],
   queue: ['Group certification', '群认证'],
   queueEmpty: ['No group is waiting for review.', '没有待审核的群。'],
   noneCertified: ['No group is certified yet.', '还没有已认证的群。'],
   revoke: ['Revoke', '撤销认证'],
-  asked: ['Asked', '申请时间'],
+  asked: ['Requested', '申请时间'],
   ownerReadsNote: [
-    'The group’s owner reads this if you refuse or revoke.',
+    'The group’s owner reads this if you reject or revoke.',
     '驳回或撤销时，群主会看到此备注。',
   ],
 });

@@ -44,7 +44,7 @@ export const commonWords = defineWords('common', {
   scanPhoto: ['Read from a photo', '从照片识别'],
   scanNothing: ['That photo has no QR code.', '这张照片里没有二维码。'],
   cameraDenied: [
-    'Sycee may not use the camera. Open Settings, choose Sycee and allow Camera.',
+    'Sycee cannot use the camera. Open Settings, choose Sycee and allow Camera.',
     '元宝无法使用相机。请打开“设置”，选择“元宝”并允许使用相机。',
   ],
   openSettings: ['Open Settings', '打开设置'],

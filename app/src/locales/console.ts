@@ -13,7 +13,7 @@ export const consoleWords = defineWords('console', {
   approve: ['Approve', '通过'],
   reject: ['Reject', '驳回'],
   note: ['Note', '备注'],
-  userReadsRejection: ['The user reads the note of a rejection.', '驳回时，用户会看到该备注。'],
+  userReadsRejection: ['The user sees this if you reject.', '驳回时，用户会看到该备注。'],
   decisionSaved: ['Decision saved', '处理结果已保存'],
 
   accounts: ['Accounts', '账户查询'],

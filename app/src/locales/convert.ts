@@ -9,7 +9,7 @@ export const convertWords = defineWords('convert', {
   coin: ['Coin', '币种'],
   currency: ['Currency', '货币'],
   paused: ['Paused', '已暂停'],
-  nothingOffered: ['Conversion is not open here yet.', '暂未开通兑换。'],
+  nothingOffered: ['No currency is available for conversion right now.', '暂未开通兑换。'],
   rate: ['Rate', '汇率'],
   value: ['Value', '价值'],
   feeAt: ['Fee ({{percent}}%)', '手续费（{{percent}}%）'],

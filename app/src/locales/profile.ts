@@ -47,7 +47,7 @@ export const profileWords = defineWords('profile', {
   thisPhone: ['This phone', '本机'],
   signedInAt: ['Signed in {{time}}', '登录于 {{time}}'],
   unproved: [
-    'Has not proved your wallet. Can move funds from {{time}}.',
+    'Not verified with your wallet. Can move funds from {{time}}.',
     '未通过钱包验证，{{time}} 起可动用资产。',
   ],
   endSession: ['Sign out {{device}}', '退出 {{device}}'],
@@ -75,7 +75,7 @@ export const profileWords = defineWords('profile', {
     '首次登录时使用的钱包用于证明账户归你所有，并解密你的聊天。',
   ],
   identityHeld: [
-    'It is on this phone, and this sign-in is proved.',
+    'It is on this phone, and this sign-in is verified.',
     '该钱包已在本机，本次登录已通过验证。',
   ],
   identityWaiting: [

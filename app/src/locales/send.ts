@@ -34,7 +34,7 @@ export const sendWords = defineWords('send', {
   reviewAndConfirm: ['Review and confirm', '核对并确认'],
   summary: ['Send {{amount}} to {{to}}', '向 {{to}} 发送 {{amount}}'],
   switched: [
-    'Switched to {{chain}}, as this recipient asks.',
+    'Switched to {{chain}} to match this recipient.',
     '已按收款方的要求切换到 {{chain}}。',
   ],
   useCustodial: ['Send from custodial', '改用托管账户'],
@@ -53,7 +53,7 @@ export const sendWords = defineWords('send', {
   ],
   understood: ['I have checked this address', '我已核对该地址'],
   feeMoved: [
-    'The network changed while you looked. Check the new figures, then confirm.',
+    'Network conditions changed. Check the new figures, then confirm.',
     '网络状况已变化，请核对新的金额和费用后再确认。',
   ],
   noAnswer: [

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Delete from 'lucide-react-native/icons/delete';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { pinWords } from '@/locales/pin';
 import { useWords } from '@/locales/use-words';
+import { useScreenSize } from '@/theme/use-screen-size';
 import { Icon } from '../Icon';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
@@ -15,11 +16,9 @@ export interface KeypadProps {
   extraKey?: { icon: LucideIcon; label: string; onPress(): unknown };
 }
 
-const SHORT_PHONE = 740;
-
 export function Keypad({ onDigit, onDelete, disabled, extraKey }: KeypadProps) {
   const t = useWords(pinWords);
-  const height = useWindowDimensions().height < SHORT_PHONE ? 'h-[52px]' : 'h-[68px]';
+  const height = useScreenSize().isShort ? 'h-[52px]' : 'h-[68px]';
   const key = `${height} flex-1 items-center justify-center rounded-2xl`;
   const digitKey = (digit: string) => (
     <Tap

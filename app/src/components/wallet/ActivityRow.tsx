@@ -38,8 +38,10 @@ export function ActivityRow({
     go('Transaction', isOnChain(transaction) ? { id, accountId: account.id } : { id });
   }
 
-  function subtitle() {
-    const party = words.party ?? (toRef && shortRecipient(toRef));
+  function getSubtitle() {
+    // The counterparty of a swap or trade is a pool or reserve address that the user never chose.
+    const isExchange = transaction.type === 'swap' || transaction.type === 'trade';
+    const party = words.party ?? (toRef && !isExchange ? shortRecipient(toRef) : undefined);
     if (counter) return `+${formatMoney(counter.amount, counter)}`;
     if (party) return t(direction === 'in' ? 'fromParty' : 'toParty', { party });
     return chain ? chainName(chain) : undefined;
@@ -60,7 +62,7 @@ export function ActivityRow({
         card
         leading={<CoinLogo {...words.logo} size={40} />}
         title={words.title}
-        subtitle={subtitle()}
+        subtitle={getSubtitle()}
         value={words.figure}
         valueTone={!settled ? 'muted' : direction === 'in' ? 'up' : 'ink'}
         note={settled ? dates.time(createdAt) : words.status + progress}

@@ -18,6 +18,7 @@ export function dateFormats(language: Language) {
   const daysAgo = (when: When) => differenceInCalendarDays(Date.now(), when);
   const time = (when: When) => format(when, 'HH:mm');
   const date = (when: When) => format(when, patterns.date, { locale });
+  const formatShortDate = (when: When) => format(when, patterns.shortDate, { locale });
   return {
     time,
     date,
@@ -25,8 +26,10 @@ export function dateFormats(language: Language) {
     /** A heading over a day's rows. */
     day: (when: When) => recentDays[daysAgo(when)] ?? date(when),
     /** The time if it was today, else the day. */
-    brief: (when: When) =>
-      daysAgo(when) === 0 ? time(when) : format(when, patterns.shortDate, { locale }),
+    brief: (when: When) => (daysAgo(when) === 0 ? time(when) : formatShortDate(when)),
+    /** The time, preceded by the day unless it is today. */
+    formatTimestamp: (when: When) =>
+      daysAgo(when) === 0 ? time(when) : `${formatShortDate(when)} ${time(when)}`,
     duration: (seconds: number) => formatDistanceStrict(0, Math.max(1, seconds) * 1000, { locale }),
   };
 }

@@ -15,6 +15,7 @@ import { chatWords } from '@/locales/chat';
 import { useWords } from '@/locales/use-words';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigator } from '@/navigation/use-navigator';
+import { useScreenSize } from '@/theme/use-screen-size';
 import { Composer } from './components/Composer';
 import { MessageList } from './components/MessageList';
 import { Warnings } from './components/Warnings';
@@ -22,6 +23,7 @@ import { useMarkRead } from './hooks/use-timeline';
 
 function Title({ chat }: { chat: Chat }) {
   const t = useWords(chatWords);
+  const { isNarrow } = useScreenSize();
   const about = {
     direct: [],
     order: [t('orderChat')],
@@ -39,7 +41,12 @@ function Title({ chat }: { chat: Chat }) {
         </View>
         <View className="flex-row items-center gap-1">
           <Icon of={Lock} tone="muted" size={12} />
-          <Text size="label" tone="muted" numberOfLines={1} className="shrink">
+          <Text
+            size={isNarrow ? 'caption' : 'label'}
+            tone="muted"
+            numberOfLines={1}
+            className="shrink"
+          >
             {[t('encrypted'), ...about[chat.kind]].join(' · ')}
           </Text>
         </View>

@@ -10,16 +10,21 @@ import { useSettings } from '@/core/services-context';
 import { useWords } from '@/locales/use-words';
 import { walletWords } from '@/locales/wallet';
 import { useNavigator } from '@/navigation/use-navigator';
+import { useScreenSize } from '@/theme/use-screen-size';
 
 export function CashRow({ cash }: { cash: { tokenId: string; amount: string }[] }) {
   const t = useWords(walletWords);
   const { go } = useNavigator();
   const fiat = useSettings((settings) => settings.fiat);
-  const [first = { tokenId: fiat, amount: '0' }, ...others] = cash;
+  const { isNarrow } = useScreenSize();
+  const [first = { tokenId: fiat, amount: '0' }, ...others] = [
+    ...cash.filter(({ tokenId }) => tokenId === fiat),
+    ...cash.filter(({ tokenId }) => tokenId !== fiat),
+  ];
   return (
     <View className={`${CARD} flex-row flex-wrap items-center justify-end gap-x-2 py-3 pr-3 pl-4`}>
       <View role="group" aria-label={t('cash')} className="grow flex-row items-center gap-3">
-        <CoinLogo asset={first.tokenId} symbol={first.tokenId} size={44} />
+        {!isNarrow && <CoinLogo asset={first.tokenId} symbol={first.tokenId} size={44} />}
         <View>
           <Text size="label" tone="muted">
             {t('cash')}
@@ -48,6 +53,7 @@ export function ConvertRow() {
         <ListRow
           icon={Banknote}
           title={t('convertToCash')}
+          tone="accent"
           trailing={false}
           onPress={() => go('ConvertFromWallet')}
         />

@@ -15,6 +15,7 @@ import { formatExact, formatMoney } from '@/core/format/numbers';
 import type { Position, Rail } from '@/core/wallet/positions';
 import { useWords } from '@/locales/use-words';
 import { walletWords } from '@/locales/wallet';
+import { useScreenSize } from '@/theme/use-screen-size';
 import type { Receive } from '../hooks/use-receive';
 
 export function OwnIdCard() {
@@ -35,6 +36,7 @@ export function AddressStep({
   rail: Rail;
 }) {
   const t = useWords(walletWords);
+  const { isShort } = useScreenSize();
   const { symbol } = position;
   const { chain, deposit } = rail;
   const tooSmall = useApi(listPendingDeposits, undefined, {
@@ -53,6 +55,10 @@ export function AddressStep({
       min: formatExact(deposit.minDeposit),
       count: deposit.confirmations,
     });
+  // Below the QR code, this warning would be off screen on a short phone.
+  const chainNotice = (
+    <Notice>{[t('onlyOn', { symbol, chain: chain.name }), terms].filter(Boolean).join(' ')}</Notice>
+  );
   return (
     <>
       <SideToggle value={receive.side} onChange={receive.setSide} />
@@ -63,10 +69,11 @@ export function AddressStep({
           onChange={receive.setChain}
         />
       </View>
+      {isShort && chainNotice}
       <Loaded<string> from={receive.address}>
         {(address) => (
           <Card>
-            <QrCode value={receive.payload(address)} size={184} />
+            <QrCode value={receive.payload(address)} size={isShort ? 144 : 184} />
             {receive.requested ? (
               <Text weight="semibold" center>
                 {t('requesting', { amount: formatMoney(receive.requested, position, formatExact) })}
@@ -79,9 +86,7 @@ export function AddressStep({
         )}
       </Loaded>
       <ErrorNotice error={receive.amountError} />
-      <Notice>
-        {[t('onlyOn', { symbol, chain: chain.name }), terms].filter(Boolean).join(' ')}
-      </Notice>
+      {!isShort && chainNotice}
       {tooSmall?.map(({ id, amount }) => (
         <Notice key={id} tone="warn">
           {t('belowMinimum', { amount: formatMoney(amount, position) })}

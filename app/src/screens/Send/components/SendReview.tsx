@@ -7,6 +7,7 @@ import type { Position } from '@/core/wallet/positions';
 import { useWorth } from '@/core/wallet/use-worth';
 import { sendWords } from '@/locales/send';
 import { useWords } from '@/locales/use-words';
+import { useScreenSize } from '@/theme/use-screen-size';
 import type { Send } from '../hooks/use-send';
 import { ReviewTerms } from './ReviewTerms';
 
@@ -20,12 +21,13 @@ export function SendReview({
   warning: ReactNode;
 }) {
   const t = useWords(sendWords);
+  const { isShort } = useScreenSize();
   const { offer, intent } = send;
   const amount = offer?.amount ?? intent.amount ?? '0';
   return (
     <>
       <Hero
-        picture={<PositionLogo position={position} size={56} />}
+        picture={!isShort && <PositionLogo position={position} size={56} />}
         figure={formatMoney(amount, position, formatExact)}
         caption={useWorth()(position.asset, amount)}
       >

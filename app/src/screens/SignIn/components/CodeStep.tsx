@@ -90,13 +90,13 @@ export function CodeStep({ email, onCode, onResend, ...step }: CodeStepProps) {
           )}
         />
       </FieldFrame>
-      <Button
-        small
-        kind="plain"
-        disabled={waitMs > 0}
-        label={waitMs > 0 ? t('resendIn', { time: formatCountdown(waitMs) }) : t('resend')}
-        onPress={resend}
-      />
+      {waitMs > 0 ? (
+        <Text tone="muted" center tabular className="py-2.5">
+          {t('resendIn', { time: formatCountdown(waitMs) })}
+        </Text>
+      ) : (
+        <Button small kind="plain" label={t('resend')} onPress={resend} />
+      )}
     </StepScreen>
   );
 }
