@@ -1,12 +1,16 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import * as Keychain from 'react-native-keychain';
+import { WebView as NativeWebView } from 'react-native-webview';
 import { biometrics } from '@/device/native/biometrics';
 import { createFiles } from '@/device/native/kept-files';
 import { createScratchFolder } from '@/device/native/scratch-folder';
 import Safeguards from '@/device/native/specs/NativeSafeguards';
+import { WebView } from '@/device/native/views';
 
 // These stand-ins show the adapters' own logic, not that the libraries are called rightly.
 jest.mock('@/device/native/specs/NativeSafeguards', () => ({ hasEnrolmentChanged: jest.fn() }));
@@ -20,6 +24,9 @@ jest.mock('react-native-quick-base64', () => ({
   fromByteArray: (bytes) => Buffer.from(bytes).toString('base64'),
   toByteArray: (text) => Buffer.from(text, 'base64'),
 }));
+jest.mock('react-native-webview', () => ({ WebView: () => null }));
+jest.mock('react-native-video', () => () => null);
+jest.mock('react-native-modal-datetime-picker', () => () => null);
 jest.mock('react-native-blob-util', () => {
   const { existsSync, mkdtempSync, promises: disk } = require('node:fs');
   const home = mkdtempSync(`${require('node:os').tmpdir()}/sycee-files-`);
@@ -73,17 +80,52 @@ describe('files', () => {
   );
 
   test('a write killed at either move leaves the old file or the new', async () => {
-    const restarted = () => createFiles(createScratchFolder());
-    const killed = new Error('killed');
-    await restarted().write('outbox', Uint8Array.of(1));
+    async function restartApp() {
+      const scratch = createScratchFolder();
+      // Awaits the start-up wipe, which would otherwise race with the next restart.
+      await scratch.reserve('unused');
+      return createFiles(scratch);
+    }
+    const killError = new Error('killed');
+    let files = await restartApp();
+    await files.write('outbox', Uint8Array.of(1));
 
-    BlobUtil.fs.mv.mockRejectedValueOnce(killed);
-    await expect(restarted().write('outbox', Uint8Array.of(2))).rejects.toBe(killed);
-    expect([...(await restarted().read('outbox'))]).toEqual([1]);
+    BlobUtil.fs.mv.mockRejectedValueOnce(killError);
+    await expect(files.write('outbox', Uint8Array.of(2))).rejects.toBe(killError);
+    files = await restartApp();
+    expect([...(await files.read('outbox'))]).toEqual([1]);
 
-    BlobUtil.fs.mv.mockImplementationOnce(fs.promises.rename).mockRejectedValueOnce(killed);
-    await expect(restarted().write('outbox', Uint8Array.of(3))).rejects.toBe(killed);
-    expect([...(await restarted().read('outbox'))]).toEqual([3]);
-    expect([...(await restarted().names())]).toEqual(['outbox']);
+    BlobUtil.fs.mv.mockImplementationOnce(fs.promises.rename).mockRejectedValueOnce(killError);
+    await expect(files.write('outbox', Uint8Array.of(3))).rejects.toBe(killError);
+    files = await restartApp();
+    expect([...(await files.read('outbox'))]).toEqual([3]);
+    expect([...(await files.names())]).toEqual(['outbox']);
+  });
+});
+
+describe('the web view', () => {
+  function shouldLoadRequest(request) {
+    render(<WebView url="https://explorer.example/tx/1" />);
+    return screen.UNSAFE_getByType(NativeWebView).props.onShouldStartLoadWithRequest(request);
+  }
+
+  test.each([
+    ['a page of the same origin', { url: 'https://explorer.example/block/2' }],
+    ['a subframe of another origin', { url: 'https://other.example/', isTopFrame: false }],
+  ])('loads %s', (_, request) => {
+    expect(shouldLoadRequest(request)).toBe(true);
+  });
+
+  test.each([
+    ['iOS', { url: 'https://other.example/', isTopFrame: true }],
+    ['Android', { url: 'https://other.example/' }],
+  ])('opens another origin in the browser on %s', (_, request) => {
+    expect(shouldLoadRequest(request)).toBe(false);
+    expect(Linking.openURL).toHaveBeenCalledWith(request.url);
+  });
+
+  test('ignores a payment link', () => {
+    expect(shouldLoadRequest({ url: 'bitcoin:bc1q', isTopFrame: true })).toBe(false);
+    expect(Linking.openURL).not.toHaveBeenCalled();
   });
 });

@@ -1,6 +1,6 @@
 import type { ScreenGuard } from './secrets';
 
-/** Keeps protection on for as long as any screen asks for it. */
+/** Keeps protection on while at least one screen requests it. */
 export function countedScreenGuard(setProtected: (on: boolean) => void): ScreenGuard {
   const holders = new Set<symbol>();
   return {

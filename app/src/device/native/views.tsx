@@ -23,7 +23,9 @@ export function WebView({ url }: { url: string }) {
       onShouldStartLoadWithRequest={(request) => {
         const site = siteOf(request.url);
         if (!site) return request.url.startsWith('about:');
-        if (site === siteOf(url) || !request.isTopFrame) return true;
+        // Despite its type, `isTopFrame` is undefined in Android's synchronous event.
+        const isSubframe = request.isTopFrame === false;
+        if (site === siteOf(url) || isSubframe) return true;
         void Linking.openURL(request.url);
         return false;
       }}
