@@ -86,7 +86,7 @@ test('a trade’s row in Activity opens its order', async () => {
   const page = await world.open(trader.user);
   await tab(page, 'Self-custody').click();
   await tab(page, 'Activity').click();
-  await tap(page, /^Trade.*−1 ETH/);
+  await tap(page, /^Trade .*−1 ETH/);
   await expect(text(page, 'Market order · DEX')).toBeVisible();
   await expect(text(page, 'Sell 1 ETH')).toBeVisible();
 });

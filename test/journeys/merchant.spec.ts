@@ -102,7 +102,7 @@ test('the merchant refunds an excess to the payer’s address, not to the sendin
   const recipient = await newRecipient(world, 'ethereum');
   await recipientField.fill(recipient.address);
   await tap(page, 'Review');
-  await expect(detail(page, 'Network fee, paid by you')).toContainText('USDT');
+  await expect(detail(page, 'Your network fee')).toContainText('USDT');
   await shoot(page, 'merchant-refund-review');
   await tap(page, 'Refund 30 USDT');
   await enterPin(page);

@@ -67,7 +67,7 @@ test('a buyer appeals with a receipt and one chosen message, and the operator re
   await expect(dispute).toContainText('The transfer left at 10:02');
   await expect(dispute).not.toContainText('Good morning');
   await shoot(operatorPage, 'otc-dispute');
-  await submitRuling(operatorPage, 'Release to buyer', 'The receipt matches.');
+  await submitRuling(operatorPage, 'Pay buyer', 'The receipt matches.');
 
   await expect(text(page, 'released the escrow to the buyer: The receipt matches.')).toBeVisible();
   expect([await seller.balance('usdt'), await buyer.balance('usdt')]).toEqual(['899.9', '100']);

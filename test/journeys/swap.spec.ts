@@ -71,6 +71,7 @@ test('swaps on one chain through the DEX', async () => {
 
   await expect(text(page, /^Completed$/)).toBeVisible();
   await expect.poll(() => client.wallet.balance('ethereum', 'usdt')).toBe('750');
+  await shoot(page, 'swap-dex-receipt');
   await tap(page, 'Done');
   await tab(page, 'Activity').click();
   await expect(button(page, /^Swap .*−250 USDT/)).toBeVisible();

@@ -69,7 +69,7 @@ export const orderWords = defineWords('merchantOrders', {
   refundSummary: ['Refund {{amount}} to {{recipient}}', '向 {{recipient}} 退款 {{amount}}'],
   to: ['To', '收款方'],
   chain: ['Chain', '链'],
-  networkFee: ['Network fee, paid by you', '网络费（由你承担）'],
+  networkFee: ['Your network fee', '网络费（由你承担）'],
 
   payStore: ['Pay a store', '向商户付款'],
   payAmount: ['Pay {{amount}}', '支付 {{amount}}'],

@@ -14,7 +14,7 @@ export const nftWords = defineWords('nfts', {
     '你隐藏的系列和疑似垃圾 NFT 会放在这里。',
   ],
   hiddenWarning: [
-    'Anyone can send you an NFT. Never visit a site that one tells you to.',
+    'Anyone can send you an NFT. Do not visit any site that it names.',
     '任何人都能向你发送 NFT，切勿访问其中提到的网站。',
   ],
   spamWarning: [

@@ -6,7 +6,7 @@ export const otcConsoleWords = defineWords('otc-console', {
   buyer: ['Buyer', '买家'],
   seller: ['Seller', '卖家'],
   advertiserFee: ['Advertiser’s fee', '广告方手续费'],
-  release: ['Release to buyer', '放行给买家'],
+  release: ['Pay buyer', '放行给买家'],
   refund: ['Refund seller', '退回卖家'],
   releasePin: ['Release {{amount}} to {{name}}', '向 {{name}} 放行 {{amount}}'],
   refundPin: ['Return {{amount}} to {{name}}', '向 {{name}} 退回 {{amount}}'],

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Destination } from '@/navigation/routes';
 import { useNavigator } from '@/navigation/use-navigator';
 import { CARD } from '../Card';
@@ -13,8 +13,12 @@ export interface ActionTile {
   opens: Destination;
 }
 
+/** Below this window width, an eight-letter label touches the edges of its tile. */
+const NARROW_WIDTH = 360;
+
 export function ActionTiles({ tiles }: { tiles: ActionTile[] }) {
   const { go } = useNavigator();
+  const labelSize = useWindowDimensions().width < NARROW_WIDTH ? 'caption' : 'label';
   return (
     <View className="flex-row gap-2">
       {tiles.map(({ label, icon, opens }) => (
@@ -24,7 +28,7 @@ export function ActionTiles({ tiles }: { tiles: ActionTile[] }) {
           onPress={() => go(...opens)}
         >
           <Icon of={icon} tone="accent" size={22} />
-          <Text size="label" weight="medium" center maxFontSizeMultiplier={1.3}>
+          <Text size={labelSize} weight="medium" center maxFontSizeMultiplier={1.3}>
             {label}
           </Text>
         </Tap>

@@ -11,7 +11,8 @@ const STATUS_TONES = { pending: 'warn', confirmed: 'up', failed: 'down' } as con
 
 function titleKey(transaction: AnyTransaction) {
   const plain = transaction.direction === 'in' ? 'received' : 'sent';
-  if (isOnChain(transaction) && transaction.kind === 'call') return 'call';
+  if (isOnChain(transaction) && transaction.kind === 'call' && transaction.type === 'send')
+    return 'call';
   const { type } = transaction;
   if (type !== 'send' && type !== 'receive' && type !== 'internal') return type;
   if (type === 'internal' || isOnChain(transaction)) return plain;
@@ -34,14 +35,13 @@ export function useTransactionWords(transaction: AnyTransaction, format = format
   const t = useWords(activityWords);
   const { amount, direction, status, toRef, partyName, symbol } = transaction;
   const own = isOnChain(transaction) ? transaction : undefined;
-  const moved = getItemLabel(transaction) ?? formatMoney(amount, transaction, format);
   const sign = amount === '0' ? '' : direction === 'in' ? '+' : '−';
   const cancelled =
     own?.failure === 'cancelled' ? 'cancelled' : own?.pending?.cancelling && 'cancelling';
   const contactName = useContacts().find(({ recipient }) => recipient === toRef)?.name;
   return {
     title: t(titleKey(transaction)),
-    figure: sign + moved,
+    figure: getItemLabel(transaction) ?? sign + formatMoney(amount, transaction, format),
     status: t(cancelled || status),
     statusTone: STATUS_TONES[status],
     isContact: contactName !== undefined,

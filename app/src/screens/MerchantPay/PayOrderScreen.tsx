@@ -43,7 +43,7 @@ function OrderCheckout({ order }: { order: PublicOrder }) {
     return (
       <Screen title={t('payStore')} footer={<Button label={t('done')} onPress={back} />}>
         <Hero
-          picture={<Avatar name={storeName} size={72} />}
+          picture={<Avatar name={storeName} size={56} />}
           figure={total}
           caption={`${storeName} · ${order.reference}`}
         >

@@ -56,7 +56,7 @@ function StorefrontCheckout({ storefront }: { storefront: Storefront }) {
         <Button label={t('review')} disabled={amount === '0'} onPress={() => setReviewing(true)} />
       }
     >
-      <Hero picture={<Avatar name={name} size={72} />} figure={name} />
+      <Hero picture={<Avatar name={name} size={56} />} figure={name} />
       <CoinField label={t('coin')} coins={assets} value={asset} onChange={setAssetId} />
       <Field
         label={t('amount')}

@@ -31,6 +31,9 @@ export function ReceiveNftSheet({ params, onClose }: SheetProps<'NftReceive'>) {
       <NftChainChoice choice={choice}>
         {(chain) => (
           <>
+            <Notice tone={side === 'self' ? 'accent' : 'warn'}>
+              {t(side === 'self' ? 'receiveTerms' : 'depositTerms', { chain: chain.name })}
+            </Notice>
             <Loaded<string> from={ownAddress}>
               {(value) => (
                 <Card>
@@ -41,9 +44,6 @@ export function ReceiveNftSheet({ params, onClose }: SheetProps<'NftReceive'>) {
                 </Card>
               )}
             </Loaded>
-            <Notice tone={side === 'self' ? 'accent' : 'warn'}>
-              {t(side === 'self' ? 'receiveTerms' : 'depositTerms', { chain: chain.name })}
-            </Notice>
           </>
         )}
       </NftChainChoice>

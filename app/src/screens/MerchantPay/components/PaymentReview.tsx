@@ -28,7 +28,7 @@ export function PaymentReview({ payment, badge, children }: PaymentReviewProps) 
   return (
     <>
       <Hero
-        picture={<Avatar name={storeName} size={72} />}
+        picture={<Avatar name={storeName} size={56} />}
         figure={payment.figure}
         caption={fiatValue}
       >
@@ -43,8 +43,6 @@ export function PaymentReview({ payment, badge, children }: PaymentReviewProps) 
       <Card>
         <Detail label={t('to')} value={storeName} />
         {children}
-      </Card>
-      <Card>
         <Detail label={t('balance')} value={balance ? `${formatAmount(balance)} ${symbol}` : '—'} />
         <Detail label={t('fee')} value={t('free')} tone="up" />
       </Card>

@@ -3,7 +3,7 @@ import { NFT_MARKET, type PaymentMethod, paymentMethodSchema } from '@sycee/doma
 import type { AdvertSide } from '@sycee/domain/otc/pricing';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip, Segmented } from '@/components/choices';
 import { Freshness } from '@/components/Freshness';
 import { IconDisc } from '@/components/Icon';
@@ -25,6 +25,7 @@ interface AdvertFiltersProps {
   onChange(change: Partial<AdvertFilter>): void;
 }
 
+const CHIP_ROW_STYLE = { gap: 8, paddingHorizontal: 20 };
 const ANY_PAYMENT = 'anyPayment';
 const PAYMENT_OPTIONS = [ANY_PAYMENT, ...paymentMethodSchema.options] as const;
 
@@ -48,14 +49,20 @@ export function AdvertFilters({ filter, onChange }: AdvertFiltersProps) {
   };
 
   return (
-    <View className="gap-2 px-5 pb-2">
-      <Freshness />
-      <Segmented
-        options={sideOptions}
-        value={filter.side}
-        onChange={(side) => onChange({ side })}
-      />
-      <View className="flex-row flex-wrap gap-x-2">
+    <View className="gap-2 pb-2">
+      <View className="gap-2 px-5">
+        <Freshness />
+        <Segmented
+          options={sideOptions}
+          value={filter.side}
+          onChange={(side) => onChange({ side })}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={CHIP_ROW_STYLE}
+      >
         <Chip
           picks={t('crypto')}
           label={symbol ?? filter.asset.toUpperCase()}
@@ -67,7 +74,7 @@ export function AdvertFilters({ filter, onChange }: AdvertFiltersProps) {
           label={t(payment)}
           onPress={() => setOpenPicker('payment')}
         />
-      </View>
+      </ScrollView>
       {openPicker === 'asset' && (
         <AssetPicker
           nftOptions={[nftOption]}
