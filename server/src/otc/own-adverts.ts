@@ -1,5 +1,6 @@
 import { type AdvertDraft, NFT_MARKET, type OwnAdvert } from '@sycee/domain/api/otc';
 import { requestError } from '@sycee/domain/api/request-errors';
+import { groupBy } from '@sycee/domain/group-by';
 import { itemAsset, itemOf } from '@sycee/domain/money/item-asset';
 import { parseAdvertAmounts } from '@sycee/domain/otc/advert-amounts';
 import { otcError } from '@sycee/domain/otc/errors';
@@ -7,6 +8,7 @@ import { sql } from 'kysely';
 import { requireActiveAsset } from '../assets/listed-assets';
 import type { Caller } from '../auth/caller';
 import { newId } from '../db/ids';
+import { isAny } from '../db/is-any';
 import { type Claim, once } from '../http/idempotency';
 import { requireApprovedKyc } from '../kyc/verified';
 import { userAccount } from '../ledger/accounts';
@@ -137,24 +139,34 @@ export async function deleteItemAdverts(ctx: Context, advertiserId: string, asse
     .execute();
 }
 
-async function toOwnAdvert(ctx: Context, advert: AdvertRow): Promise<OwnAdvert> {
-  const { covered } = await ctx.db
-    .selectFrom('otcAdverts')
-    .select((await buildCoverageCondition(ctx, advert)).as('covered'))
-    .where('id', '=', advert.id)
-    .executeTakeFirstOrThrow();
-  const status = advert.status === 'active' ? 'active' : 'paused';
-  return { ...toAdvertBase(advert), status, covered };
+/** Runs one query for all token adverts, which share a condition, and one for each NFT fiat. */
+async function readCoveredIds(ctx: Context, adverts: AdvertRow[]): Promise<Set<string>> {
+  const coveredIds = new Set<string>();
+  const groups = groupBy(adverts, ({ market, fiat }) => (market === NFT_MARKET ? fiat : null));
+  for (const group of groups.values()) {
+    const advertIds = group.map(({ id }) => id);
+    const rows = await ctx.db
+      .selectFrom('otcAdverts')
+      .select('id')
+      .where(isAny('id', advertIds))
+      .where(await buildCoverageCondition(ctx, group[0]))
+      .execute();
+    for (const { id } of rows) coveredIds.add(id);
+  }
+  return coveredIds;
 }
 
 export async function listOwnAdverts(ctx: Context, advertiserId: string): Promise<OwnAdvert[]> {
-  const rows = await selectOwnAdverts(ctx, advertiserId)
+  const adverts = await selectOwnAdverts(ctx, advertiserId)
     .selectAll()
     .orderBy('seq', 'desc')
     .execute();
-  const adverts: OwnAdvert[] = [];
-  for (const row of rows) adverts.push(await toOwnAdvert(ctx, row));
-  return adverts;
+  const coveredIds = await readCoveredIds(ctx, adverts);
+  return adverts.map((advert) => ({
+    ...toAdvertBase(advert),
+    status: advert.status === 'active' ? 'active' : 'paused',
+    covered: coveredIds.has(advert.id),
+  }));
 }
 
 export async function readAdvertDraft(
