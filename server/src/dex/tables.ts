@@ -80,6 +80,7 @@ export const dexMigrations = {
       unique (user_id, hash)
     );
     create index on dex_orders (user_id, seq);
+    create index on dex_orders (tx_hash);
     create index on dex_orders (chain, kind, seq) where not settled;
     create index on dex_orders (maker, chain) where status = 'open';
 

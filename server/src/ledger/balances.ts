@@ -33,6 +33,8 @@ export async function readTotals(ctx: Context) {
       coalesce(sum(balance) filter (where kind in ('user', 'hold')), 0) as owed,
       coalesce(sum(balance) filter (where kind = 'house' and owner = 'reserve'), 0) as reserve,
       coalesce(sum(balance) filter (where kind = 'house' and owner = 'fees'), 0) as fees
-    from ledger_accounts group by asset order by asset`.execute(ctx.db);
+    from ledger_accounts
+    where kind <> 'hold' or balance <> 0
+    group by asset order by asset`.execute(ctx.db);
   return rows;
 }

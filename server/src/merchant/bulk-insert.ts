@@ -7,7 +7,14 @@ interface BulkTables {
   merchant_webhook_events: WebhookEventRow;
 }
 
-const toColumnName = (key: string) => key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+const columnNames = new Map<string, string>();
+
+/** Memoised, because a batch repeats the same few keys for each of its rows. */
+function toColumnName(key: string): string {
+  const name = columnNames.get(key) ?? key.replace(/[A-Z]/g, '_$&').toLowerCase();
+  columnNames.set(key, name);
+  return name;
+}
 
 const toJsonRecord = (row: object) =>
   Object.fromEntries(

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useActiveAccount } from '@/core/accounts/use-accounts';
 import { shortRecipient } from '@/core/contacts/recipient';
@@ -14,7 +15,7 @@ import { Text } from '../Text';
 import { useTransactionWords } from './use-transaction-words';
 
 /** Under a heading for its day, unless the row before it has the same. */
-export function ActivityRow({
+export const ActivityRow = memo(function ActivityRow({
   transaction,
   previous,
 }: {
@@ -71,4 +72,4 @@ export function ActivityRow({
       />
     </View>
   );
-}
+});

@@ -87,10 +87,11 @@ export async function readTotals(ctx: Context, storeId: string, since: Date) {
     ])
     .executeTakeFirstOrThrow();
   const { rows } = await sql<{ asset: string; amount: bigint }>`
-    select case when settlement_amount is null then orders.asset else settlement_asset end as asset,
+    select case when settlement_amount is null then asset
+        else (select settlement_asset from merchant_orders where id = order_id) end as asset,
       sum(coalesce(settlement_amount, applied)) as amount
-    from merchant_payments as payment join merchant_orders as orders on orders.id = order_id
-    where payment.store_id = ${storeId} and credited_at >= ${since} and applied > 0
+    from merchant_payments
+    where store_id = ${storeId} and credited_at >= ${since} and applied > 0
     group by 1 order by 1`.execute(ctx.db);
   const getAsset = await loadAssetLookup(ctx);
   const revenue = rows.map(({ asset, amount }) => {

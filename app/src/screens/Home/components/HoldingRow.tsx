@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ChainState } from '@sycee/domain/api/wallets';
 import { PositionRow } from '@/components/wallet/PositionRow';
 import { formatAmount, formatChange, formatFiat, toneOfChange } from '@/core/format/numbers';
@@ -10,7 +11,7 @@ import type { Side } from '@/stores/settings';
 import type { Tone } from '@/theme/palette';
 import type { Valued } from '../valuation';
 
-export function HoldingRow({
+export const HoldingRow = memo(function HoldingRow({
   side,
   valued,
   states,
@@ -44,4 +45,4 @@ export function HoldingRow({
       onPress={() => go('Token', { side, tokenId: position.tokenId })}
     />
   );
-}
+});

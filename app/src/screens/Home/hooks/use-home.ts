@@ -20,7 +20,11 @@ export function useHome() {
   const { quotes, asOf } = useQuotes();
   const positions = usePositions(side);
   const cash = useBalances().data?.filter(({ tokenId }) => isCurrency(tokenId)) ?? [];
-  const chainStates = usePortfolio().data?.chains ?? [];
+  const portfolioChains = usePortfolio().data?.chains;
+  const chainStates = useMemo(() => {
+    if (side !== 'self' || !portfolioChains) return [];
+    return portfolioChains.filter((state) => !chain || state.chain === chain);
+  }, [side, portfolioChains, chain]);
 
   const shelves = useMemo(() => {
     const onChain = positions.data?.filter(
@@ -46,8 +50,7 @@ export function useHome() {
     chains: useChains() ?? [],
     chain,
     setChain,
-    chainStates:
-      side === 'self' ? chainStates.filter((state) => !chain || state.chain === chain) : [],
+    chainStates,
     pricesAsOf: asOf,
     total: counted && totalOf(counted, quotes),
     cash,

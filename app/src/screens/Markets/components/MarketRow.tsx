@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { Market } from '@sycee/domain/api/prices';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -30,7 +31,7 @@ function Sparkline({ prices, tone }: { prices: number[]; tone: Tone }) {
   );
 }
 
-export function MarketRow({ market }: { market: Market }) {
+export const MarketRow = memo(function MarketRow({ market }: { market: Market }) {
   const { tokenId, symbol, name, quote, sparkline } = market;
   const t = useWords(marketWords);
   const { go } = useNavigator();
@@ -63,4 +64,4 @@ export function MarketRow({ market }: { market: Market }) {
       onPress={() => go('Coin', { id: tokenId })}
     />
   );
-}
+});
