@@ -1,5 +1,5 @@
-import { memo } from 'react';
 import type { ChainState } from '@sycee/domain/api/wallets';
+import { memo } from 'react';
 import { PositionRow } from '@/components/wallet/PositionRow';
 import { formatAmount, formatChange, formatFiat, toneOfChange } from '@/core/format/numbers';
 import { useSettings } from '@/core/services-context';

@@ -1,5 +1,5 @@
-import { memo } from 'react';
 import type { Market } from '@sycee/domain/api/prices';
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { CoinLogo } from '@/components/CoinLogo';
