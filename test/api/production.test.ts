@@ -10,11 +10,14 @@ import { getAssetHoldings } from '@sycee/domain/api/custody-console';
 import { getBalances } from '@sycee/domain/api/ledger';
 import { createOrder } from '@sycee/domain/api/merchant-orders';
 import { registerStore } from '@sycee/domain/api/merchant-store';
+import { listCustodialNfts } from '@sycee/domain/api/nfts';
 import { chainByKey } from '@sycee/domain/chains/chains';
 import { parseEther } from 'ethers';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { type LocalEvmChain, startEvmChain } from '../../dev/chains/evm/local-evm-chain';
+import { deployCollection, mintItem } from '../../dev/chains/evm/odd-contracts';
 import { depositAddressOf, withdrawTo } from '../../dev/custody/checks';
+import { paperLanterns, toDataUri } from '../../dev/nfts/artwork';
 import { priceContracts } from '../../dev/prices/price-contracts';
 import { repositoryRoot } from '../../dev/settings';
 import { apiClient } from '../../dev/world/api-client';
@@ -127,6 +130,15 @@ test('the built server signs in, takes a deposit, converts at the feed’s price
   for (const name of ['checkout.css', 'order.js', 'figtree-latin-400-normal.woff2']) {
     expect((await fetch(`${url}/checkout-assets/${name}`)).status, name).toBe(200);
   }
+
+  // The image decoder is a child process that must find `sharp` from the bundle.
+  const tokenUri = toDataUri('application/json', JSON.stringify(paperLanterns.createMetadata(1)));
+  const collection = await deployCollection(chain, paperLanterns);
+  await mintItem(chain, collection, await depositAddressOf({ call }, 'ethereum'), 1n, tokenUri);
+  await chain.finalize();
+  await expect
+    .poll(async () => (await call(listCustodialNfts, { query: {} })).items)
+    .toMatchObject([{ metadataStatus: 'ready', imageHash: expect.any(String) }]);
 
   expect((await operate('reconcile')).stdout).not.toContain('MISMATCH');
 

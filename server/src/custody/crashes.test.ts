@@ -1,10 +1,20 @@
+import { itemAsset } from '@sycee/domain/money/item-asset';
 import { MINUTE } from '@sycee/domain/time';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { type Fault, startFaultyNode } from '../../../dev/chains/evm/faulty-node';
-import { holdingsOf, mineUntilIdle, newRecipient, withdrawTo } from '../../../dev/custody/checks';
+import { localEvm } from '../../../dev/chains/evm/local-evm-chain';
+import { deployCollection, mintItem } from '../../../dev/chains/evm/odd-contracts';
+import {
+  depositAddressOf,
+  holdingsOf,
+  mineUntilIdle,
+  newRecipient,
+  withdrawTo,
+} from '../../../dev/custody/checks';
 import { depositAll, gasPayments } from '../../../dev/custody/faucet';
 import { testWorld } from '../../../dev/world/test-world';
 import { nodeSetting } from '../chains/settings';
+import { scanLoopName } from '../chains/watcher';
 
 const ROUTES = [
   { chain: 'ethereum', asset: 'usdt', amount: '25' },
@@ -36,12 +46,12 @@ async function requestWithdrawals() {
 interface Breakpoint {
   /** Settings that the worker needs in order to hit the breakpoint. */
   env?: Record<string, string>;
-  /** True once the worker is blocked on every chain of `ROUTES`. */
+  /** True once the worker is blocked on every chain that has a withdrawal. */
   isHit(): Promise<boolean>;
   release?(): Promise<unknown>;
 }
 
-async function blockBroadcasts(fault: Fault): Promise<Breakpoint> {
+async function blockBroadcasts(fault: Fault, chainCount = ROUTES.length): Promise<Breakpoint> {
   const blockedChains = new Set<string>();
   const env: Record<string, string> = {};
   for (const { chain, url } of world.chains) {
@@ -54,7 +64,7 @@ async function blockBroadcasts(fault: Fault): Promise<Breakpoint> {
       return fault;
     });
   }
-  return { env, isHit: async () => blockedChains.size === ROUTES.length };
+  return { env, isHit: async () => blockedChains.size === chainCount };
 }
 
 async function blockWrites(table: string): Promise<Breakpoint> {
@@ -107,5 +117,34 @@ test.each([
     expect(await user.balance(asset)).toBe(expectedBalance);
     expect(await holdingsOf(world, asset, chain)).toMatchObject({ surplus: '0' });
   }
+  expect(await world.mismatches()).toEqual([]);
+});
+
+test('an NFT is withdrawn once when workers are killed at its gas top-up and at its transfer', async () => {
+  const chain = 'ethereum';
+  const localChain = localEvm(world.chain(chain));
+  const user = await world.signUp();
+  const contract = await deployCollection(localChain, { name: 'Lanterns', symbol: 'LAN' });
+  await mintItem(localChain, contract, await depositAddressOf(user, chain), 7n);
+  await mineUntilIdle(world, chain);
+  await world.credit(user, 'eth', '0.01');
+  const asset = itemAsset({ chain, contract, itemId: 7n }).id;
+  const { address: to, payments } = await newRecipient(world, chain);
+  const { state } = await withdrawTo(user, { asset, chain, to, amount: '1' });
+  const expectedBalance = await user.balance('eth');
+
+  await localChain.setAutomine(false);
+  for (const expectedStatus of ['queued', 'sent']) {
+    await killWorkerAt(await blockBroadcasts('hang', 1));
+    expect((await state()).status).toBe(expectedStatus);
+    await world.runLoop(`custody.send.${chain}`);
+    await localChain.mine(1);
+    await world.runLoop(scanLoopName(chain));
+  }
+  await localChain.setAutomine(true);
+  await mineUntilIdle(world, chain);
+
+  expect([(await state()).status, await payments(asset)]).toEqual(['paid', ['1']]);
+  expect(await user.balance('eth')).toBe(expectedBalance);
   expect(await world.mismatches()).toEqual([]);
 });

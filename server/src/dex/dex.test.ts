@@ -12,10 +12,13 @@ import { testWorld } from '../../../dev/world/test-world';
 import { nodeOf } from '../chains/chain-nodes';
 import { scanLoopName } from '../chains/watcher';
 import { buildAllowanceRead } from './chain-reads';
+import { MAX_DAILY_FAILED_FILLS } from './fill-transactions';
 import { buildFillCall, type LimitOrderRow } from './filler';
 import { runKeeper } from './keeper';
 import { requireOrder } from './orders';
 import { getKeeper } from './settings';
+
+const REVERT_BYTECODE = '0x60006000fd';
 
 const world = testWorld({ chains: ['ethereum', 'base'], env: { ROLE: 'api' } });
 const getNode = () => nodeOf(world.ctx, 'ethereum', 'evm');
@@ -43,6 +46,14 @@ async function readAllowance(asset: string, owner: string, spender: string): Pro
 async function simulateFill(trader: TestTrader, { id }: api.DexOrder, sender = getKeeperAddress()) {
   const row = (await requireOrder(world.ctx, trader.user.id, id)) as LimitOrderRow;
   return getNode().callFacts(sender, buildFillCall(getNode().chain, row, '0x01', 0n));
+}
+
+const readKeeperNonce = (block: 'latest' | 'pending' = 'latest') =>
+  getNode().nonce(getKeeperAddress(), block);
+
+async function storeFillWithoutBroadcast(): Promise<void> {
+  const failingNode = { ...getNode(), broadcast: () => Promise.reject(new Error('interrupted')) };
+  await expect(runKeeper(world.ctx, failingNode)).rejects.toThrow('interrupted');
 }
 
 const getErrorSelector = (signature: string) => hashSignature(signature).slice(2, 10);
@@ -190,9 +201,9 @@ describe('a limit buy of 1 ETH at 3000', () => {
     await dex.setPrice('eth', 2998);
     const { amountOut } = await trader.prepareTrade('usdt', 'eth', '3000');
     expect(amountOut).toBeGreaterThan(pow10(18));
-    const keeperNonce = await getNode().nonce(getKeeperAddress(), 'pending');
+    const keeperNonce = await readKeeperNonce('pending');
     await trader.syncOrder(order);
-    expect(await getNode().nonce(getKeeperAddress(), 'pending')).toBe(keeperNonce);
+    expect(await readKeeperNonce('pending')).toBe(keeperNonce);
     expect(await trader.getBalance('usdt')).toBe('3500');
   });
 
@@ -242,19 +253,47 @@ describe('the keeper', () => {
   test('fills once after a failure between storing and broadcasting the fill', async () => {
     const trader = await createFundedTrader({ usdt: '8000' });
     const order = await trader.placeLimitOrder('buy', '1', '4000');
-    const failingNode = { ...getNode(), broadcast: () => Promise.reject(new Error('interrupted')) };
-    await expect(runKeeper(world.ctx, failingNode)).rejects.toThrow('interrupted');
+    await storeFillWithoutBroadcast();
     expect((await waitUntilClosed(trader, order)).status).toBe('filled');
     expect(await trader.getBalance('usdt')).toBe('4000');
+  });
+
+  test('does not broadcast a stored fill after a cancel request', async () => {
+    const trader = await createFundedTrader({ usdt: '4000' });
+    const order = await trader.placeLimitOrder('buy', '1', '4000');
+    const initialNonce = await readKeeperNonce();
+    await storeFillWithoutBroadcast();
+    await trader.user.call(api.requestDexCancel, { params: { id: order.id } });
+    await trader.syncOrder(order);
+    await expect.poll(readKeeperNonce).toBe(initialNonce + 1);
+    expect(await trader.getBalance('usdt')).toBe('4000');
+  });
+
+  test('stops filling for a maker who makes fills revert', async () => {
+    const trader = await createFundedTrader({ usdt: '4000' });
+    await trader.placeLimitOrder('buy', '1', '4000');
+    const initialNonce = await readKeeperNonce();
+    const setMakerCode = (code: string) =>
+      getLocalChain().provider.send('anvil_setCode', [trader.address, code]);
+    for (let failureCount = 1; failureCount <= MAX_DAILY_FAILED_FILLS; failureCount += 1) {
+      await storeFillWithoutBroadcast();
+      await setMakerCode(REVERT_BYTECODE);
+      await runKeeper(world.ctx, getNode());
+      await expect.poll(readKeeperNonce).toBe(initialNonce + failureCount);
+      await setMakerCode('0x');
+      world.clock.advance(MINUTE);
+    }
+    await runKeeper(world.ctx, getNode());
+    expect(await readKeeperNonce('pending')).toBe(initialNonce + MAX_DAILY_FAILED_FILLS);
   });
 
   test('sends one fill when two keepers run concurrently', async () => {
     const trader = await createFundedTrader({ usdt: '4000' });
     const order = await trader.placeLimitOrder('buy', '1', '4000');
-    const initialNonce = await getNode().nonce(getKeeperAddress(), 'pending');
+    const initialNonce = await readKeeperNonce('pending');
     await Promise.allSettled([runKeeper(world.ctx, getNode()), runKeeper(world.ctx, getNode())]);
     expect((await waitUntilClosed(trader, order)).status).toBe('filled');
-    expect(await getNode().nonce(getKeeperAddress(), 'pending')).toBe(initialNonce + 1);
+    expect(await readKeeperNonce('pending')).toBe(initialNonce + 1);
   });
 
   test('reopens an order whose fill is removed by a reorganisation', async () => {
@@ -270,7 +309,7 @@ describe('the keeper', () => {
   test('replaces a fill that times out, then fills the order again', async () => {
     const trader = await createFundedTrader({ usdt: '4000' });
     const order = await trader.placeLimitOrder('buy', '1', '4000');
-    const initialNonce = await getNode().nonce(getKeeperAddress(), 'latest');
+    const initialNonce = await readKeeperNonce();
     await getLocalChain().setAutomine(false);
     await trader.syncOrder(order);
     world.clock.advance(4 * MINUTE);
@@ -278,7 +317,7 @@ describe('the keeper', () => {
     await getLocalChain().mine(1);
     await getLocalChain().setAutomine(true);
     expect((await waitUntilClosed(trader, order)).status).toBe('filled');
-    expect(await getNode().nonce(getKeeperAddress(), 'latest')).toBe(initialNonce + 2);
+    expect(await readKeeperNonce()).toBe(initialNonce + 2);
   });
 });
 
@@ -293,9 +332,9 @@ describe('cancellation of an order that the pools cross', () => {
   });
 
   test('a cancel request stops the keeper', async () => {
-    const keeperNonce = await getNode().nonce(getKeeperAddress(), 'pending');
+    const keeperNonce = await readKeeperNonce('pending');
     await trader.syncOrder(order);
-    expect(await getNode().nonce(getKeeperAddress(), 'pending')).toBe(keeperNonce);
+    expect(await readKeeperNonce('pending')).toBe(keeperNonce);
   });
 
   test('the status stays open while the protocol accepts the order', async () => {

@@ -12,6 +12,7 @@ import { type Context, fromNow } from '../runtime/context';
 import { readFeeFacts } from './chain-reads';
 import {
   type KeeperContext,
+  listThrottledUsers,
   type PlannedFill,
   processPendingFill,
   sendFill,
@@ -137,7 +138,11 @@ export async function runKeeper(ctx: Context, node: EvmNode): Promise<void> {
   const context = keeper && { ctx, node, keeper };
   const fillableOrders = await syncLimitOrders(ctx, node);
   if (!context || (await processPendingFill(context)) === 'pending') return;
-  const dueOrders = fillableOrders.filter(({ retryAt }) => !retryAt || retryAt <= ctx.clock.now());
+  if (fillableOrders.length === 0) return;
+  const throttledUsers = await listThrottledUsers(ctx, node.chain.key);
+  const dueOrders = fillableOrders
+    .filter(({ userId }) => !throttledUsers.has(userId))
+    .filter(({ retryAt }) => !retryAt || retryAt <= ctx.clock.now());
   const ordersByPair = groupBy(dueOrders, (order) => `${order.fromToken.id} ${order.toToken.id}`);
   for (const orders of ordersByPair.values()) {
     const fill = await findFill(context, orders);

@@ -97,4 +97,10 @@ export const dexMigrations = {
     create index on dex_fills (order_hash);
     -- The keeper has at most one pending transaction per chain.
     create unique index on dex_fills (chain) where pending`,
+
+  '1001_dex_indexes': `
+    create index on dex_orders (hash);
+    create index on dex_orders (tx_hash) where tx_hash is not null;
+    create index on dex_orders (user_id, seq) where status = 'open';
+    create index on dex_fills (chain, sent_at)`,
 };

@@ -66,16 +66,30 @@ async function fetchMetadata(ctx: Context, nft: NftRow): Promise<void> {
   }
 }
 
-/** Fetches one batch, round-robin over contracts so that one large airdrop starves no other. */
+/**
+ * Round-robin over contracts, so that one large airdrop starves no other. The recursive query skips
+ * from contract to contract in the index, so its cost does not grow with an airdrop's size.
+ */
+async function listDueNfts({ db, clock }: Context): Promise<NftRow[]> {
+  const { rows } = await sql<NftRow>`
+    with recursive pending (chain, contract) as (
+      select '', ''
+      union all
+      select next.* from pending, lateral (
+        select chain, contract from nfts
+        where fetch_at is not null and (chain, contract) > (pending.chain, pending.contract)
+        order by chain, contract limit 1) as next)
+    select due.* from pending, lateral (
+      select * from nfts
+      where (chain, contract) = (pending.chain, pending.contract) and fetch_at <= ${clock.now()}
+      order by fetch_at desc limit ${BATCH_SIZE}) as due
+    order by row_number() over (partition by due.chain, due.contract order by fetch_at desc), fetch_at
+    limit ${BATCH_SIZE}`.execute(db);
+  return rows;
+}
+
 export async function fetchDueMetadata(ctx: Context): Promise<void> {
-  const batch = await ctx.db
-    .selectFrom('nfts')
-    .selectAll()
-    .where('fetchAt', '<=', ctx.clock.now())
-    .orderBy(sql`row_number() over (partition by chain, contract order by fetch_at desc)`)
-    .orderBy('fetchAt')
-    .limit(BATCH_SIZE)
-    .execute();
+  const batch = await listDueNfts(ctx);
   await Promise.all(batch.map((nft) => fetchMetadata(ctx, nft)));
   if (batch.length === BATCH_SIZE) wakeLoop(ctx, METADATA_LOOP);
 }

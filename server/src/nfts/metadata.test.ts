@@ -136,6 +136,19 @@ describe('rasterizeImage', () => {
   });
 
   test('kills the decoder at the timeout', async () => {
-    await expect(rasterizeImage(createSvg(''), 1)).rejects.toMatchObject({ signal: 'SIGKILL' });
+    await expect(rasterizeImage(createSvg(''), { timeoutMs: 1 })).rejects.toMatchObject({
+      signal: 'SIGKILL',
+    });
+  });
+
+  test('kills the decoder only if an image needs more than maxMemoryBytes', async () => {
+    const limits = { maxMemoryBytes: 160 * 1024 * 1024 };
+    // An interlaced PNG is decoded whole: this one takes 144 MB.
+    const create = { width: 6000, height: 6000, channels: 4, background: 'white' } as const;
+    const largePng = await sharp({ create })
+      .png({ progressive: true, compressionLevel: 1 })
+      .toBuffer();
+    await expect(rasterizeImage(await createWhitePng(), limits)).resolves.toHaveProperty('large');
+    await expect(rasterizeImage(largePng, limits)).rejects.toThrow(`(${limits.maxMemoryBytes})`);
   });
 });

@@ -2,6 +2,7 @@ import { urlOf } from '@sycee/domain/api/endpoint';
 import { sendTransfer } from '@sycee/domain/api/ledger';
 import * as api from '@sycee/domain/api/nfts';
 import { itemTransferCall } from '@sycee/domain/evm/calls';
+import { itemAsset } from '@sycee/domain/money/item-asset';
 import { DAY, MINUTE } from '@sycee/domain/time';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { localEvm } from '../../../dev/chains/evm/local-evm-chain';
@@ -18,7 +19,7 @@ import type { TestUser } from '../../../dev/world/test-user';
 import { openWallet, type TestWallet } from '../../../dev/world/test-wallet';
 import { testWorld } from '../../../dev/world/test-world';
 import { searchLoopName } from '../wallets/accounts';
-import { describeNfts } from './catalogue';
+import { describeNfts, registerNfts } from './catalogue';
 import { deleteUnusedImages } from './images';
 
 const chain = 'ethereum';
@@ -260,6 +261,19 @@ describe('metadata', () => {
     world.clock.advance(MINUTE);
     await syncNfts(world);
     expect(await listNames(wallet)).toEqual(['Late']);
+  });
+
+  test('a large airdrop does not delay another collection’s metadata', async () => {
+    const airdrop = Array.from(
+      { length: 200 },
+      (_, index) => itemAsset({ chain, contract: RECIPIENT, itemId: BigInt(index) }).id,
+    );
+    await registerNfts(world.ctx, airdrop);
+    onTestFinished(async () => {
+      await world.ctx.db.deleteFrom('nfts').where('contract', '=', RECIPIENT).execute();
+    });
+    const { wallet } = await mintToNewWallet();
+    expect(await listNames(wallet)).toEqual(['Ticket 1']);
   });
 
   test('a refresh reads changed metadata', async () => {

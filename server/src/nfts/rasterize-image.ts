@@ -11,10 +11,19 @@ const MAX_PIXEL_ART_SIDE = 128;
 const MAX_INPUT_PIXELS = 40_000_000;
 const MAX_OUTPUT_BYTES = 2 * 1024 * 1024;
 const TIMEOUT_MS = 20 * SECOND;
+const MAX_MEMORY_BYTES = 512 * 1024 * 1024;
+const MEMORY_POLL_INTERVAL_MS = 5;
 
 // An SVG read from a buffer has no base URI, so librsvg loads no file or URL that it references.
+// libvips allocates outside V8's heap, on other threads, so the main thread polls the resident size.
 const DECODER_SOURCE = `
-  const sharp = require(process.argv[1]);
+  const [, sharpPath, maxMemoryBytes] = process.argv;
+  const sharp = require(sharpPath);
+  setInterval(() => {
+    if (process.memoryUsage.rss() <= Number(maxMemoryBytes)) return;
+    require('node:fs').writeSync(2, 'Decoder exceeded maxMemoryBytes (' + maxMemoryBytes + ')');
+    process.kill(process.pid, 'SIGKILL');
+  }, ${MEMORY_POLL_INTERVAL_MS}).unref();
   require('node:stream/consumers').buffer(process.stdin).then(async (input) => {
     const image = sharp(input, { limitInputPixels: ${MAX_INPUT_PIXELS}, autoOrient: true });
     const { width } = await image.metadata();
@@ -27,9 +36,13 @@ const DECODER_SOURCE = `
  * Re-encodes an untrusted image as WebP. Decoding runs in a child process with an empty
  * environment: a small SVG can render for hours, and only a process can be killed mid-render.
  */
-export async function rasterizeImage(input: Buffer, timeoutMs = TIMEOUT_MS): Promise<NftImages> {
+export async function rasterizeImage(
+  input: Buffer,
+  { timeoutMs = TIMEOUT_MS, maxMemoryBytes = MAX_MEMORY_BYTES } = {},
+): Promise<NftImages> {
   const sharpPath = createRequire(import.meta.url).resolve('sharp');
-  const decoding = promisify(execFile)(process.execPath, ['--eval', DECODER_SOURCE, sharpPath], {
+  const args = ['--eval', DECODER_SOURCE, sharpPath, String(maxMemoryBytes)];
+  const decoding = promisify(execFile)(process.execPath, args, {
     env: {},
     encoding: 'buffer',
     timeout: timeoutMs,

@@ -70,7 +70,7 @@ export const nftMigrations = {
       fetch_at timestamptz,
       failure_count integer not null default 0
     );
-    create index on nfts (fetch_at) where fetch_at is not null;
+    create index on nfts (chain, contract, fetch_at) where fetch_at is not null;
     create index on nfts (image_hash);
 
     create table nft_holdings (

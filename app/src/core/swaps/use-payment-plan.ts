@@ -17,6 +17,8 @@ export interface PlannedPayment {
   accountId: string;
   chain: string;
   plan: Plan;
+  /** The terms to confirm. The input symbol is that of the token in `plan`, not the server's. */
+  terms: SwapTermsView;
   fee: { asset: string; symbol: string; amount: string };
 }
 
@@ -54,7 +56,8 @@ export function usePaymentPlan(terms: SwapTermsView | undefined): {
   }, [facts, chain, keys, token, to, amount]);
 
   if (plan instanceof SyceeError) return { error: plan };
-  if (!plan || !chain || error) return { error };
+  if (!plan || !chain || !token || !terms || error) return { error };
   const fee = { ...chain.coin, amount: toDecimal(plan.fee, chain.coin.decimals) };
-  return { payment: { accountId, chain: chain.key, plan, fee } };
+  const from = { ...terms.from, symbol: token.symbol };
+  return { payment: { accountId, chain: chain.key, plan, fee, terms: { ...terms, from } } };
 }

@@ -1,6 +1,7 @@
 import { getSwap, quoteSwap, type SwapQuote, type SwapRequest } from '@sycee/domain/api/swaps';
 import { SyceeError } from '@sycee/domain/errors';
 import { toDecimal } from '@sycee/domain/money/units';
+import { verifySwapQuote } from '@sycee/domain/swaps/verify-quote';
 import { useEffect, useEffectEvent } from 'react';
 import { usePinPrompt } from '@/components/pin/PinPrompt';
 import { useSwapText } from '@/components/swap/use-swap-text';
@@ -67,7 +68,11 @@ export function useReserveSwap(draft: SwapDraft) {
     path: quoteSwap.path,
     request: useSwapRequest(draft),
     isHeld: acceptance.busy,
-    fetchQuote: (body) => services.api.call(quoteSwap, { body }),
+    async fetchQuote(body) {
+      const reply = await services.api.call(quoteSwap, { body });
+      verifySwapQuote(body, reply);
+      return reply;
+    },
     haveSameAmounts: (first, second) => first.amountOut === second.amountOut,
   });
   const { quote } = lock;
@@ -84,7 +89,7 @@ export function useReserveSwap(draft: SwapDraft) {
 
   function confirmSwap(): void {
     if (!quote || !canConfirm) return;
-    const summary = summarizeSwap(quote);
+    const summary = summarizeSwap(payment?.terms ?? quote);
     acceptance.runFlow((sendQuote) =>
       confirm(summary, async (vault) => {
         const signedPayment = payment && (await signPayment(vault, payment, summary));

@@ -21,11 +21,11 @@ export function PaymentSheet({ swap, onClose }: { swap: SwapDetail; onClose(): v
   const signer = useSignAndSend();
   const { payment, error: planError } = usePaymentPlan(swap);
 
-  async function sendPayment({ accountId, chain, plan }: PlannedPayment): Promise<void> {
+  async function sendPayment({ accountId, chain, plan, terms }: PlannedPayment): Promise<void> {
     // Another device may have paid or cancelled since this screen last polled.
     const latest = await api.call(getSwap, { params: { id: swap.id } });
     if (!needsPayment(latest)) throw swapError('swap_not_payable');
-    await signer.send({ accountId, chain, plan, summary: summarizeSwap(swap) });
+    await signer.send({ accountId, chain, plan, summary: summarizeSwap(terms) });
   }
 
   const sending = useMutation({
@@ -46,7 +46,7 @@ export function PaymentSheet({ swap, onClose }: { swap: SwapDetail; onClose(): v
   );
   return (
     <Sheet title={t('review')} onClose={onClose} footer={footer}>
-      <SwapReview terms={swap} payment={payment} />
+      <SwapReview terms={payment?.terms ?? swap} payment={payment} />
     </Sheet>
   );
 }
