@@ -56,8 +56,6 @@ export const swapMigrations = {
       created_at timestamptz not null
     );
     create index on swaps (user_id, id);
-    create index on swaps ((route ->> 'depositAddress'));
-    create index on swaps (payout_tx_hash);
     create index on swaps (to_asset) where status = 'awaiting_payment';
 
     create table swap_credits (
