@@ -83,7 +83,7 @@ test('the operator sets rates, the fee and a new currency, and a user converts b
   await tap(page, 'Set 2 rates');
 
   await page.getByRole('searchbox').fill('sek');
-  await tap(page, /^SEK.*1 of 1 used/);
+  await tap(page, /^SEK.*Sources: 1\/1/);
   await field(page, 'Your rate').fill('10');
   await shoot(page, 'console-rate');
   await tap(page, 'Set rate');

@@ -17,7 +17,7 @@ export const auditActions: WordBook = defineWords('audit', {
   'cashout.reject': ['Cash-out rejected', '驳回提现'],
   'cashout.returned': ['Cash-out returned', '提现被退回'],
   'certification.approve': ['Group certified', '通过群认证'],
-  'certification.reject': ['Certification refused', '驳回群认证'],
+  'certification.reject': ['Certification rejected', '驳回群认证'],
   'certification.revoke': ['Certification revoked', '撤销群认证'],
   'custody.halt': ['Withdrawals stopped', '自动暂停提币'],
   'deposit.approve': ['Deposit approved', '通过充值'],
@@ -41,4 +41,14 @@ export const auditActions: WordBook = defineWords('audit', {
   'supply.set': ['Supply set', '设置供应量'],
   'withdrawal.approve': ['Withdrawal approved', '通过提币'],
   'withdrawal.reject': ['Withdrawal rejected', '驳回提币'],
+});
+
+/** Keyed by the `name` argument of `definePolicy`, which is the subject of a `policy.change` entry. */
+export const policyNames: WordBook = defineWords('audit-policies', {
+  'cash-out': ['Cash-out fees', '提现费用'],
+  convert: ['Conversion terms', '兑换费率与限额'],
+  currencies: ['Currencies', '货币'],
+  exchange: ['Exchange', '交易所'],
+  otc: ['OTC fee', '场外交易费率'],
+  withdrawals: ['Withdrawal limits', '提币限额'],
 });

@@ -92,7 +92,7 @@ export const cashOutWords = defineWords('cashout', {
 
   statement: ['Statement', '对账单'],
   statementLead: [
-    'Your custodial activity as a CSV file, with the rates and fees of the time.',
+    'Your custodial activity as a CSV file, with rates and fees.',
     '导出托管账户的交易记录（CSV），包含当时的汇率和手续费。',
   ],
   thisMonth: ['This month', '本月'],

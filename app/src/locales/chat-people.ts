@@ -23,10 +23,7 @@ export const peopleWords = defineWords('chat-people', {
   mute: ['Mute', '消息免打扰'],
   muteHint: ['No badge on the Chats tab', '不计入底部标签的未读数'],
   block: ['Block', '屏蔽'],
-  blockHint: [
-    'Stops messages between you, and their group invitations',
-    '双方无法互发消息，对方也无法拉你入群',
-  ],
+  blockHint: ['No messages or group invitations', '双方无法互发消息，对方也无法拉你入群'],
   rename: ['Rename group', '修改群名'],
   renameEndsCertification: [
     'Certification is for one name. A new name needs a new review.',
@@ -51,7 +48,7 @@ export const peopleWords = defineWords('chat-people', {
 
   safetyNumber: ['Safety number', '安全码'],
   safetyText: [
-    'Compare this with the number on {{name}}’s phone, in person or on a call. If they match, only you two can read this chat.',
+    'Compare this with the number on {{name}}’s phone, in person or on a call. If they match, nobody is posing as either of you.',
     '请当面或通过电话与 {{name}} 手机上的安全码核对。若完全一致，则无人能从中窃听。',
   ],
   safetyChanged: [

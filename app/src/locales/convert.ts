@@ -75,7 +75,7 @@ export const convertWords = defineWords('convert', {
   fromWalletHint: ['Move coins over, then get a quote', '先转入，再获取报价'],
   toCash: ['Convert to cash', '兑换为现金'],
   howItWorks: [
-    'Coins are converted in your custodial account. Move them there first; you see the rate and fee before anything is converted.',
+    'Move coins to your custodial account first. You see the rate and fee before anything is converted.',
     '兑换在托管账户中进行。请先转入；兑换前你会看到汇率和手续费。',
   ],
   stepQuote: ['Get your quote', '获取报价'],

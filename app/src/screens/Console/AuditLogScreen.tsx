@@ -10,8 +10,9 @@ import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/sheet/Sheet';
 import { usePages } from '@/core/api/hooks';
+import { formatExact } from '@/core/format/numbers';
 import { useDebounced } from '@/core/use-debounced';
-import { auditActions } from '@/locales/audit-actions';
+import { auditActions, policyNames } from '@/locales/audit-actions';
 import { consoleWords } from '@/locales/console';
 import { useDates, useLanguage, useWords } from '@/locales/use-words';
 import type { ScreenProps } from '@/navigation/routes';
@@ -27,12 +28,22 @@ const factsOf = (value: unknown, path: string[] = []): [label: string, value: st
     ? Object.entries(value).flatMap(([key, inner]) => factsOf(inner, [...path, spelledOut(key)]))
     : [[path.join(' · '), [value].flat().join(', ') || '—']];
 
-const subjectOf = ({ subject }: AuditLogEntry) =>
-  /^\d{10}$/.test(subject) ? groupPublicId(subject) : subject;
+function useSubjectFormatter() {
+  const t = useWords(consoleWords);
+  const language = useLanguage();
+  return ({ action, subject }: AuditLogEntry): string => {
+    if (action === 'policy.change') return policyNames[language][subject] ?? subject;
+    if (action.startsWith('cash.'))
+      return subject.replace(/^[\d.]+/, (amount) => formatExact(amount));
+    if (subject === '*') return t('allAssets');
+    return /^\d{10}$/.test(subject) ? groupPublicId(subject) : subject;
+  };
+}
 
 export function AuditLogScreen({ params }: ScreenProps<'AuditLog'>) {
   const t = useWords(consoleWords);
   const dates = useDates();
+  const formatSubject = useSubjectFormatter();
   const titles = auditActions[useLanguage()];
   const [search, setSearch] = useState(params?.query ?? '');
   const [opened, setOpened] = useState<AuditLogEntry>();
@@ -54,7 +65,7 @@ export function AuditLogScreen({ params }: ScreenProps<'AuditLog'>) {
           <ListRow
             card
             title={titleOf(entry)}
-            subtitle={`${subjectOf(entry)} · ${entry.operator?.displayName ?? t('system')}`}
+            subtitle={`${formatSubject(entry)} · ${entry.operator?.displayName ?? t('system')}`}
             note={dates.brief(entry.createdAt)}
             onPress={() => setOpened(entry)}
           />
@@ -67,7 +78,7 @@ export function AuditLogScreen({ params }: ScreenProps<'AuditLog'>) {
           onClose={() => setOpened(undefined)}
         >
           <Card>
-            <Detail label={t('subject')} value={subjectOf(opened)} />
+            <Detail label={t('subject')} value={formatSubject(opened)} />
             <Detail
               label={t('doneBy')}
               value={

@@ -1,5 +1,5 @@
 import { listConversions } from '@sycee/domain/api/convert';
-import FileDown from 'lucide-react-native/icons/file-down';
+import FileText from 'lucide-react-native/icons/file-text';
 import History from 'lucide-react-native/icons/history';
 import { IconButton } from '@/components/Button';
 import { CoinLogo } from '@/components/CoinLogo';
@@ -22,7 +22,7 @@ export function ConversionsScreen() {
       title={t('history')}
       scroll={false}
       actions={
-        <IconButton icon={FileDown} label={t('statement')} onPress={() => go('Statement')} />
+        <IconButton icon={FileText} label={t('statement')} onPress={() => go('Statement')} />
       }
     >
       <List
