@@ -9,6 +9,7 @@ import { useServices } from '@/core/services-context';
 import { useVaultState } from '@/core/vault/vault';
 import { unlockWords } from '@/locales/unlock';
 import { useWords } from '@/locales/use-words';
+import { useScreenSize } from '@/theme/use-screen-size';
 import { EraseScreen } from './EraseScreen';
 import { ResetPinScreen } from './ResetPinScreen';
 
@@ -16,6 +17,7 @@ export function UnlockScreen() {
   const t = useWords(unlockWords);
   const auth = authOf(useServices());
   const reinstalled = useVaultState((state) => state.reinstalled);
+  const { isShort } = useScreenSize();
   const [at, goTo] = useState<'pin' | 'reset' | 'erase'>('pin');
 
   if (at === 'erase') return <EraseScreen onBack={() => goTo('pin')} />;
@@ -32,7 +34,7 @@ export function UnlockScreen() {
   );
   return (
     <StepScreen footer={footer}>
-      <Logo size={56} />
+      {!(reinstalled && isShort) && <Logo size={56} />}
       <PinCheck
         autoFocus
         summary={t(reinstalled ? 'reinstalled' : 'unlock')}
