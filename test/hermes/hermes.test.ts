@@ -69,6 +69,18 @@ test.runIf(hermesRunsHere)(
       ],
       evm: { from: '0x9858EfFD232B4033E47d90003D41EC34EcaEda94', value: '999978000000000' },
       tron: { amount: '8.9' },
+      dexOrder: {
+        pay: '4500',
+        minimum: '1.5',
+        signer: '0x9858EfFD232B4033E47d90003D41EC34EcaEda94',
+      },
+      dexSwap: { nonces: [4, 5] },
+      tradeAmounts: {
+        otcCrypto: '108.518719',
+        otcFee: '1',
+        exchangeTotal: '4534.05',
+        swapOutput: '0.019893',
+      },
     });
 
     // With the same random bytes, Node signs the very same transactions.

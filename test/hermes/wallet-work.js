@@ -17,6 +17,7 @@ import { groupAddress, shortAddress } from '../../app/src/core/format/addresses'
 import { dateFormats, formatCountdown } from '../../app/src/core/format/dates';
 import { formatAmount, formatChange, formatExact } from '../../app/src/core/format/numbers';
 import { scriptCrypto } from '../../dev/device/script-crypto';
+import { calculateTradeAmounts, signDexOrder, signDexSwap } from './trading';
 
 const payee = '0x9d8A62f656a8d1615C1294fd71e9CFb3E4855A4F';
 const request = `ethereum:${payee}@8453?value=1e16`;
@@ -130,5 +131,8 @@ export async function walletWork() {
     evm: sendEverythingOnBase(keys, keyAt),
     bitcoin: spendEveryScript(keyAt),
     tron: sendTrx(keys, keyAt, chinese.tron),
+    dexOrder: signDexOrder(keys.evm, keyAt),
+    dexSwap: signDexSwap(keys.evm, keyAt),
+    tradeAmounts: calculateTradeAmounts(),
   };
 }
