@@ -24,6 +24,8 @@ export interface Deposit extends AddressOwner {
   txHash: string | null;
   /** The paying address, where the chain names one. */
   sender: string | null;
+  /** On a UTXO chain, the addresses that the transaction's inputs reveal. */
+  inputAddresses: string[];
   /** The user who paid from their custodial account. */
   payer: Party | null;
   /** When the server first saw it, in the mempool or in a block. */

@@ -46,7 +46,13 @@ async function settleInside(
 ): Promise<void> {
   const { network, amount, user, reference } = order;
   const { name, ...owner } = payee;
-  const origin = { txHash: null, sender: null, payer: user, seenAt: tx.clock.now() };
+  const origin = {
+    txHash: null,
+    sender: null,
+    inputAddresses: [],
+    payer: user,
+    seenAt: tx.clock.now(),
+  };
   const money = { chain: network.chain.key, asset: network.asset, amount };
   const deposit = { ...owner, ...origin, ...money, id: newId(), address };
   await deliver(tx, owner.purpose, order.from, [deposit]);

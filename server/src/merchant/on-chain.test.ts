@@ -9,6 +9,7 @@ import {
 import { MINUTE } from '@sycee/domain/time';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { localEvm } from '../../../dev/chains/evm/local-evm-chain';
+import { faucetAddress } from '../../../dev/chains/utxo/faucet';
 import { localUtxo } from '../../../dev/chains/utxo/start-utxo-chain';
 import { newRecipient, withdrawTo } from '../../../dev/custody/checks';
 import { depositAll, gasPayments, mineUntil, runCustody } from '../../../dev/custody/faucet';
@@ -162,6 +163,20 @@ describe('refunds', () => {
       'refund_to_sender',
     );
     expect(await outcomeOf(sendRefund({ kind: 'payer' }))).toBe('refund_destination_invalid');
+  });
+
+  test('the sending address of a bitcoin payment is refused', async () => {
+    const store = await createTestStore(world, { settlementAsset: 'btc' });
+    const { payments } = await store.payOnChain(
+      await store.createOrder({ amount: '0.01' }),
+      '0.02',
+    );
+    const address = faucetAddress(localUtxo(world.chain('bitcoin')).chain);
+    const refund = store.owner.call(refundPayment, {
+      params: { id: String(payments[0]?.id) },
+      body: { destination: { kind: 'address', address, maxFee: '0.001' } },
+    });
+    expect(await outcomeOf(refund)).toBe('refund_to_sender');
   });
 
   test('a cancelled payout makes the refund due again', async () => {

@@ -55,6 +55,7 @@ export interface PaymentRow {
   chain: string | null;
   txHash: string | null;
   sender: string | null;
+  inputAddresses: string[];
   /** These three are null unless `applied` was converted to the order's settlement asset. */
   settlementRate: bigint | null;
   settlementAmount: bigint | null;
@@ -146,6 +147,7 @@ export const merchantMigrations = {
       chain text,
       tx_hash text,
       sender text,
+      input_addresses text[] not null,
       settlement_rate numeric(78, 0),
       settlement_amount numeric(78, 0),
       settlement_fee numeric(78, 0),

@@ -93,7 +93,7 @@ async function payOrders(tx: Tx, requests: PaymentRequest[]) {
       const details = { due: toDecimal(due, asset.decimals), symbol: asset.symbol };
       throw merchantError('payment_above_due', details);
     }
-    const origin = { payer, chain: null, txHash: null, sender: null };
+    const origin = { payer, chain: null, txHash: null, sender: null, inputAddresses: [] };
     const payment = { ...origin, id: newId(), orderId, asset, amount, seenAt: now };
     book.post(buildPosting(order, payer, payment));
     payments.push(payment);

@@ -13,7 +13,10 @@ import { settlePayments } from './settlement';
 
 /** Money for an order, from a chain or from a custodial balance. */
 export interface IncomingPayment
-  extends Pick<Deposit, 'id' | 'asset' | 'amount' | 'payer' | 'txHash' | 'sender' | 'seenAt'> {
+  extends Pick<
+    Deposit,
+    'id' | 'asset' | 'amount' | 'payer' | 'txHash' | 'sender' | 'inputAddresses' | 'seenAt'
+  > {
   orderId: string;
   chain: string | null;
 }
@@ -33,6 +36,7 @@ export const toSeenRow = (order: Order, payment: IncomingPayment): PaymentRow =>
   chain: payment.chain,
   txHash: payment.txHash,
   sender: payment.sender,
+  inputAddresses: payment.inputAddresses,
   settlementRate: null,
   settlementAmount: null,
   settlementFee: null,

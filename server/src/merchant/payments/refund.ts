@@ -86,14 +86,16 @@ async function refundToAccount(tx: Tx, owner: Owner, paymentId: string, to: Refu
 }
 
 async function quoteAddressRefund(ctx: Context, owner: Owner, paymentId: string, address: string) {
-  const { asset, chain, sender } = await selectOwnPayment(
+  const { asset, chain, sender, inputAddresses } = await selectOwnPayment(
     ctx,
     owner,
     paymentId,
   ).executeTakeFirstOrThrow(() => requestError('not_found'));
   if (!chain) throw merchantError('refund_destination_invalid');
   const terms = await getWithdrawalTerms(ctx, owner, { asset, chain, to: address });
-  if (terms.fee.address === sender) throw merchantError('refund_to_sender');
+  if ([sender, ...inputAddresses].includes(terms.fee.address)) {
+    throw merchantError('refund_to_sender');
+  }
   return terms;
 }
 
