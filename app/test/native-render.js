@@ -12,8 +12,14 @@ const css = execFileSync('npx', ['tailwindcss', '--input', 'global.css', '--no-a
 });
 setupAllComponents();
 
-export function mount(app) {
+const registerStyles = () =>
   registerCSS(css, { inlineRem: 16, ignorePropertyWarningRegex: ['^--tw-'] });
+
+// `react-native-css-interop/test` clears the styles before each test, also under a mounted app.
+beforeEach(registerStyles);
+
+export function mount(app) {
+  registerStyles();
   render(app);
 }
 
