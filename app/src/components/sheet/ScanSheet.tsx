@@ -1,17 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import ImageIcon from 'lucide-react-native/icons/image';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useServices } from '@/core/services-context';
 import { useWords } from '@/locales/use-words';
-import { Button } from '../Button';
+import type { Tone } from '@/theme/palette';
+import { Button, IconButton } from '../Button';
 import { ErrorNotice } from '../Notice';
 import { EmptyState } from '../states';
 import { Sheet } from './Sheet';
 
 /** Reads one QR code, from the camera or a photo, and closes. */
-export function ScanSheet({ onCode, onClose }: { onCode(text: string): void; onClose(): void }) {
+function ScanSheet({ onCode, onClose }: { onCode(text: string): void; onClose(): void }) {
   const t = useWords();
   const { device } = useServices();
   const [allowed, setAllowed] = useState<boolean>();
@@ -54,5 +56,17 @@ export function ScanSheet({ onCode, onClose }: { onCode(text: string): void; onC
       )}
       <ErrorNotice error={photo.data === null ? t('scanNothing') : photo.error} />
     </Sheet>
+  );
+}
+
+/** An icon button that opens the scanner. */
+export function ScanButton({ tone, onCode }: { tone?: Tone; onCode(text: string): void }) {
+  const t = useWords();
+  const [isScanning, setScanning] = useState(false);
+  return (
+    <>
+      <IconButton icon={ScanLine} tone={tone} label={t('scan')} onPress={() => setScanning(true)} />
+      {isScanning && <ScanSheet onCode={onCode} onClose={() => setScanning(false)} />}
+    </>
   );
 }

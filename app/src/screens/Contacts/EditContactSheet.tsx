@@ -1,12 +1,10 @@
 import { orRefusal } from '@sycee/domain/errors';
 import { useMutation } from '@tanstack/react-query';
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button, IconButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { FormField } from '@/components/fields';
 import { ErrorNotice } from '@/components/Notice';
-import { ScanSheet } from '@/components/sheet/ScanSheet';
+import { ScanButton } from '@/components/sheet/ScanSheet';
 import { Sheet } from '@/components/sheet/Sheet';
 import { parseRecipient } from '@/core/contacts/recipient';
 import { type Contact, replaceContact, useContacts } from '@/core/contacts/use-contacts';
@@ -20,7 +18,6 @@ export function EditContactSheet({ params, onClose }: SheetProps<'EditContact'>)
   const errorText = useErrorText();
   const services = useServices();
   const saved = useContacts().find(({ recipient }) => recipient === params?.recipient);
-  const [scanning, setScanning] = useState(false);
   const form = useForm<Contact>({
     defaultValues: { name: '', recipient: '', ...params, ...saved },
   });
@@ -53,22 +50,9 @@ export function EditContactSheet({ params, onClose }: SheetProps<'EditContact'>)
         label={t('addressOrId')}
         autoCapitalize="none"
         autoCorrect={false}
-        trailing={
-          <IconButton
-            icon={ScanLine}
-            tone="accent"
-            label={t('scan')}
-            onPress={() => setScanning(true)}
-          />
-        }
+        trailing={<ScanButton tone="accent" onCode={(text) => form.setValue('recipient', text)} />}
       />
       <ErrorNotice error={store.error} />
-      {scanning && (
-        <ScanSheet
-          onCode={(text) => form.setValue('recipient', text)}
-          onClose={() => setScanning(false)}
-        />
-      )}
     </Sheet>
   );
 }

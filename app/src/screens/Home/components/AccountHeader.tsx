@@ -1,13 +1,11 @@
 import { groupPublicId } from '@sycee/domain/public-id';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { ScanSheet } from '@/components/sheet/ScanSheet';
+import { ScanButton } from '@/components/sheet/ScanSheet';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { useActiveAccount } from '@/core/accounts/use-accounts';
@@ -55,12 +53,10 @@ export function HeaderActions() {
   const t = useWords(walletWords);
   const { go } = useNavigator();
   const openLink = useOpenLink();
-  const [scanning, setScanning] = useState(false);
   return (
     <>
-      <IconButton icon={ScanLine} label={t('scan')} onPress={() => setScanning(true)} />
+      <ScanButton onCode={openLink} />
       <IconButton icon={Search} label={t('findToken')} onPress={() => go('TokenSearch')} />
-      {scanning && <ScanSheet onCode={openLink} onClose={() => setScanning(false)} />}
     </>
   );
 }

@@ -1,12 +1,10 @@
 import type { OrderPayment } from '@sycee/domain/api/merchant-orders';
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useState } from 'react';
-import { Button, IconButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { Card, Detail } from '@/components/Card';
 import { CoinLogo } from '@/components/CoinLogo';
 import { Field } from '@/components/fields';
 import { Hero } from '@/components/Hero';
-import { ScanSheet } from '@/components/sheet/ScanSheet';
+import { ScanButton } from '@/components/sheet/ScanSheet';
 import { Sheet } from '@/components/sheet/Sheet';
 import { TransferErrorNotice } from '@/components/TransferErrorNotice';
 import { formatCoins } from '@/core/merchant/amounts';
@@ -29,7 +27,6 @@ export function RefundSheet({ payment, amount, onClose }: RefundSheetProps) {
     amount,
     onClose,
   );
-  const [isScanning, setScanning] = useState(false);
   const { asset, symbol } = payment;
   const chainName = useChainName()(payment.chain ?? '');
   const fiatValue = useWorth()(asset, amount);
@@ -51,52 +48,42 @@ export function RefundSheet({ payment, amount, onClose }: RefundSheetProps) {
     />
   );
   return (
-    <>
-      <Sheet
-        title={t('refund')}
-        onClose={onClose}
-        onBack={plan && recipientText ? () => changeRecipient(recipientText) : undefined}
-        footer={footer}
-      >
-        <Hero
-          picture={<CoinLogo asset={asset} symbol={symbol} size={56} />}
-          figure={figure}
-          caption={fiatValue}
+    <Sheet
+      title={t('refund')}
+      onClose={onClose}
+      onBack={plan && recipientText ? () => changeRecipient(recipientText) : undefined}
+      footer={footer}
+    >
+      <Hero
+        picture={<CoinLogo asset={asset} symbol={symbol} size={56} />}
+        figure={figure}
+        caption={fiatValue}
+      />
+      {plan ? (
+        <>
+          <TransferErrorNotice error={task.error} />
+          <Card>
+            <Detail label={t('to')} value={plan.recipientLabel} />
+            {plan.networkFee ? <Detail label={t('chain')} value={chainName} /> : null}
+            <Detail
+              label={t(plan.networkFee ? 'networkFee' : 'fee')}
+              value={plan.networkFee ?? t('free')}
+              tone={plan.networkFee ? 'ink' : 'up'}
+            />
+          </Card>
+        </>
+      ) : (
+        <Field
+          label={t('refundTo')}
+          hint={t('refundToHint', { chain: chainName })}
+          error={task.error}
+          value={recipientText}
+          onChangeText={changeRecipient}
+          autoCapitalize="none"
+          autoCorrect={false}
+          trailing={<ScanButton tone="accent" onCode={changeRecipient} />}
         />
-        {plan ? (
-          <>
-            <TransferErrorNotice error={task.error} />
-            <Card>
-              <Detail label={t('to')} value={plan.recipientLabel} />
-              {plan.networkFee ? <Detail label={t('chain')} value={chainName} /> : null}
-              <Detail
-                label={t(plan.networkFee ? 'networkFee' : 'fee')}
-                value={plan.networkFee ?? t('free')}
-                tone={plan.networkFee ? 'ink' : 'up'}
-              />
-            </Card>
-          </>
-        ) : (
-          <Field
-            label={t('refundTo')}
-            hint={t('refundToHint', { chain: chainName })}
-            error={task.error}
-            value={recipientText}
-            onChangeText={changeRecipient}
-            autoCapitalize="none"
-            autoCorrect={false}
-            trailing={
-              <IconButton
-                icon={ScanLine}
-                tone="accent"
-                label={t('scan')}
-                onPress={() => setScanning(true)}
-              />
-            }
-          />
-        )}
-      </Sheet>
-      {isScanning && <ScanSheet onCode={changeRecipient} onClose={() => setScanning(false)} />}
-    </>
+      )}
+    </Sheet>
   );
 }

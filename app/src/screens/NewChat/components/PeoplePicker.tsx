@@ -1,15 +1,13 @@
 import { groupPublicId, publicIdOfLink } from '@sycee/domain/public-id';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
-import { IconButton } from '@/components/Button';
 import { CheckRow } from '@/components/chat/marks';
 import { Field } from '@/components/fields';
 import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
-import { ScanSheet } from '@/components/sheet/ScanSheet';
+import { ScanButton } from '@/components/sheet/ScanSheet';
 import { peopleWords } from '@/locales/chat-people';
 import { useWords } from '@/locales/use-words';
 import { type Person, usePeople } from '../hooks/use-people';
@@ -36,7 +34,6 @@ export function PeoplePicker({
 }: PeoplePickerProps) {
   const t = useWords(peopleWords);
   const [{ typed, foreignCode }, setEntry] = useState({ typed: initialText, foreignCode: false });
-  const [scanning, setScanning] = useState(false);
   const { people, error } = usePeople(typed, chosen ?? []);
   const type = (text: string) => setEntry({ typed: text, foreignCode: false });
 
@@ -76,14 +73,7 @@ export function PeoplePicker({
           error={problem || error}
           maxLength={40}
           autoCorrect={false}
-          trailing={
-            <IconButton
-              icon={ScanLine}
-              tone="accent"
-              label={t('scan')}
-              onPress={() => setScanning(true)}
-            />
-          }
+          trailing={<ScanButton tone="accent" onCode={readCode} />}
         />
       </View>
       <List
@@ -92,7 +82,6 @@ export function PeoplePicker({
         row={row}
         empty={{ icon: UserSearch, text: t('noContacts') }}
       />
-      {scanning && <ScanSheet onCode={readCode} onClose={() => setScanning(false)} />}
     </>
   );
 }

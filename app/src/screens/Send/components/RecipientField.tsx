@@ -1,6 +1,5 @@
 import { hasCode } from '@sycee/domain/errors';
 import BookUser from 'lucide-react-native/icons/book-user';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -9,20 +8,21 @@ import { IconButton } from '@/components/Button';
 import { Chip } from '@/components/choices';
 import { Field } from '@/components/fields';
 import { PickerSheet } from '@/components/sheet/PickerSheet';
-import { ScanSheet } from '@/components/sheet/ScanSheet';
+import { ScanButton } from '@/components/sheet/ScanSheet';
 import { looksLikePublicId, shortRecipient } from '@/core/contacts/recipient';
 import { useServices } from '@/core/services-context';
 import { sendWords } from '@/locales/send';
 import { useWords } from '@/locales/use-words';
+import { useOpenLink } from '@/navigation/use-open-link';
 import { useKnownRecipients } from '../hooks/use-known-recipients';
 import type { SendState } from '../hooks/use-send';
 
 export function RecipientField({ send }: { send: SendState }) {
   const t = useWords(sendWords);
   const { device } = useServices();
-  const [opened, open] = useState<'scanner' | 'contacts'>();
-  const close = () => open(undefined);
+  const [isPickingContact, setPickingContact] = useState(false);
   const { draft, intent, change, takeRequest, recipientError } = send;
+  const openLink = useOpenLink(takeRequest);
   const chain = intent.rail?.chain;
   const options = useKnownRecipients(chain)
     .known.filter(({ recipient }) => draft.side === 'custodial' || !looksLikePublicId(recipient))
@@ -35,7 +35,7 @@ export function RecipientField({ send }: { send: SendState }) {
 
   function type(recipient: string) {
     change({ recipient, switchedTo: undefined });
-    if (/^\s*[a-z]{3,}:/i.test(recipient)) takeRequest(recipient);
+    if (/^\s*[a-z]{3,}:/i.test(recipient)) openLink(recipient);
   }
 
   if (draft.toOwnSide) {
@@ -76,14 +76,9 @@ export function RecipientField({ send }: { send: SendState }) {
               icon={BookUser}
               tone="accent"
               label={t('contacts')}
-              onPress={() => open('contacts')}
+              onPress={() => setPickingContact(true)}
             />
-            <IconButton
-              icon={ScanLine}
-              tone="accent"
-              label={t('scan')}
-              onPress={() => open('scanner')}
-            />
+            <ScanButton tone="accent" onCode={openLink} />
           </>
         }
       />
@@ -98,14 +93,13 @@ export function RecipientField({ send }: { send: SendState }) {
           <Chip label={t('useCustodial')} onPress={() => takeRequest(draft.recipient)} />
         )}
       </View>
-      {opened === 'scanner' && <ScanSheet onCode={takeRequest} onClose={close} />}
-      {opened === 'contacts' && (
+      {isPickingContact && (
         <PickerSheet
           title={t('contacts')}
           options={options}
           empty={{ icon: BookUser, text: t('noRecipients') }}
           onPick={type}
-          onClose={close}
+          onClose={() => setPickingContact(false)}
         />
       )}
     </View>
