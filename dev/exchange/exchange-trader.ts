@@ -12,7 +12,6 @@ import type { World } from '../world/world';
 export const TEST_PAIR_ID = 'eth-usdt';
 
 type OrderBody = InputOf<typeof placeExchangeOrder>['body'];
-export type ExchangeTrader = Awaited<ReturnType<typeof createExchangeTrader>>;
 
 /** A user with unbacked custodial `balances`, and shorthand for trading `TEST_PAIR_ID`. */
 export async function createExchangeTrader(world: World, balances: Record<string, string>) {

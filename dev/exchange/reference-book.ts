@@ -1,7 +1,7 @@
 import type { OrderKind, OrderSide, OrderStatus } from '@sycee/domain/exchange/order';
 
 /** Quote balances count ten-thousandths of one lot at one tick, so fees are whole numbers. */
-export const QUOTE_UNITS_PER_LOT_TICK = 10_000;
+const QUOTE_UNITS_PER_LOT_TICK = 10_000;
 
 export interface ReferenceAccount {
   base: number;

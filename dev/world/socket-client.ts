@@ -9,8 +9,6 @@ import { refusalSchema, SyceeError } from '@sycee/domain/errors';
 import { WebSocket } from 'ws';
 import type { z } from 'zod';
 
-export type SocketClient = Awaited<ReturnType<typeof openSocket>>;
-
 export async function openSocket(serverUrl: string, token: string) {
   const ws = new WebSocket(serverUrl + SOCKET_PATH, {
     headers: { authorization: `Bearer ${token}` },

@@ -21,7 +21,7 @@ export const screeningHitSchema = z.object({
 });
 export type ScreeningHit = z.infer<typeof screeningHitSchema>;
 
-export const listNameSchema = z.string().trim().min(1).max(80);
+const listNameSchema = z.string().trim().min(1).max(80);
 
 export const screeningListSchema = z.object({
   id: z.uuid(),

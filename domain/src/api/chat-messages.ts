@@ -18,7 +18,7 @@ export const base64Text = (max: number) =>
     .max(max)
     .regex(/^[A-Za-z0-9+/]+={0,2}$/);
 
-export const plainTypeSchema = z.enum(['text', 'image', 'voice', 'video', 'location']);
+const plainTypeSchema = z.enum(['text', 'image', 'voice', 'video', 'location']);
 export const sealedTypeSchema = z.enum([...plainTypeSchema.options, 'transfer', 'redpacket']);
 export type SealedType = z.infer<typeof sealedTypeSchema>;
 
@@ -45,10 +45,8 @@ const transferRecordSchema = moneySchema.extend({
   /** Each party's row of Activity, by user id. */
   transactionIds: z.record(z.string(), z.string()),
 });
-export type TransferRecord = z.infer<typeof transferRecordSchema>;
 
 export const packetRecordSchema = moneySchema.extend({ count: z.number(), split: splitSchema });
-export type PacketRecord = z.infer<typeof packetRecordSchema>;
 
 const noticeSchema = z.object({
   event: z.enum([
@@ -86,7 +84,6 @@ export const messageSchema = z.discriminatedUnion('type', [
   placed.extend({ type: z.literal('notice'), record: noticeSchema }),
 ]);
 export type Message = z.infer<typeof messageSchema>;
-export type SealedMessage = Exclude<Message, { type: 'notice' }>;
 
 const receiptSchema = z.object({
   conversationId: chatId,

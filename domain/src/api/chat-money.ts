@@ -48,7 +48,6 @@ const claimSchema = z.object({
   amount: decimalText,
   claimedAt: instant,
 });
-export type PacketClaim = z.infer<typeof claimSchema>;
 
 export const packetSchema = packetRecordSchema.extend({
   /** Also the id of its message. */

@@ -6,7 +6,7 @@ import { done, endpoint, idParams, instant, pageOf, pageQuery } from './endpoint
 import { socketCommand, socketEvent } from './socket';
 
 const partySchema = z.object({ id: chatId, publicId: z.string(), displayName: z.string() });
-export const groupNameSchema = displayNameSchema;
+const groupNameSchema = displayNameSchema;
 
 export const memberSchema = partySchema.extend({
   signingPublicKey: publicKeySchema.nullable(),

@@ -136,7 +136,7 @@ export const chainHoldingsSchema = z.object({
 });
 export type ChainHoldings = z.infer<typeof chainHoldingsSchema>;
 
-export const assetLimitsSchema = z.object({
+const assetLimitsSchema = z.object({
   minDeposit: amountText,
   /** Null for no cap. */
   hotCap: amountText.nullable(),

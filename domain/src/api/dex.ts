@@ -13,7 +13,6 @@ const salt = z.string().regex(/^0x[\da-f]{24}$/);
 const signature = z.string().regex(/^0x[\da-f]{130}$/);
 /** The order protocol's EIP-712 name and version. */
 const signingDomain = z.object({ name: z.string(), version: z.string() });
-export type SigningDomain = z.infer<typeof signingDomain>;
 
 /** A self-custody account, and the ids of two tokens on one chain. */
 const tradeSchema = z.object({ accountId, from: tokenIdText, to: tokenIdText });

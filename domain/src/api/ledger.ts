@@ -20,7 +20,7 @@ export const ledgerError = defineErrors({
   transfer_to_self: { en: 'This is your own Sycee ID.', zh: '这是你自己的元宝 ID。' },
 });
 
-export const transactionTypeSchema = z.enum([
+const transactionTypeSchema = z.enum([
   'send',
   'receive',
   'internal',

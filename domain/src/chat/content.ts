@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_ATTACHMENT_BYTES, MAX_NOTE_LENGTH, MAX_TEXT_LENGTH } from './limits';
 
 export const MAX_PREVIEW_LENGTH = 8000;
-export const WAVEFORM_BARS = 24;
+const WAVEFORM_BARS = 24;
 
 // Another device wrote these, so they are bounded like any request.
 const file = (family: string) =>

@@ -5,7 +5,7 @@ import { wordlist as traditional } from '@scure/bip39/wordlists/traditional-chin
 import { closest } from 'fastest-levenshtein';
 import { defineErrors } from '../errors';
 
-export const phraseError = defineErrors({
+const phraseError = defineErrors({
   phrase_empty: { en: 'Enter your recovery phrase.', zh: '请输入助记词。' },
   phrase_too_long: {
     en: 'This is too long to be a recovery phrase.',
@@ -66,7 +66,7 @@ export function splitPhrase(text: string): string[] {
   );
 }
 
-export const isPhraseWord = (word: string) => WORD_LISTS.some((list) => list.includes(word));
+const isPhraseWord = (word: string) => WORD_LISTS.some((list) => list.includes(word));
 
 export const wordsStartingWith = (prefix: string) =>
   english.filter((word) => word.startsWith(prefix));

@@ -6,7 +6,7 @@ import { utxoChains } from '../chains/utxo-chains';
 import { defineErrors } from '../errors';
 import { toHalfWidth } from '../text';
 
-export const keyError = defineErrors({
+const keyError = defineErrors({
   key_empty: { en: 'Enter your private key.', zh: '请输入私钥。' },
   key_length: {
     en: 'A private key has 64 hex digits. This one has {{count}}.',

@@ -1,7 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { createBase58check, hex } from '@scure/base';
-
-const base58check = createBase58check(sha256);
+import { hex } from '@scure/base';
+import { base58check } from '@sycee/domain/addresses/tron-address';
 
 function hashBehind(address: string): string | undefined {
   const hexadecimal = /^(?:0x|41)?([0-9a-f]{40})$/.exec(address.toLowerCase());

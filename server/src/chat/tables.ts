@@ -33,7 +33,6 @@ interface PacketsTable {
   returned: Generated<bigint>;
   expiresAt: Date;
 }
-export type PacketRow = Selectable<PacketsTable>;
 
 declare module '../db/tables' {
   interface Tables {

@@ -82,7 +82,7 @@ export const limitLeftOf = (user: Customer, policy: ConvertPolicy, tallies: Tall
   );
 
 /** US cents in the deal's currency, at the deal's own rate. */
-export const inDealCash = (deal: DealRecord, usdCents: bigint) =>
+const inDealCash = (deal: DealRecord, usdCents: bigint) =>
   toDecimal((usdCents * valueOfDeal(deal)) / deal.usdCents, currencyOf(deal.fiat).decimals);
 
 export const valueOfDeal = ({ side, fiatAmount, fee }: DealRecord) =>

@@ -3,7 +3,7 @@ import { Kysely, type Migration, Migrator, PostgresDialect, sql } from 'kysely';
 import type { Pool } from 'pg';
 import type { Feature } from '../runtime/feature';
 
-export const migrationsOf = (features: readonly Feature[]) =>
+const migrationsOf = (features: readonly Feature[]) =>
   features.flatMap((feature) => Object.entries(feature.migrations ?? {}));
 
 export async function migrate(pool: Pool, features: readonly Feature[]): Promise<void> {

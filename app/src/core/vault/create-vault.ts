@@ -15,8 +15,6 @@ import { wraps } from './wraps';
 /** In the app's own storage, which unlike the keychain goes when the app is uninstalled. */
 const INSTALL_MARK = 'installed';
 
-export type Vault = ReturnType<typeof createVault>;
-
 export function createVault(device: Device) {
   const { crypto, storage, biometrics } = device;
   const file = createVaultFile(device);
