@@ -1,5 +1,6 @@
 import { listHeldItems } from '@sycee/domain/api/custody';
 import * as api from '@sycee/domain/api/otc';
+import * as appealsApi from '@sycee/domain/api/otc-appeals';
 import { SECOND } from '@sycee/domain/time';
 import { depositAll, type Payment } from '../custody/faucet';
 import { buildSampleAdverts, type SampleDesk } from '../otc/sample-adverts';
@@ -52,9 +53,12 @@ async function placePaidOrder(...parameters: Parameters<typeof takeAdvert>) {
 
 async function openDispute(buyer: TestUser, order: { id: string }): Promise<void> {
   const receipt = await drawSampleReceipt();
-  const image = await buyer.call(api.uploadAppealImage, { params: order, body: receipt });
+  const image = await buyer.call(appealsApi.uploadAppealImage, { params: order, body: receipt });
   const statement = 'I sent the transfer an hour ago and the seller has not released.';
-  await buyer.call(api.appealOrder, { params: order, body: { statement, imageIds: [image.id] } });
+  await buyer.call(appealsApi.appealOrder, {
+    params: order,
+    body: { statement, imageIds: [image.id] },
+  });
 }
 
 /** Acts as the counterparty, so one developer can finish an order alone. */

@@ -1,11 +1,6 @@
 import type { InputOf } from '@sycee/domain/api/endpoint';
-import {
-  type AdvertDraft,
-  appealOrder,
-  createAdvert,
-  createOrder,
-  markOrderPaid,
-} from '@sycee/domain/api/otc';
+import { type AdvertDraft, createAdvert, createOrder, markOrderPaid } from '@sycee/domain/api/otc';
+import { appealOrder } from '@sycee/domain/api/otc-appeals';
 import { approveKyc } from '../kyc/sample-identity';
 import type { CallOptions } from '../world/api-client';
 import type { Profile, TestUser } from '../world/test-user';

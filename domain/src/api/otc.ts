@@ -1,11 +1,9 @@
 import { z } from 'zod';
-import { disclosureSchema } from '../chat/evidence';
 import { assetId, assetOrItemId } from '../money/asset';
 import { currencyCode } from '../money/currency';
 import { amountText, decimalText } from '../money/units';
 import { MINUTE } from '../time';
-import { bytes, done, endpoint, idParams, instant, pageOf, pageQuery } from './endpoint';
-import { MAX_IMAGE_BYTES } from './files';
+import { done, endpoint, idParams, instant, pageOf, pageQuery } from './endpoint';
 import { socketEvent } from './socket';
 
 export const PAYMENT_TIMEOUT_MS = 15 * MINUTE;
@@ -13,8 +11,6 @@ export const PAYMENT_TIMEOUT_MS = 15 * MINUTE;
 export const NFT_MARKET = 'nft';
 export const MAX_TERMS_LENGTH = 500;
 export const MAX_PAYMENT_DETAILS_LENGTH = 300;
-export const MAX_STATEMENT_LENGTH = 2000;
-export const MAX_APPEAL_IMAGES = 4;
 const ADVERT_PAGE_SIZE = 20;
 
 export const paymentMethodSchema = z.enum([
@@ -38,7 +34,7 @@ export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 /** What the advertiser does. */
 const sideSchema = z.enum(['sell', 'buy']);
 const paymentDetailsText = z.string().trim().max(MAX_PAYMENT_DETAILS_LENGTH).default('');
-const idReply = z.object({ id: z.uuid() });
+export const idReply = z.object({ id: z.uuid() });
 
 const advertFieldsSchema = z.object({
   side: sideSchema,
@@ -300,7 +296,12 @@ export const getOrder = endpoint({
   reply: orderSchema,
 });
 
-const orderAction = { method: 'POST', access: 'trusted', params: idParams, reply: done } as const;
+export const orderAction = {
+  method: 'POST',
+  access: 'trusted',
+  params: idParams,
+  reply: done,
+} as const;
 
 export const markOrderPaid = endpoint({
   ...orderAction,
@@ -324,30 +325,6 @@ export const releaseOrder = endpoint({
   ...orderAction,
   path: '/otc/orders/:id/release',
   summary: 'As the seller, release a paid or disputed order, or one with a late payment',
-});
-
-export const uploadAppealImage = endpoint({
-  ...orderAction,
-  path: '/otc/orders/:id/images',
-  summary: 'Upload an image for your next appeal statement, up to 10 MB',
-  body: bytes,
-  bodyLimit: MAX_IMAGE_BYTES,
-  reply: idReply,
-});
-
-export const appealSchema = z.object({
-  statement: z.string().trim().min(1).max(MAX_STATEMENT_LENGTH),
-  imageIds: z.array(z.uuid()).max(MAX_APPEAL_IMAGES).default([]),
-  disclosure: disclosureSchema.default([]),
-});
-export type Appeal = z.infer<typeof appealSchema>;
-
-export const appealOrder = endpoint({
-  ...orderAction,
-  path: '/otc/orders/:id/appeals',
-  summary: 'Dispute a paid order, or add evidence to its dispute',
-  idempotent: true,
-  body: appealSchema,
 });
 
 export const orderUpdated = socketEvent(

@@ -1,4 +1,4 @@
-import type { Appeal } from '@sycee/domain/api/otc';
+import type { Appeal } from '@sycee/domain/api/otc-appeals';
 import { requestError } from '@sycee/domain/api/request-errors';
 import type { Evidence } from '@sycee/domain/chat/evidence';
 import { otcError } from '@sycee/domain/otc/errors';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { listAuditLog } from '@sycee/domain/api/operator';
 import * as api from '@sycee/domain/api/otc';
+import * as appealsApi from '@sycee/domain/api/otc-appeals';
 import * as consoleApi from '@sycee/domain/api/otc-console';
 import { afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { openChatPhone } from '../../../dev/chat/chat-phone';
@@ -23,7 +24,10 @@ afterEach(async () => expect(await world.mismatches()).toEqual([]));
 
 test('an appealed order outlives its deadline, with frozen terms, names and evidence', async () => {
   const { seller, advert, order } = await createTrade(world, 'disputed');
-  await seller.call(api.appealOrder, { params: order, body: { statement: 'Nothing arrived.' } });
+  await seller.call(appealsApi.appealOrder, {
+    params: order,
+    body: { statement: 'Nothing arrived.' },
+  });
   await seller.call(api.updateAdvert, { params: advert, body: { ...SAMPLE_ADVERT, terms: 'New' } });
   world.clock.advance(api.PAYMENT_TIMEOUT_MS);
   await world.runLoop('otc.expire-orders');
@@ -93,18 +97,21 @@ test.each([
 ] as const)('an appeal %s is refused', async (_, status, evidence, expected) => {
   const { buyer, order } = await createTrade(world, status);
   const input = { params: order, body: { statement: 'I paid.', ...evidence } };
-  expect(await outcomeOf(buyer.call(api.appealOrder, input))).toBe(expected);
+  expect(await outcomeOf(buyer.call(appealsApi.appealOrder, input))).toBe(expected);
 });
 
 test('an operator can open an uploaded image only once an appeal attaches it', async () => {
   const { buyer, order } = await createTrade(world, 'paid');
   const file = await samplePhoto('back');
-  const { id: imageId } = await buyer.call(api.uploadAppealImage, { params: order, body: file });
+  const { id: imageId } = await buyer.call(appealsApi.uploadAppealImage, {
+    params: order,
+    body: file,
+  });
   const readImage = () =>
     outcomeOf(operator.call(consoleApi.getDisputeImage, { params: { ...order, imageId } }));
   expect(await readImage()).toBe('not_found');
   const body = { statement: 'Receipt attached.', imageIds: [imageId] };
-  await buyer.call(api.appealOrder, { params: order, body });
+  await buyer.call(appealsApi.appealOrder, { params: order, body });
   expect(await readImage()).toBe('accepted');
 });
 
@@ -120,7 +127,10 @@ test('an operator can open the photo of a disclosed chat message', async () => {
   await phone.send(conversationId, { type: 'image', ...image }, file);
   await expect.poll(() => messagesOn(phone, conversationId)).toHaveLength(1);
   const disclosure = await phone.disclose(messagesOn(phone, conversationId));
-  await buyer.call(api.appealOrder, { params: order, body: { statement: 'Paid.', disclosure } });
+  await buyer.call(appealsApi.appealOrder, {
+    params: order,
+    body: { statement: 'Paid.', disclosure },
+  });
 
   const { appeals } = await operator.call(consoleApi.getDispute, { params: order });
   const params = { ...order, appealId: appeals[0].id, messageId: disclosure[0].id };

@@ -1,4 +1,5 @@
 import * as api from '@sycee/domain/api/otc';
+import * as appealsApi from '@sycee/domain/api/otc-appeals';
 import * as consoleApi from '@sycee/domain/api/otc-console';
 import { HOUR, SECOND } from '@sycee/domain/time';
 import { limitRate } from '../http/rate-limit';
@@ -87,11 +88,11 @@ const orderRoutes = [
     await releaseOrder(ctx, user.id, params.id);
     return {};
   }),
-  route(api.uploadAppealImage, async (ctx, { user, params, body }) => {
+  route(appealsApi.uploadAppealImage, async (ctx, { user, params, body }) => {
     await limitRate(ctx, { key: `otc-image:${user.id}`, max: IMAGES_PER_HOUR, perMs: HOUR });
     return saveAppealImage(ctx, user.id, params.id, body);
   }),
-  route(api.appealOrder, (ctx, { user, params, claim, body }) =>
+  route(appealsApi.appealOrder, (ctx, { user, params, claim, body }) =>
     fileAppeal(ctx, { userId: user.id, orderId: params.id }, claim, body),
   ),
 ];

@@ -1,11 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  appealOrder,
-  appealSchema,
-  getOrder,
-  listOrders,
-  MAX_STATEMENT_LENGTH,
-} from '@sycee/domain/api/otc';
+import { getOrder, listOrders } from '@sycee/domain/api/otc';
+import { appealOrder, appealSchema, MAX_STATEMENT_LENGTH } from '@sycee/domain/api/otc-appeals';
 import type { Disclosure } from '@sycee/domain/chat/evidence';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';

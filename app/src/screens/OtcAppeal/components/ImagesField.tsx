@@ -1,4 +1,4 @@
-import { MAX_APPEAL_IMAGES } from '@sycee/domain/api/otc';
+import { MAX_APPEAL_IMAGES } from '@sycee/domain/api/otc-appeals';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
 import { Image, StyleSheet, View } from 'react-native';

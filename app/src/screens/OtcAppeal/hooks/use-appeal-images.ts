@@ -1,5 +1,5 @@
 import { PHOTO_SIDE } from '@sycee/domain/api/files';
-import { uploadAppealImage } from '@sycee/domain/api/otc';
+import { uploadAppealImage } from '@sycee/domain/api/otc-appeals';
 import { useState } from 'react';
 import { useServices } from '@/core/services-context';
 import { useTask } from '@/core/use-task';
