@@ -44,6 +44,7 @@ export const dexWords = defineWords('dex', {
   marketSummary: ['Swap {{pay}} for at least {{minimum}}', '用 {{pay}} 兑换至少 {{minimum}}'],
   limitSummary: ['Offer {{pay}} for at least {{minimum}}', '挂单：用 {{pay}} 换取至少 {{minimum}}'],
   limitPrice: ['Limit price', '委托价格'],
+  rate: ['Rate', '汇率'],
   price: ['Price', '价格'],
   expires: ['Expires', '到期时间'],
   placed: ['Placed', '委托时间'],

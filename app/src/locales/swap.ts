@@ -30,7 +30,7 @@ export const swapWords = defineWords('swap', {
   rate: ['Rate', '汇率'],
   feeAt: ['Fee ({{percent}}%)', '手续费（{{percent}}%）'],
   networkFeeOn: ['{{chain}} network fee', '{{chain}} 网络费'],
-  payoutFee: ['Payout network fee', '到账网络费'],
+  payoutFee: ['Payout fee', '到账网络费'],
   minimumOutput: ['Minimum output', '最少获得'],
   estimatedTime: ['Estimated time', '预计用时'],
   about: ['about {{time}}', '约 {{time}}'],

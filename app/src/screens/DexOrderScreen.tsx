@@ -16,7 +16,7 @@ import { Badge, Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Loaded } from '@/components/states';
 import { PairLogos } from '@/components/swap/PairLogos';
-import { getDisplayStatus } from '@/core/dex/format';
+import { computeUnitPrice, getDisplayStatus, getOrderLegs } from '@/core/dex/format';
 import { useDexOrder } from '@/core/dex/use-dex-orders';
 import { shortAddress } from '@/core/format/addresses';
 import { formatAmount } from '@/core/format/numbers';
@@ -26,6 +26,14 @@ import { tradeWords } from '@/locales/trade';
 import { useDates, useWords } from '@/locales/use-words';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigator } from '@/navigation/use-navigator';
+
+/** Prices the more valuable token, so that the rate has no run of leading zeros. */
+function formatSwapRate(order: DexOrder): string {
+  const { base, quote, price } = getOrderLegs(order);
+  const [unit, counter] = Number(price) >= 1 ? [base, quote] : [quote, base];
+  const rate = formatAmount(computeUnitPrice(counter.amount, unit.amount));
+  return `1 ${unit.token.symbol} ≈ ${rate} ${counter.token.symbol}`;
+}
 
 function OrderDetails({ order }: { order: DexOrder }) {
   const t = useWords(dexWords);
@@ -58,10 +66,14 @@ function OrderDetails({ order }: { order: DexOrder }) {
         />
         {received !== null && <Detail label={t('youGot')} value={formatOutput(received)} />}
         <Detail label={t('minimumOutput')} value={formatOutput(order.minimum)} />
-        <Detail
-          label={t(kind === 'limit' && !isFilled ? 'limitPrice' : 'price')}
-          value={text.price}
-        />
+        {order.side ? (
+          <Detail
+            label={t(kind === 'limit' && !isFilled ? 'limitPrice' : 'price')}
+            value={text.price}
+          />
+        ) : (
+          <Detail label={t('rate')} value={formatSwapRate(order)} />
+        )}
         <Detail label={t('chain')} value={getChainName(order.chain)} />
         <Detail label={t('placed')} value={dates.dateTime(order.createdAt)} />
         {order.status === 'open' && (

@@ -8,7 +8,6 @@ import { Freshness } from '@/components/Freshness';
 import { Screen } from '@/components/Screen';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import { EmptyState } from '@/components/states';
-import { Text } from '@/components/Text';
 import { tradeWords } from '@/locales/trade';
 import { useWords } from '@/locales/use-words';
 import { useNavigator } from '@/navigation/use-navigator';
@@ -111,9 +110,6 @@ export function TradeForm({ title, notice, ...options }: TradeFormProps) {
           ) : (
             <>
               <DexPanel {...panelProps} venue={venues.dex} />
-              <Text role="heading" aria-level={2} size="button" className="pt-2">
-                {t('openOrders')}
-              </Text>
               <DexOpenOrders pair={pair} />
             </>
           )}
