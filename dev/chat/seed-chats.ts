@@ -18,10 +18,11 @@ const ask = ({ user }: ChatPhone, id: string, statement: string) =>
 
 /** Its payments come out of the balances that the custody seed deposited. */
 export async function seedChats(world: World, { operator, ...logins }: Logins): Promise<void> {
-  const [holder, trader, merchant] = await Promise.all([
+  const [holder, trader, merchant, support] = await Promise.all([
     openChatPhone(world, logins.holder),
     openChatPhone(world, logins.trader),
     openChatPhone(world, logins.merchant),
+    openChatPhone(world, operator),
   ]);
   try {
     const direct = await holder.openDirect(merchant.user.publicId);
@@ -38,6 +39,8 @@ export async function seedChats(world: World, { operator, ...logins }: Logins): 
       await operator.call(decideCertification, { params: { id }, body: { decision: 'approve' } });
     }
     await ask(trader, clients, 'Announcements from Jade Desk to its OTC clients.');
+    const enquiry = await trader.openDirect(operator.publicId);
+    await say(trader, enquiry, 'We have asked for our client group to be certified.');
 
     await say(merchant, teaHouse, 'Dinner came to 63 USDT, so 21 each.');
     await trader.sendTransfer(teaHouse, {
@@ -53,6 +56,6 @@ export async function seedChats(world: World, { operator, ...logins }: Logins): 
     await merchant.user.call(claimPacket, { params: { id } });
     await say(merchant, teaHouse, 'Got mine, thank you!');
   } finally {
-    await Promise.all([holder.stop(), trader.stop(), merchant.stop()]);
+    await Promise.all([holder.stop(), trader.stop(), merchant.stop(), support.stop()]);
   }
 }
