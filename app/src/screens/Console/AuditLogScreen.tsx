@@ -16,17 +16,7 @@ import { auditActions, policyNames } from '@/locales/audit-actions';
 import { consoleWords } from '@/locales/console';
 import { useDates, useLanguage, useWords } from '@/locales/use-words';
 import type { ScreenProps } from '@/navigation/routes';
-
-function spelledOut(key: string): string {
-  const words = key.replace(/([a-z])([A-Z])/g, (_, end, start) => `${end} ${start.toLowerCase()}`);
-  return words.charAt(0).toUpperCase() + words.slice(1).replace(/[._]/g, ' ');
-}
-
-/** Each feature records facts of its own shape, so they are listed as they are. */
-const factsOf = (value: unknown, path: string[] = []): [label: string, value: string][] =>
-  value && typeof value === 'object' && !Array.isArray(value)
-    ? Object.entries(value).flatMap(([key, inner]) => factsOf(inner, [...path, spelledOut(key)]))
-    : [[path.join(' · '), [value].flat().join(', ') || '—']];
+import { useAuditDetails } from './hooks/use-audit-details';
 
 function useSubjectFormatter() {
   const t = useWords(consoleWords);
@@ -49,8 +39,8 @@ export function AuditLogScreen({ params }: ScreenProps<'AuditLog'>) {
   const [opened, setOpened] = useState<AuditLogEntry>();
   const query = useDebounced(search.trim());
   const entries = usePages(listAuditLog, { query: { query } });
-  const titleOf = ({ action }: AuditLogEntry) => titles[action] ?? spelledOut(action);
-  const facts = factsOf(opened?.details ?? {});
+  const titleOf = ({ action }: AuditLogEntry) => titles[action] ?? action;
+  const details = useAuditDetails(opened?.details ?? {});
 
   return (
     <Screen title={t('auditLog')} scroll={false}>
@@ -74,7 +64,7 @@ export function AuditLogScreen({ params }: ScreenProps<'AuditLog'>) {
       {opened && (
         <Sheet
           title={titleOf(opened)}
-          short={facts.length < 3}
+          short={details.length < 3}
           onClose={() => setOpened(undefined)}
         >
           <Card>
@@ -90,9 +80,9 @@ export function AuditLogScreen({ params }: ScreenProps<'AuditLog'>) {
             <Detail label={t('when')} value={dates.dateTime(opened.createdAt)} />
             {opened.note ? <Detail label={t('note')} value={opened.note} /> : null}
           </Card>
-          {facts.length > 0 && (
+          {details.length > 0 && (
             <Card>
-              {facts.map(([label, value]) => (
+              {details.map(({ label, value }) => (
                 <Detail key={label} label={label} value={value} />
               ))}
             </Card>
