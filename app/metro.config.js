@@ -8,8 +8,8 @@ const defaults = getDefaultConfig(__dirname);
 const config = mergeConfig(defaults, {
   // The workspace root holds node_modules and the domain package.
   watchFolders: [path.join(__dirname, '..')],
-  // Babel writes the address into the code, so code cached for another address is of no use.
-  cacheVersion: serverUrl,
+  // Babel inlines the server URL and absolute `@/` paths, and all checkouts share Metro's cache.
+  cacheVersion: `${serverUrl} ${__dirname}`,
   transformer: {
     getTransformOptions(entryPoints, options, getDependenciesOf) {
       if (!options.dev) checkServerUrlForRelease();
