@@ -1,5 +1,4 @@
 import { publicIdError } from '@sycee/domain/public-id';
-import { sql } from 'kysely';
 import { batched } from '../db/batcher';
 import type { User } from './tables';
 
@@ -7,12 +6,15 @@ import type { User } from './tables';
 export type Party = Pick<User, 'id' | 'publicId' | 'displayName'>;
 
 /** By a parsed Sycee ID. Batched, so not for use inside a transaction. */
-export const findParty = batched<string, Party>(async ({ db }, publicIds) => {
-  const rows = await db
-    .selectFrom('users')
-    .select(['id', 'publicId', 'displayName'])
-    .where('publicId', '=', sql<string>`any(${publicIds})`)
-    .execute();
+export const findParty = batched<string, Party>(async ({ pool }, publicIds) => {
+  const { rows } = await pool.query<Party>({
+    name: 'find-parties',
+    text: `
+      select id, public_id as "publicId", display_name as "displayName"
+      from unnest($1::text[]) as key,
+        lateral (select * from users where public_id = key limit 1) as users`,
+    values: [publicIds],
+  });
   const parties = new Map(rows.map((party) => [party.publicId, party]));
   return publicIds.map((publicId) => parties.get(publicId) ?? publicIdError('user_unknown'));
 });

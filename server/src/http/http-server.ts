@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { requestError } from '@sycee/domain/api/request-errors';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
@@ -7,6 +6,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { mountSocket } from '../realtime/mount-socket';
 import type { Context } from '../runtime/context';
 import { serverSettings } from '../runtime/server-settings';
@@ -15,6 +15,13 @@ import { mountRoute } from './mount-route';
 import { toRefusal } from './to-refusal';
 
 const DEFAULT_BODY_LIMIT = 64 * 1024;
+
+const setDocumentHeaders = helmet();
+// A browser does not render JSON as a document, so helmet's other headers have no effect on it.
+const JSON_HEADERS = {
+  'x-content-type-options': 'nosniff',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+};
 
 export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   const { ROLE, TRUSTED_PROXIES, PUBLIC_URL } = serverSettings(ctx.env);
@@ -40,23 +47,30 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
     { parseAs: 'buffer' },
     (_request, body, next) => next(null, body),
   );
-  http.addHook('onSend', (_request, reply, _payload, next) => {
+  http.addHook('onSend', (request, reply, _payload, next) => {
     // Countdowns in the app follow this clock, whatever the phone's says.
     reply.header('x-server-time', ctx.clock.now().getTime());
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
-    next();
+    if (String(reply.getHeader('content-type')).startsWith('application/json')) {
+      reply.headers(JSON_HEADERS);
+      next();
+    } else {
+      setDocumentHeaders(request.raw, reply.raw, () => next());
+    }
   });
   http.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, next) => {
     // The route's pattern, never its address or body, which hold users' data.
-    const labels = { method, route: routeOptions.url ?? 'unknown', status: statusCode };
-    metricsOf(ctx).requestSeconds.observe(labels, elapsedTime / 1000);
-    ctx.log.debug({ ...labels, ms: elapsedTime }, 'request');
+    const route = routeOptions.url ?? 'unknown';
+    metricsOf(ctx).requestSeconds.observe(
+      { method, route, status: statusCode },
+      elapsedTime / 1000,
+    );
+    ctx.log.debug({ method, route, status: statusCode, ms: elapsedTime }, 'request');
     next();
   });
   http.addHook('onListen', async () =>
     ctx.log.info({ url: http.listeningOrigin, role: ROLE }, 'listening'),
   );
-  await http.register(helmet);
   await http.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

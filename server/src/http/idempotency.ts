@@ -36,10 +36,10 @@ export const claimOf = (ownerId: string, key: string, request: unknown): Claim =
   fingerprint: sha256(JSON.stringify(request)).slice(0, 32),
 });
 
-const answerTo = (claim: Claim, outcome: unknown): Answer =>
+const createAnswer = ({ key, fingerprint }: Claim, outcome: unknown): Answer =>
   outcome instanceof SyceeError
-    ? { ...claim, status: outcome.status, body: outcome.refusal }
-    : { ...claim, status: 200, body: outcome };
+    ? { key, fingerprint, status: outcome.status, body: outcome.refusal }
+    : { key, fingerprint, status: 200, body: outcome };
 
 function replay<Reply>(claim: Claim, answer: Answer | undefined): Reply | SyceeError {
   if (answer?.fingerprint !== claim.fingerprint) return requestError('idempotency_key_reused');
@@ -77,7 +77,9 @@ function replyFrom<Reply>(claim: Claim, answer: Answer): Reply {
 /** An earlier copy of the request may have succeeded, and be the very cause of this error. */
 async function firstAnswerAfter<Reply>(ctx: Context, claim: Claim, error: unknown): Promise<Reply> {
   if (isFinalRefusal(error)) {
-    await sql`${insertAnswers([answerTo(claim, error)])} on conflict do nothing`.execute(ctx.db);
+    await sql`${insertAnswers([createAnswer(claim, error)])} on conflict do nothing`.execute(
+      ctx.db,
+    );
   }
   const answer = await storedAnswer(ctx, claim);
   if (!answer) throw error;
@@ -97,7 +99,7 @@ export async function once<Reply extends object>(
   if (answer) return replyFrom(claim, answer);
   return transact(ctx, async (tx) => {
     const reply = await work(tx);
-    await insertAnswers([answerTo(claim, reply)]).execute(tx.db);
+    await insertAnswers([createAnswer(claim, reply)]).execute(tx.db);
     return reply;
   }).catch((error) => firstAnswerAfter<Reply>(ctx, claim, error));
 }
@@ -125,7 +127,7 @@ export function onceBatched<Request, Reply extends object>(
       tx,
       fresh.map(({ request }) => request),
     );
-    const answers = fresh.map(({ claim }, index) => answerTo(claim, outcomes[index]));
+    const answers = fresh.map(({ claim }, index) => createAnswer(claim, outcomes[index]));
     await writeTogether(tx, [...writes, insertAnswers(answers)]);
     return answers;
   }

@@ -57,7 +57,8 @@ export function mountRoute(http: FastifyInstance, ctx: Context, route: Route, ta
       const claim = idempotent && caller && claimOf(caller.user.id, key, [path, params, body]);
       const bearer = access === 'apiKey' && bearerOf(request);
       const answer = await route.handle(ctx, {
-        ...caller,
+        user: caller?.user,
+        session: caller?.session,
         params,
         query,
         body,

@@ -25,26 +25,39 @@ export interface Activity extends Money, Pick<Transaction, 'type' | 'direction'>
   counter?: Money;
 }
 
-const describe = ({ asset, amount }: Money) => ({
+const formatMoney = ({ asset, amount }: Money) => ({
   tokenId: asset.id,
   symbol: asset.symbol,
   amount: toDecimal(amount, asset.decimals),
 });
 
+// The fields are listed because an object spread with overrides was a tenth of a transfer's CPU.
+function toRow(activity: Activity) {
+  const { asset, amount, fee = { asset, amount: 0n } } = activity;
+  return {
+    id: activity.id,
+    userId: activity.userId,
+    type: activity.type,
+    direction: activity.direction,
+    status: activity.status ?? 'confirmed',
+    tokenId: asset.id,
+    symbol: asset.symbol,
+    amount: toDecimal(amount, asset.decimals),
+    fee: toDecimal(fee.amount, fee.asset.decimals),
+    feeTokenId: fee.asset.id,
+    feeSymbol: fee.asset.symbol,
+    counter: activity.counter && formatMoney(activity.counter),
+    toRef: activity.toRef,
+    partyName: activity.partyName,
+    chain: activity.chain,
+    txHash: activity.txHash,
+    confirmations: activity.confirmations,
+    reference: activity.reference,
+  };
+}
+
 export function insertActivity(activities: Activity[], now: Date): Write {
-  const rows = activities.map((activity) => {
-    const fee = describe(activity.fee ?? { asset: activity.asset, amount: 0n });
-    return {
-      ...activity,
-      ...describe(activity),
-      asset: undefined,
-      status: activity.status ?? 'confirmed',
-      fee: fee.amount,
-      feeTokenId: fee.tokenId,
-      feeSymbol: fee.symbol,
-      counter: activity.counter && describe(activity.counter),
-    };
-  });
+  const rows = activities.map(toRow);
   return sql`
     insert into transactions (
       id, user_id, type, direction, status, token_id, symbol, amount, fee, fee_token_id, fee_symbol,

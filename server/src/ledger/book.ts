@@ -75,7 +75,10 @@ const insertEntries = (entries: Entry[], now: Date): Write => sql`
 /** Locks the accounts in id order. Lock the feature's own rows first. */
 export async function openBook(tx: Tx, accounts: Account[]): Promise<Book> {
   const lines = new Map<string, Line>(
-    accounts.map((account) => [account.id, { ...account, opening: undefined, change: 0n }]),
+    accounts.map(({ id, kind, owner, asset }) => [
+      id,
+      { id, kind, owner, asset, opening: undefined, change: 0n },
+    ]),
   );
   const lineOf = (id: string) => {
     const line = lines.get(id);
@@ -84,9 +87,11 @@ export async function openBook(tx: Tx, accounts: Account[]): Promise<Book> {
   };
   const balanceOf = ({ id }: Pick<Account, 'id'>) => (lineOf(id).opening ?? 0n) + lineOf(id).change;
 
+  // The lateral subquery does one index lookup per id, in the order of the array.
   const { rows } = await sql<{ id: string; balance: bigint }>`
-    select id, balance from ledger_accounts where id = any(${[...lines.keys()]})
-    order by id for no key update`.execute(tx.db);
+    select account.* from unnest(${[...lines.keys()].sort()}::text[]) as key, lateral (
+      select id, balance from ledger_accounts where id = key for no key update) as account
+  `.execute(tx.db);
   for (const { id, balance } of rows) lineOf(id).opening = balance;
 
   const entries: Entry[] = [];
