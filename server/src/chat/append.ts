@@ -40,7 +40,8 @@ async function appendAll(ctx: Context, drafts: Draft[]): Promise<(Placement | Sy
     const draft = drafts[index];
     if (refusal || !draft) return chatError(refusal ?? 'conversation_unknown');
     if (storedAt) return { seq, createdAt: new Date(storedAt).toISOString(), isNew: false };
-    push(ctx, audiences[draft.conversationId] ?? [], messageArrived, { seq, createdAt, ...draft });
+    const message = Object.assign({ seq, createdAt }, draft);
+    push(ctx, audiences[draft.conversationId] ?? [], messageArrived, message);
     return { seq, createdAt, isNew: true };
   });
 }

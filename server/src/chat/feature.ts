@@ -19,8 +19,8 @@ const socketHandlers = [
   onCommand(sendMessage, async (ctx, request) => {
     admitMessage(ctx, request);
     const { user, data } = request;
-    // `sendMessage.data` strips unknown keys, so `data` cannot override the sender's fields.
-    const draft = { senderId: user.id, senderName: user.displayName, ...data };
+    // `data` is this request's own parsed copy. Extending it avoids a copy per message.
+    const draft = Object.assign(data, { senderId: user.id, senderName: user.displayName });
     const { seq, createdAt } = await appendBatched(ctx, draft);
     return { state: 'sent' as const, seq, createdAt };
   }),
