@@ -34,12 +34,7 @@ export function Faucet() {
           paying.mutate(new FormData(event.currentTarget));
         }}
       >
-        <input
-          required
-          name="to"
-          aria-label="Pay to"
-          placeholder="An address, or an email for its custodial side"
-        />
+        <input required name="to" aria-label="Pay to" placeholder="An address or an email" />
         <div className="row">
           <input required name="amount" aria-label="Faucet amount" defaultValue="10" />
           <select name="asset" aria-label="Faucet asset">

@@ -51,6 +51,8 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
     // Countdowns in the app follow this clock, whatever the phone's says.
     reply.header('x-server-time', ctx.clock.now().getTime());
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    // Otherwise a request in flight at shutdown keeps the server open for the keep-alive timeout.
+    if (!http.server.listening) reply.header('connection', 'close');
     if (String(reply.getHeader('content-type')).startsWith('application/json')) {
       reply.headers(JSON_HEADERS);
       next();
