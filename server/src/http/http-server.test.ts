@@ -31,5 +31,5 @@ test('a JSON reply forbids content sniffing', async () => {
 test('an HTML page has helmet’s headers and keeps its own content security policy', async () => {
   const { headers } = await fetch(`${world.url}/pay/unknown`);
   expect(headers.get('referrer-policy')).toBe('no-referrer');
-  expect(headers.get('content-security-policy')).toContain("default-src 'none'");
+  expect(headers.get('content-security-policy')).toContain("frame-ancestors 'none'");
 });
