@@ -117,7 +117,8 @@ test('a custodial NFT is advertised and sold whole, with the fee taken in USDT',
   await expect(button(buyerPage, /Lantern Books/)).toContainText(nft.name);
   await shoot(buyerPage, 'otc-nfts');
   await tap(buyerPage, /Lantern Books/);
-  await expect(detail(buyerPage, 'Contract')).toContainText(nft.contract);
+  const contractText = await detail(buyerPage, 'Contract').textContent();
+  expect(contractText.replaceAll(' ', '')).toContain(nft.contract);
   await shoot(buyerPage, 'otc-buy-nft');
   await tap(buyerPage, 'Place order');
   await markPaid(buyerPage);

@@ -129,7 +129,7 @@ test('Max shows a new amount before the PIN when the fee has risen', async () =>
   await ethereum().provider.send('anvil_setNextBlockBaseFeePerGas', [20e9]);
   await ethereum().mine(1);
   await tap(page, 'Confirm');
-  await expect(text(page, /network changed/)).toBeVisible();
+  await expect(text(page, /Network conditions changed/)).toBeVisible();
   await expect(figure).not.toHaveText(before);
   const shown = (await figure.textContent()).split(' ')[0];
   await confirmSend(page);
