@@ -2,7 +2,14 @@ import BottomSheet, { type BottomSheetBackdropProps, useBottomSheet } from '@gor
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
 import { useContext, useEffect, useEffectEvent, useReducer } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/locales/use-words';
@@ -48,6 +55,8 @@ function Panel({ title, onClose, onBack, short, ...body }: SheetLayout) {
   const t = useWords();
   const insets = useSafeAreaInsets();
   const covered = useIsCovered();
+  // The sheet has no height until it is measured, and an unbounded list would mount every row.
+  const { height: maxHeight } = useWindowDimensions();
   const stepBack = useEffectEvent(() => (onBack ?? onClose)());
   useEffect(() => {
     const hardwareBack = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -75,7 +84,13 @@ function Panel({ title, onClose, onBack, short, ...body }: SheetLayout) {
         handleComponent={Handle}
         onClose={onClose}
       >
-        <View role="dialog" aria-modal aria-label={title} className="flex-1 bg-page">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="flex-1 bg-page"
+          style={{ maxHeight }}
+        >
           <TopBar
             title={title}
             onBack={onBack}
