@@ -32,7 +32,7 @@ export async function deploySampleCollection(
   const contract = await deployCollection(local, collection);
 
   /** `tokenUri` defaults to the collection's generated metadata. */
-  async function mint(address: string, id: number, tokenUri?: string): Promise<MintedNft> {
+  async function mintNft(address: string, id: number, tokenUri?: string): Promise<MintedNft> {
     const metadata = collection.createMetadata(id);
     const item = { chain, contract, itemId: BigInt(id) };
     const uri = tokenUri ?? toDataUri('application/json', JSON.stringify(metadata));
@@ -44,7 +44,7 @@ export async function deploySampleCollection(
   async function mintCustodial(user: { id: string }, id: number): Promise<MintedNft> {
     const { ctx } = world;
     const address = await allocateAddress(ctx, chain, { purpose: USER, ownerId: user.id });
-    const nft = await mint(address, id);
+    const nft = await mintNft(address, id);
     const isCredited = async () => (await readBalance(ctx, userAccount(user.id, nft.asset))) > 0n;
     await mineUntil(world, isCredited, [local]);
     await registerNfts(ctx, [nft.asset]);
@@ -52,7 +52,7 @@ export async function deploySampleCollection(
     return nft;
   }
 
-  return { contract, mint, mintCustodial };
+  return { contract, mintNft, mintCustodial };
 }
 
 /** Gives the user a custodial NFT from a new collection on Ethereum. */

@@ -28,7 +28,7 @@ async function openWalletWithNft() {
   const wallet = await openWallet(await world.signUp());
   await world.chain('ethereum').pay(wallet.keys.evm, 'eth', '1');
   const collection = await deploySampleCollection(world);
-  const nft = await collection.mint(wallet.keys.evm, 8);
+  const nft = await collection.mintNft(wallet.keys.evm, 8);
   const page = await world.open(wallet.user);
   await tap(page, 'NFTs');
   return { wallet, collection, nft, page };
@@ -128,7 +128,7 @@ test('an NFT deposited to the Receive address is sent to a Sycee ID for free', a
   const address = (await detail(page, 'Address').textContent()).replaceAll(' ', '');
   await shoot(page, 'nfts-receive');
   await tap(page, 'Close');
-  const nft = await collection.mint(address, 9);
+  const nft = await collection.mintNft(address, 9);
   await world.chain('ethereum').finalize();
 
   await getCard(page, nft.name).click();
@@ -145,7 +145,7 @@ test('an NFT deposited to the Receive address is sent to a Sycee ID for free', a
 test('an NFT with broken metadata is added by contract and token ID', async () => {
   const user = await world.signUp();
   const collection = await deploySampleCollection(world, quietPeaks);
-  await collection.mint(accountKeysOf(user).evm, 5, 'data:application/json,broken');
+  await collection.mintNft(accountKeysOf(user).evm, 5, 'data:application/json,broken');
   await syncNfts(world);
   await openWallet(user);
   const page = await world.open(user);

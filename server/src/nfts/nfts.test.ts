@@ -43,7 +43,7 @@ const createCollection = (name = 'Tickets'): SampleCollection => ({
 async function mintToNewWallet(options: { tokenUri?: string; collectionName?: string } = {}) {
   const wallet = await createWallet();
   const collection = await deploySampleCollection(world, createCollection(options.collectionName));
-  const nft = await collection.mint(wallet.keys.evm, 1, options.tokenUri);
+  const nft = await collection.mintNft(wallet.keys.evm, 1, options.tokenUri);
   await syncNfts(world);
   const params = { asset: nft.asset };
   const getDetail = () => wallet.user.call(api.getNft, { params, query: wallet.params });
@@ -57,7 +57,7 @@ async function mintToNewWallet(options: { tokenUri?: string; collectionName?: st
 async function mintBeforeRegistration({ imported }: { imported: boolean }) {
   const user = await world.signUp();
   const collection = await deploySampleCollection(world, createCollection());
-  const nft = await collection.mint(accountKeysOf(user).evm, 0);
+  const nft = await collection.mintNft(accountKeysOf(user).evm, 0);
   await syncNfts(world);
   return { nft, wallet: await openWallet(user, { imported }) };
 }
@@ -114,7 +114,7 @@ describe('ownership', () => {
   test('a Transfer event that ownerOf does not confirm lists nothing', async () => {
     const wallet = await createWallet();
     const collection = await deploySampleCollection(world, createCollection());
-    await collection.mint(wallet.keys.evm, 1);
+    await collection.mintNft(wallet.keys.evm, 1);
     await getChain().place(collection.contract, REVERT_BYTECODE);
     await syncNfts(world);
     expect(await listNames(wallet)).toEqual([]);
@@ -137,8 +137,8 @@ describe('ownership', () => {
 
   test('pages are newest first and do not overlap', async () => {
     const { wallet, collection } = await mintToNewWallet();
-    await collection.mint(wallet.keys.evm, 2);
-    await collection.mint(wallet.keys.evm, 3);
+    await collection.mintNft(wallet.keys.evm, 2);
+    await collection.mintNft(wallet.keys.evm, 3);
     await syncNfts(world);
     const getPage = (cursor?: string) =>
       wallet.user.call(api.listWalletNfts, { params: wallet.params, query: { limit: 2, cursor } });
@@ -198,7 +198,7 @@ describe('visibility', () => {
   test('hiding covers later NFTs of the collection', async () => {
     const { wallet, collection, params } = await mintToNewWallet();
     await wallet.user.call(api.setNftVisibility, { params, body: { hidden: true } });
-    await collection.mint(wallet.keys.evm, 2);
+    await collection.mintNft(wallet.keys.evm, 2);
     await syncNfts(world);
     expect(await listNames(wallet, 'hidden')).toEqual(['Ticket 2', 'Ticket 1']);
   });
