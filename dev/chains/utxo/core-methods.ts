@@ -21,11 +21,12 @@ const describe = ({ hash, signed, raw }: Entry) => ({
   hex: signed,
   version: raw.version,
   locktime: raw.lockTime,
-  vin: raw.inputs.map(({ txid, index, finalScriptSig, sequence }) => {
+  vin: raw.inputs.map(({ txid, index, finalScriptSig, sequence }, inputIndex) => {
     const script = hex.encode(finalScriptSig);
+    const txinwitness = raw.witnesses?.[inputIndex]?.map((item) => hex.encode(item));
     return index === COINBASE_INDEX
       ? { coinbase: script, sequence }
-      : { txid: hex.encode(txid), vout: index, scriptSig: { hex: script }, sequence };
+      : { txid: hex.encode(txid), vout: index, scriptSig: { hex: script }, txinwitness, sequence };
   }),
   vout: raw.outputs.map(({ amount, script }, n) => ({
     n,
@@ -51,6 +52,17 @@ export function coreMethods({ chain, ledger, submit, feeRateWithin }: CoreParts)
     return { ...block, height, previousblockhash: ledger.blocks[height - 1]?.hash };
   }
 
+  function describeWithPrevouts(entry: Entry) {
+    const minedEntries = ledger.blocks.flatMap(({ transactions }) => transactions);
+    const transaction = describe(entry);
+    const vin = transaction.vin.map((input) => {
+      const parent = minedEntries.find(({ hash }) => hash === input.txid);
+      const prevout = parent && describe(parent).vout.find(({ n }) => n === input.vout);
+      return { ...input, prevout };
+    });
+    return { ...transaction, vin };
+  }
+
   const methods: Partial<Record<string, (...params: unknown[]) => unknown>> = {
     getblockcount: () => ledger.blocks.length - 1,
     getrawmempool: () => [...ledger.mempool.keys()],
@@ -68,11 +80,14 @@ export function coreMethods({ chain, ledger, submit, feeRateWithin }: CoreParts)
       const tx = transactions.map((entry) => (verbosity === 2 ? describe(entry) : entry.hash));
       return { ...header, tx };
     },
-    getrawtransaction(hash, verbose, block) {
+    getrawtransaction(hash, verbosity, block) {
       const entries = block ? blockWith(block).transactions : [...ledger.mempool.values()];
       const entry = entries.find((candidate) => candidate.hash === hash);
       if (!entry) throw new CoreError(CORE_CODES.notFound, 'No such transaction found');
-      return verbose ? describe(entry) : entry.signed;
+      // Litecoin Core has no verbosity 2, and a mempool transaction has no undo data.
+      const hasPrevouts = verbosity === 2 && chain.key === 'bitcoin' && block;
+      if (hasPrevouts) return describeWithPrevouts(entry);
+      return verbosity ? describe(entry) : entry.signed;
     },
     gettxout(hash, vout, withMempool = true) {
       const outpoint = `${hash}:${vout}`;

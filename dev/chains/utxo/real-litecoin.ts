@@ -33,10 +33,10 @@ const BLOCKS_BEFORE_MWEB = 431;
 const NOBODY = 'raw(51)';
 
 /** Litecoin Core on a private chain with MWEB active, as mainnet has it. It mines only when told. */
-export async function startRealLitecoin() {
+export async function startRealLitecoin(extraFlags: string[] = []) {
   if (!litecoindPath) throw new Error('litecoind is not installed');
   const [folder, port] = await Promise.all([mkdtemp(join(tmpdir(), 'litecoin-')), freePort()]);
-  const flags = [...FLAGS, `-datadir=${folder}`, `-rpcport=${port}`];
+  const flags = [...FLAGS, ...extraFlags, `-datadir=${folder}`, `-rpcport=${port}`];
   const child = spawn(litecoindPath, flags, { stdio: 'ignore' });
   const exited = once(child, 'exit');
   const url = `http://test:test@127.0.0.1:${port}`;

@@ -8,7 +8,12 @@ import { HOUR } from '@sycee/domain/time';
 import { z } from 'zod';
 import type { ChainTransaction } from '../chain-node';
 import { CORE_CODES, CoreError, type CoreRpc } from './core-rpc';
-import { coreBytes, coreTransactionSchema, fromCoreTransaction } from './core-transaction';
+import {
+  coreAmount,
+  coreBytes,
+  coreTransactionSchema,
+  fromCoreTransaction,
+} from './core-transaction';
 import { deriveAddresses } from './derive-addresses';
 
 export interface ScanRequest extends Pick<CoinKey, 'key' | 'script'> {
@@ -44,6 +49,7 @@ const scanSchema = z.object({
       txid: z.string(),
       vout: z.number(),
       height: z.number(),
+      amount: coreAmount,
       scriptPubKey: coreBytes,
       desc: z.string(),
     }),
@@ -66,12 +72,12 @@ async function runScan<Request extends ScanRequest>(
   chain: UtxoChain,
   requests: Request[],
 ) {
-  const spelledOut = new Map<string | null, Place<Request>>();
+  const originsByAddress = new Map<string | null, Place<Request>[]>();
   async function scan(described: Request[]) {
     const objects = described.flatMap((request) => describe(request, chain));
-    const addresses = Array.from(spelledOut.keys(), (address) => `addr(${address})`);
+    const addresses = Array.from(originsByAddress.keys(), (address) => `addr(${address})`);
     const params = ['start', [...objects, ...addresses]];
-    return { ...(await rpc.call(scanSchema, 'scantxoutset', params, HOUR)), spelledOut };
+    return { ...(await rpc.call(scanSchema, 'scantxoutset', params, HOUR)), originsByAddress };
   }
   try {
     return await scan(requests);
@@ -83,11 +89,34 @@ async function runScan<Request extends ScanRequest>(
     for (const change of [false, true]) {
       const span = { change, from: 0, to: request.scanDepth };
       for (const { address, index } of await deriveAddresses(chain, request, span)) {
-        spelledOut.set(address, { request, change, index });
+        originsByAddress.set(address, [
+          ...(originsByAddress.get(address) ?? []),
+          { request, change, index },
+        ]);
       }
     }
   }
   return scan(requests.filter(({ script }) => script !== 'tr'));
+}
+
+/** Matches each unspent output to the extended keys in `requests` that derive its address. */
+function locateCoins<Request extends ScanRequest>(
+  chain: UtxoChain,
+  requests: Request[],
+  { unspents, originsByAddress }: Awaited<ReturnType<typeof runScan<Request>>>,
+): (Place<Request> & { amount: bigint })[] {
+  const fingerprints = requests.map((request) =>
+    isSingleKey(request) ? null : HDKey.fromExtendedKey(request.key).fingerprint,
+  );
+  return unspents.flatMap(({ scriptPubKey, desc, amount }) => {
+    const [, fingerprint, branch, index] = KEY_ORIGIN.exec(desc) ?? [];
+    const origins = fingerprint
+      ? requests
+          .filter((_, at) => fingerprints[at] === Number.parseInt(fingerprint, 16))
+          .map((request) => ({ request, change: branch === '1', index: Number(index) }))
+      : (originsByAddress.get(addressOfScript(scriptPubKey, chain)) ?? []);
+    return origins.map((origin) => ({ ...origin, amount }));
+  });
 }
 
 /** Takes minutes on a mainnet node, which runs one scan at a time and leaves out its mempool. */
@@ -96,7 +125,8 @@ export async function scanCoins<Request extends ScanRequest>(
   chain: UtxoChain,
   requests: Request[],
 ): Promise<CoinScan<Request>> {
-  const { height, bestblock, unspents, spelledOut } = await runScan(rpc, chain, requests);
+  const scan = await runScan(rpc, chain, requests);
+  const { height, bestblock, unspents } = scan;
   const found = new Set(unspents.map(({ txid, vout }) => `${txid}:${vout}`));
   const transactions = [];
   for (const [hash, minedAt] of new Map(unspents.map((coin) => [coin.txid, coin.height]))) {
@@ -107,16 +137,23 @@ export async function scanCoins<Request extends ScanRequest>(
     const transfers = whole.transfers.filter(({ position }) => found.has(`${hash}:${position}`));
     transactions.push({ ...whole, transfers, height: minedAt });
   }
+  return {
+    tip: { height, hash: bestblock },
+    places: locateCoins(chain, requests, scan),
+    transactions,
+  };
+}
 
-  const fingerprints = requests.map((request) =>
-    isSingleKey(request) ? null : HDKey.fromExtendedKey(request.key).fingerprint,
-  );
-  const places = unspents.flatMap(({ scriptPubKey, desc }) => {
-    const [, fingerprint, branch, index] = KEY_ORIGIN.exec(desc) ?? [];
-    if (!fingerprint) return spelledOut.get(addressOfScript(scriptPubKey, chain)) ?? [];
-    return requests
-      .filter((_, at) => fingerprints[at] === Number.parseInt(fingerprint, 16))
-      .map((request) => ({ request, change: branch === '1', index: Number(index) }));
-  });
-  return { tip: { height, hash: bestblock }, places, transactions };
+/** The confirmed balance of each extended key in `requests`. It is as slow as `scanCoins`. */
+export async function scanBalances(
+  rpc: CoreRpc,
+  chain: UtxoChain,
+  requests: ScanRequest[],
+): Promise<Map<ScanRequest, bigint>> {
+  const scan = await runScan(rpc, chain, requests);
+  const balances = new Map(requests.map((request) => [request, 0n]));
+  for (const { request, amount } of locateCoins(chain, requests, scan)) {
+    balances.set(request, (balances.get(request) ?? 0n) + amount);
+  }
+  return balances;
 }

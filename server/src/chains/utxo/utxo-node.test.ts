@@ -209,6 +209,32 @@ describe.each(nodes)('on $name', ({ chain, start }) => {
     expect(places.sort()).toEqual(['sh-wpkh 25', 'tr 29']);
   });
 
+  test('one scan gives each key’s balance, also for a key that is requested twice', async () => {
+    const [first, second] = [newAccount(), newAccount()];
+    await first.receive('wpkh', 0);
+    await first.receive('wpkh', 4);
+    await second.receive('tr', 2);
+    const keys = [...first.keys, ...second.keys, ...second.keys];
+    const balances = await node.scanBalances(keys.map((key) => ({ ...key, scanDepth: 5 })));
+    expect([...balances.values()]).toEqual([
+      ...[58_000_000n, 0n, 0n, 0n],
+      ...[0n, 0n, 0n, 29_000_000n],
+      ...[0n, 0n, 0n, 29_000_000n],
+    ]);
+  });
+
+  test('reads a Taproot input’s address if the node returns previous outputs', async () => {
+    const account = newAccount();
+    const { hash, signed } = account.spend({ coins: [await account.receive('tr')] });
+    await node.broadcast(signed);
+    const { height } = await mineBlock();
+    expect(await node.readInputAddresses(hash, height)).toEqual(
+      chain === bitcoin
+        ? { addresses: [account.address('tr')], unresolvedCount: 0 }
+        : { addresses: [], unresolvedCount: 1 },
+    );
+  });
+
   test('finds and spends the coins of an uncompressed key', async () => {
     const account = newAccount({ kind: 'key', bytes: randomBytes(32), uncompressed: true });
     const received = [await account.receive('pkh'), await account.receive('pkh')];

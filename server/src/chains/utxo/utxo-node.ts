@@ -9,7 +9,8 @@ import type { BaseNode, ChainReceipt, ChainTransaction } from '../chain-node';
 import { CORE_CODES, CoreError, coreRpc } from './core-rpc';
 import { coreTransactionSchema, decodeSigned, fromCoreTransaction } from './core-transaction';
 import { readFeeRates } from './fee-rates';
-import { type CoinScan, type ScanRequest, scanCoins } from './scan-coins';
+import { type InputAddresses, readInputAddresses } from './input-addresses';
+import { type CoinScan, type ScanRequest, scanBalances, scanCoins } from './scan-coins';
 
 /** Bitcoin Core or Litecoin Core, with no wallet and no transaction index. */
 export interface UtxoNode extends BaseNode<UtxoChain> {
@@ -20,6 +21,8 @@ export interface UtxoNode extends BaseNode<UtxoChain> {
   mempoolTransactions(hashes: string[]): Promise<ChainTransaction[]>;
   areUnspent(outpoints: Outpoint[], view: { mempool: boolean }): Promise<boolean[]>;
   scanCoins<Request extends ScanRequest>(requests: Request[]): Promise<CoinScan<Request>>;
+  scanBalances(requests: ScanRequest[]): Promise<Map<ScanRequest, bigint>>;
+  readInputAddresses(hash: string, height: number): Promise<InputAddresses>;
 }
 
 /** Without an index a transaction is found only by asking block by block. */
@@ -64,6 +67,9 @@ export function createUtxoNode(chain: UtxoChain, url: string): UtxoNode {
     feeRates: () => readFeeRates(rpc),
     mempoolHashes: () => rpc.call(z.array(z.string()), 'getrawmempool'),
     scanCoins: (requests) => scanCoins(rpc, chain, requests),
+    scanBalances: (requests) => scanBalances(rpc, chain, requests),
+    readInputAddresses: async (hash, height) =>
+      readInputAddresses(rpc, chain, hash, await blockHash(height)),
 
     async verify() {
       if ((await blockHash(0)) !== chain.genesisHash) {

@@ -19,6 +19,7 @@ import type { DepositRow } from '../tables';
 import type { Treasury } from '../treasury';
 import { idsOf, showDeposits, toDeposit, updateDeposits } from './announce';
 import { shortDeliveries } from './delivered';
+import { completeInputAddresses } from './input-addresses';
 import { dropDeposits } from './notice';
 
 const DEPOSITS_AT_ONCE = 2000;
@@ -124,6 +125,7 @@ export async function creditFinalDeposits(treasury: Treasury, finalHeight: numbe
     const network = networks.of(asset);
     await confirmDecimals(ctx, network);
     const delivered = await shortDeliveries(treasury, network, batch);
+    await completeInputAddresses(treasury, batch);
     await transact(ctx, async (tx) => {
       const locked = await finalDeposits(tx, chain, finalHeight)
         .where('id', '=', sql<string>`any(${idsOf(batch)})`)
