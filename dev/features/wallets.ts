@@ -41,6 +41,8 @@ export const walletsDev: DevFeature = {
     // Local chains mine only when something happens, so a quiet one has not stalled.
     SCAN_STALL_MINUTES: '100000000',
     DISCOVERIES_PER_CLIENT_HOURLY: '100000',
+    // The stand-in nodes derive addresses far more slowly than Core does.
+    COIN_SEARCH_DEPTH: '20',
   }),
   async seed(world, logins) {
     const wallets = {

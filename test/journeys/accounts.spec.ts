@@ -31,6 +31,9 @@ test('an import explains mistakes, offers both path styles and finds coins of ev
       .chain('bitcoin')
       .pay(coinAddressAt(bitcoin, key, { change: false, index }), 'btc', '0.11');
   }
+  const [laterKey] = accountKeysOf({ phrase: M }, { style: 'standard', index: 4 }).coins;
+  const laterAddress = coinAddressAt(bitcoin, laterKey, { change: false, index: 3 });
+  await world.chain('bitcoin').pay(laterAddress, 'btc', '0.73');
 
   const page = await world.open();
   await tap(page, 'Import wallet');
@@ -64,6 +67,16 @@ test('an import explains mistakes, offers both path styles and finds coins of ev
   await openAccounts(page);
   await page.getByRole('radio', { name: 'Account 2' }).click();
   await expect(text(page, '1.5 · Ethereum')).toBeVisible();
+
+  await expect(text(page, '1 more account of your phrase holds funds.')).toBeVisible();
+  await shoot(page, 'import-coin-notice');
+  await tap(page, 'View');
+  await expect(page.getByRole('switch')).toHaveText([/Phrase account 5.*0\.73 BTC/]);
+  await shoot(page, 'import-coin-accounts');
+  await tap(page, 'Add 1 account');
+  await enterPin(page);
+  await expect(text(page, '0.73 · Bitcoin')).toBeVisible();
+  await expect(text(page, 'other accounts for Bitcoin')).toBeHidden();
 });
 
 test('24 words typed on, a passphrase, a Chinese phrase and a key give their known addresses', async () => {

@@ -2,6 +2,7 @@ import { accountFeature } from './account';
 import type { AppFeature } from './app-feature';
 import { cashoutFeature } from './cashout';
 import { chatFeature } from './chat';
+import { coinSearchFeature } from './coin-search';
 import { consoleFeature } from './console';
 import { convertFeature } from './convert';
 import { custodyFeature } from './custody';
@@ -31,5 +32,6 @@ export const appFeatures: readonly AppFeature[] = [
   merchantFeature,
   chatFeature,
   accountFeature,
+  coinSearchFeature,
   consoleFeature,
 ];

@@ -82,6 +82,30 @@ export const discoverWallets = endpoint({
   }),
 });
 
+export const COIN_SEARCH_ACCOUNT_COUNT = 10;
+
+export const searchCoinAccounts = endpoint({
+  method: 'POST',
+  path: '/coin-searches',
+  summary:
+    'Queue a search of these accounts for Bitcoin and Litecoin; repeat the request for its result',
+  access: 'user',
+  body: z.object({
+    accounts: z
+      .array(accountKeysSchema.pick({ coins: true }))
+      .min(1)
+      .max(COIN_SEARCH_ACCOUNT_COUNT),
+  }),
+  reply: z.object({
+    /** A chain's scan has not ended, so `accounts` is incomplete. */
+    searching: z.boolean(),
+    /** In the order of the request. */
+    accounts: z.array(z.object({ holdings: z.array(heldSchema) })),
+  }),
+});
+
+export const coinSearchUpdated = socketEvent('wallet.search.updated', z.object({}));
+
 const holdingSchema = heldSchema.extend({
   /** On UTXO chains, the part of `amount` that is not yet in a block. */
   pending: decimalText,

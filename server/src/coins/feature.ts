@@ -1,7 +1,15 @@
-import { SECOND } from '@sycee/domain/time';
+import { searchCoinAccounts } from '@sycee/domain/api/wallets';
+import { HOUR, SECOND } from '@sycee/domain/time';
 import { nodesOf } from '../chains/chain-nodes';
 import { chainSettings } from '../chains/settings';
+import { route } from '../http/route';
 import type { Feature } from '../runtime/feature';
+import {
+  accountSearchSettings,
+  deleteExpiredSearches,
+  scanQueuedSearches,
+  searchAccounts,
+} from './account-search';
 import { coinWatcher } from './follow-blocks';
 import { mempoolFollower, mempoolLoopName } from './follow-mempool';
 import { scanQueuedKeys } from './opening-scan';
@@ -11,9 +19,14 @@ import { openingLoopName } from './watching';
 export const coinsFeature: Feature = {
   name: 'coins',
   migrations: coinMigrations,
+  settings: [accountSearchSettings],
+  routes: [
+    route(searchCoinAccounts, (ctx, { user, body }) => searchAccounts(ctx, user.id, body.accounts)),
+  ],
   chainWatcher: coinWatcher,
-  loops: (ctx) =>
-    nodesOf(ctx, 'utxo').flatMap((node) => [
+  loops: (ctx) => [
+    { name: 'coins.delete-expired-searches', everyMs: HOUR, run: deleteExpiredSearches },
+    ...nodesOf(ctx, 'utxo').flatMap((node) => [
       {
         name: mempoolLoopName(node.chain.key),
         everyMs: chainSettings(ctx.env).SCAN_INTERVAL_MS ?? 3 * SECOND,
@@ -22,7 +35,12 @@ export const coinsFeature: Feature = {
       {
         name: openingLoopName(node.chain.key),
         everyMs: 10 * SECOND,
-        run: () => scanQueuedKeys(ctx, node),
+        // One loop for both, because the node runs one scan at a time.
+        async run() {
+          await scanQueuedKeys(ctx, node);
+          await scanQueuedSearches(ctx, node);
+        },
       },
     ]),
+  ],
 };

@@ -1,6 +1,6 @@
 import type { KeyPlace } from '@sycee/domain/addresses/coin-key';
 import type { CoinKey } from '@sycee/domain/keys/account-keys';
-import type { Generated } from 'kysely';
+import type { Generated, JSONColumnType } from 'kysely';
 
 export interface CoinTransactionState {
   /** A dropped transaction comes back if it is mined after all. */
@@ -8,6 +8,19 @@ export interface CoinTransactionState {
   height: number | null;
   /** The transaction that took its coins, or those of one that it depends on. */
   replacedBy: string | null;
+}
+
+/** One chain's part of a search for funded accounts. Its arrays have an element per account. */
+interface CoinSearchesTable {
+  id: Generated<number>;
+  userId: string;
+  requestHash: string;
+  chain: string;
+  /** Null once scanned. */
+  accountKeys: JSONColumnType<CoinKey[][] | null, string, null>;
+  /** In base units; null until scanned. */
+  balances: string[] | null;
+  createdAt: Date;
 }
 
 declare module '../db/tables' {
@@ -24,6 +37,7 @@ declare module '../db/tables' {
       sentHere: boolean;
       relayed: boolean;
     };
+    coinSearches: CoinSearchesTable;
     coinInputs: { chain: string; hash: string; outpoint: string };
     coins: {
       chain: string;
@@ -102,4 +116,17 @@ export const coinMigrations = {
     );
     create index on coins (address);
     create index on coins (hash)`,
+
+  '0201_coin_searches': `
+    create table coin_searches (
+      id bigint generated always as identity primary key,
+      user_id uuid not null references users,
+      request_hash text not null,
+      chain text not null,
+      account_keys jsonb,
+      balances text[],
+      created_at timestamptz not null,
+      unique (user_id, request_hash, chain),
+      check ((account_keys is null) <> (balances is null))
+    )`,
 };

@@ -74,7 +74,7 @@ export async function watchFirstAddresses(tx: Tx, key: WatchedKey, count = GAP_L
 }
 
 /** One key that the node cannot read would fail the scan of every key queued with it. */
-function checkKey(chain: UtxoChain, key: CoinKey) {
+export function checkKey(chain: UtxoChain, key: CoinKey) {
   if (!PUBLIC_KEY.test(key.key)) throw utxoError('coins_key_invalid');
   try {
     coinAddressAt(chain, key, { change: false, index: 0 });

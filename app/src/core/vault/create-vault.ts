@@ -9,7 +9,7 @@ import { type OpenVault, openVault, type SessionKeys } from './open-vault';
 import { phraseDraft } from './phrase-draft';
 import { createPinAttempts } from './pin-attempts';
 import { createVaultFile } from './vault-file';
-import { withAccountName } from './wallet-changes';
+import { withAccountName, withoutCandidates } from './wallet-changes';
 import { wraps } from './wraps';
 
 /** In the app's own storage, which unlike the keychain goes when the app is uninstalled. */
@@ -126,6 +126,9 @@ export function createVault(device: Device) {
 
     renameAccount: (accountId: string, name: string) =>
       file.update((before) => withAccountName(before, accountId, name)),
+
+    clearCandidates: (walletId: string) =>
+      file.update((before) => withoutCandidates(before, walletId)),
 
     /** The count of wrong PINs outlives the vault, so a half-done erase buys no more guesses. */
     async erase(): Promise<void> {

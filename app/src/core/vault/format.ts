@@ -10,6 +10,10 @@ const accountSchema = z.object({
 });
 export type StoredAccount = z.infer<typeof accountSchema>;
 
+/** An account that is not added, and whose search for Bitcoin and Litecoin is not settled. */
+const candidateSchema = accountKeysSchema.pick({ coins: true }).extend({ slot: slotSchema });
+export type CandidateAccount = z.infer<typeof candidateSchema>;
+
 /** One phrase or imported key, with the accounts made from it. */
 const walletSchema = z.object({
   id: z.string(),
@@ -19,6 +23,7 @@ const walletSchema = z.object({
   sealedSecret: z.string(),
   sealedIdentityRoot: z.string(),
   accounts: z.array(accountSchema),
+  candidates: z.array(candidateSchema).default([]),
 });
 export type StoredWallet = z.infer<typeof walletSchema>;
 

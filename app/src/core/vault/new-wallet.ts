@@ -4,7 +4,7 @@ import { keyTree, type Slot } from '@sycee/domain/keys/derive';
 import { identityRootOf, subkey } from '@sycee/domain/keys/identity';
 import { type KeySource, keySourceOf, type Secret } from '@sycee/domain/keys/secret';
 import type { DeviceCrypto } from '@/device/crypto';
-import type { StoredAccount, StoredWallet } from './format';
+import type { CandidateAccount, StoredAccount, StoredWallet } from './format';
 import { seal } from './sealing';
 
 export interface NewAccount {
@@ -16,6 +16,8 @@ export interface NewWallet {
   secret: Secret;
   imported: boolean;
   accounts: NewAccount[];
+  /** A phrase's other accounts to search for Bitcoin and Litecoin. */
+  candidateSlots?: Slot[];
 }
 
 export const secretLabel = (walletId: string) => `secret/1:${walletId}`;
@@ -29,10 +31,17 @@ export function deriveAccounts(source: KeySource, accounts: NewAccount[]): Store
   });
 }
 
+/** Account keys are hardened, so they are derived while the seed is at hand and then stored. */
+export function deriveCandidates(source: KeySource, slots: Slot[]): CandidateAccount[] {
+  if (source.kind !== 'phrase') return [];
+  const tree = keyTree(source);
+  return slots.map((slot) => ({ slot, coins: tree.accountKeys(slot).coins }));
+}
+
 export async function sealWallet(
   crypto: DeviceCrypto,
   vaultKey: Uint8Array,
-  { secret, imported, accounts }: NewWallet,
+  { secret, imported, accounts, candidateSlots = [] }: NewWallet,
 ): Promise<{ wallet: StoredWallet; source: KeySource }> {
   const source = await keySourceOf(secret, crypto.pbkdf2Sha512);
   // The same secret gets the same id, so a second import finds the first.
@@ -45,6 +54,7 @@ export async function sealWallet(
     sealedSecret: seal(crypto, vaultKey, secretLabel(id), utf8ToBytes(JSON.stringify(secret))),
     sealedIdentityRoot: seal(crypto, vaultKey, identityLabel(id), identityRootOf(source)),
     accounts: deriveAccounts(source, accounts),
+    candidates: deriveCandidates(source, candidateSlots),
   };
   return { wallet, source };
 }

@@ -1,6 +1,6 @@
 import { base64, utf8 } from '@scure/base';
 import type { PrivateKeyAt } from '@sycee/domain/keys/account-keys';
-import { keyTree } from '@sycee/domain/keys/derive';
+import { keyTree, type Slot } from '@sycee/domain/keys/derive';
 import { subkey } from '@sycee/domain/keys/identity';
 import { keySourceOf, type Secret, secretSchema } from '@sycee/domain/keys/secret';
 import type { Device } from '@/device/device';
@@ -8,6 +8,7 @@ import type { BiometricPrompt } from '@/device/secrets';
 import { vaultError } from './errors';
 import {
   deriveAccounts,
+  deriveCandidates,
   identityLabel,
   type NewAccount,
   type NewWallet,
@@ -104,9 +105,18 @@ export function openVault(
       await update((before) => withWallet(before, wallet));
     },
 
-    async addAccounts(walletId: string, added: NewAccount[]): Promise<void> {
-      const accounts = deriveAccounts(await sourceOf(walletId), added);
-      await update((before) => withWallet(before, { ...findWallet(before, walletId), accounts }));
+    /** `candidateSlots`, if given, replace the wallet's candidates. */
+    async addAccounts(
+      walletId: string,
+      added: NewAccount[],
+      candidateSlots?: Slot[],
+    ): Promise<void> {
+      const source = await sourceOf(walletId);
+      const changes = {
+        accounts: deriveAccounts(source, added),
+        ...(candidateSlots && { candidates: deriveCandidates(source, candidateSlots) }),
+      };
+      await update((before) => withWallet(before, { ...findWallet(before, walletId), ...changes }));
     },
 
     /** If the first wallet goes, the next one takes over resetting the PIN. */

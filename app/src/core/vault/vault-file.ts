@@ -11,10 +11,11 @@ export type Wallet = ReturnType<typeof publicSide>['wallets'][number];
 const publicSide = ({ wallets, preferences, biometricWrap }: VaultRecord) => ({
   ...preferences,
   biometrics: biometricWrap !== null,
-  wallets: wallets.map(({ id, kind, hasPassphrase, imported, accounts }) => ({
+  wallets: wallets.map(({ id, kind, hasPassphrase, imported, accounts, candidates }) => ({
     id,
     kind,
     hasPassphrase,
+    candidates,
     accounts: accounts.map((account) => ({ ...account, imported, walletId: id })),
   })),
 });

@@ -185,3 +185,22 @@ test('importing a phrase again adds only its new accounts', async () => {
   expect(vault.state.getState().wallets).toHaveLength(1);
   expect(accountsOf(vault).map(({ name }) => name)).toEqual(['phrase', 'New']);
 });
+
+test('a vault that was stored without `candidates` opens with none', async () => {
+  const { device } = await phoneWith(phrase);
+  const record = JSON.parse(await device.keychain.get('vault'));
+  delete record.wallets[0].candidates;
+  await device.keychain.set('vault', JSON.stringify(record));
+  const vault = await restart(device);
+  expect(await refusal(vault.openWithPin(PIN))).toBe('opened');
+  expect(vault.state.getState().wallets[0].candidates).toEqual([]);
+});
+
+test('a phrase’s candidates survive a restart and a manually added account', async () => {
+  const slot = { style: 'standard', index: 1 };
+  const { device, vault, open } = await phoneWith(key);
+  await open.addWallet({ ...walletOf(phrase), candidateSlots: [slot] });
+  await open.addAccounts(vault.state.getState().wallets[1].id, [{ name: 'second', slot }]);
+  const { accounts, candidates } = (await restart(device)).state.getState().wallets[1];
+  expect(candidates).toEqual([{ slot, coins: accounts[1].keys.coins }]);
+});

@@ -36,7 +36,9 @@ export function withWallet({ wallets, preferences }: VaultRecord, added: StoredW
   const known = wallets.some(({ id }) => id === added.id);
   return {
     wallets: (known ? wallets : [...wallets, { ...added, accounts: [] }]).map((wallet) =>
-      wallet.id === added.id ? { ...wallet, accounts: [...wallet.accounts, ...fresh] } : wallet,
+      wallet.id === added.id
+        ? { ...wallet, accounts: [...wallet.accounts, ...fresh], candidates: added.candidates }
+        : wallet,
     ),
     preferences: { ...preferences, activeAccountId: fresh[0].id },
   };
@@ -55,6 +57,12 @@ export function withoutAccount({ wallets, preferences }: VaultRecord, accountId:
   if (!active) throw vaultError('last_account');
   return { wallets: kept, preferences: { ...preferences, activeAccountId: active.id } };
 }
+
+export const withoutCandidates = ({ wallets }: VaultRecord, walletId: string) => ({
+  wallets: wallets.map((wallet) =>
+    wallet.id === walletId ? { ...wallet, candidates: [] } : wallet,
+  ),
+});
 
 export const withAccountName = ({ wallets }: VaultRecord, accountId: string, name: string) => ({
   wallets: wallets.map((wallet) => ({

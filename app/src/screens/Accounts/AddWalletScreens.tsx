@@ -3,6 +3,7 @@ import { newPhrase } from '@sycee/domain/keys/phrase';
 import { phraseSecret, type Secret } from '@sycee/domain/keys/secret';
 import { useState } from 'react';
 import { useSecretForm } from '@/components/secrets/use-secret-form';
+import { listCandidateSlots } from '@/core/accounts/candidate-slots';
 import { useServices } from '@/core/services-context';
 import { useNavigator } from '@/navigation/use-navigator';
 import { CreateSteps } from '../Onboarding/components/CreateSteps';
@@ -23,6 +24,13 @@ export function NewWalletScreen() {
 export function ImportWalletScreen() {
   const addAccounts = useAddAccounts();
   const add = (secret: Secret, slots: Slot[]) =>
-    addAccounts(slots, (open, accounts) => open.addWallet({ secret, imported: true, accounts }));
+    addAccounts(slots, (open, accounts) =>
+      open.addWallet({
+        secret,
+        imported: true,
+        accounts,
+        candidateSlots: listCandidateSlots(slots),
+      }),
+    );
   return <ImportSteps form={useSecretForm()} steps={2} onBack={useNavigator().back} onDone={add} />;
 }

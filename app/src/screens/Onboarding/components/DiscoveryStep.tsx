@@ -8,9 +8,8 @@ import { ErrorNotice, Notice } from '@/components/Notice';
 import { type StepProps, StepScreen } from '@/components/StepScreen';
 import { Skeleton } from '@/components/states';
 import { Text } from '@/components/Text';
-import type { FoundAccount } from '@/core/accounts/discover-accounts';
+import { formatHoldings } from '@/core/accounts/format-holdings';
 import { shortAddress } from '@/core/format/addresses';
-import { formatAmount } from '@/core/format/numbers';
 import { onboardingWords } from '@/locales/onboarding';
 import { useWords } from '@/locales/use-words';
 import { useDiscovery } from '../hooks/use-discovery';
@@ -19,9 +18,6 @@ interface DiscoveryStepProps extends StepProps {
   secret: Secret;
   onDone(slots: Slot[]): unknown;
 }
-
-const describe = (holdings: FoundAccount['holdings']) =>
-  holdings.map(({ amount, token }) => `${formatAmount(amount)} ${token.symbol}`).join(' · ');
 
 export function DiscoveryStep({ secret, onDone, ...step }: DiscoveryStepProps) {
   const t = useWords(onboardingWords);
@@ -72,7 +68,8 @@ export function DiscoveryStep({ secret, onDone, ...step }: DiscoveryStepProps) {
               (account.slot.style === 'ledger' ? ` · ${t('ledgerStyle')}` : '')
             }
             subtitle={
-              describe(account.holdings) || t(discovery.complete ? 'nothingHeld' : 'balanceUnknown')
+              formatHoldings(account.holdings) ||
+              t(discovery.complete ? 'nothingHeld' : 'balanceUnknown')
             }
             on={chosen.includes(account)}
             onChange={(on) => choose(account.address, on)}

@@ -2,6 +2,7 @@ import { FIRST_SLOT, type Slot } from '@sycee/domain/keys/derive';
 import { newPhrase } from '@sycee/domain/keys/phrase';
 import { phraseSecret, type Secret } from '@sycee/domain/keys/secret';
 import { useEffect, useState } from 'react';
+import { listCandidateSlots } from '@/core/accounts/candidate-slots';
 import { useServices } from '@/core/services-context';
 import type { OpenVault } from '@/core/vault/open-vault';
 import { useVault } from '@/core/vault/vault';
@@ -67,10 +68,12 @@ export function useOnboarding() {
 
     async setPin({ secret, slots, from }: PinStage, pin: string) {
       const kind = await device.biometrics.kind();
+      const imported = from.at === 'import';
       const open = await vault.create(pin, {
         secret,
-        imported: from.at === 'import',
+        imported,
         accounts: named(slots),
+        candidateSlots: imported ? listCandidateSlots(slots) : [],
       });
       if (kind) setStage({ at: 'biometrics', kind, open });
       else finish(open);
