@@ -3,13 +3,14 @@ import { findVerified } from '@sycee/domain/tokens/verified';
 import { AbiCoder, concat, FunctionFragment, getBytes, type Result } from 'ethers';
 import { LRUCache } from 'lru-cache';
 import type { Holding, TokenFacts } from '../chain-node';
+import { decodeAggregate, type EncodedCall, encodeAddress, encodeAggregate } from './multicall';
 import { blockTag, isRevert, type Rpc } from './rpc';
 
 export const MULTICALL = '0xcA11bde05977b3631167028862bE2a173976CA11';
 export const DECIMALS = 'function decimals() view returns (uint256)';
-const AGGREGATE = 'function aggregate3((address, bool, bytes)[]) returns ((bool, bytes)[])';
-const COIN_BALANCE = 'function getEthBalance(address) view returns (uint256)';
 const TOKEN_BALANCE = 'function balanceOf(address) view returns (uint256)';
+const COIN_BALANCE_SELECTOR = FunctionFragment.from('getEthBalance(address)').selector;
+const TOKEN_BALANCE_SELECTOR = FunctionFragment.from(TOKEN_BALANCE).selector;
 const READS_PER_REQUEST = 250;
 
 export interface ContractRead {
@@ -19,6 +20,16 @@ export interface ContractRead {
   args?: unknown[];
 }
 export type ContractReads = ReturnType<typeof contractReads>;
+
+const encodeBalanceCall = ({ address, contract }: Holding): EncodedCall => ({
+  to: contract ?? MULTICALL,
+  data: (contract ? TOKEN_BALANCE_SELECTOR : COIN_BALANCE_SELECTOR) + encodeAddress(address),
+});
+
+function decodeBalance(returnData?: string | null): bigint | null {
+  const firstWord = returnData?.match(/^0x[\da-f]{64}/i)?.[0];
+  return firstWord ? BigInt(firstWord) : null;
+}
 
 export function contractReads(chain: string, rpc: Rpc) {
   const coder = AbiCoder.defaultAbiCoder();
@@ -30,12 +41,13 @@ export function contractReads(chain: string, rpc: Rpc) {
     },
   });
 
-  function encode({ signature, args = [] }: ContractRead): string {
+  function encode({ to, signature, args = [] }: ContractRead): EncodedCall {
     const { selector, inputs } = functions.memo(signature);
-    return concat([selector, coder.encode(inputs, args)]);
+    return { to, data: concat([selector, coder.encode(inputs, args)]) };
   }
 
-  function decode({ signature }: ContractRead, data: string): Result | null {
+  function decode({ signature }: ContractRead, data?: string | null): Result | null {
+    if (!data) return null;
     try {
       const result = coder.decode(functions.memo(signature).outputs, data);
       // A field that is not valid, such as broken UTF-8, throws only when it is touched.
@@ -46,36 +58,40 @@ export function contractReads(chain: string, rpc: Rpc) {
     }
   }
 
-  async function readOne(read: ContractRead, height?: number): Promise<Result | null> {
+  /** The return data, or null if the call reverted. */
+  async function callOne(call: EncodedCall, height?: number): Promise<string | null> {
     try {
-      const call = { to: read.to, data: encode(read) };
-      return decode(read, await rpc('eth_call', [call, blockTag(height)]));
+      return await rpc('eth_call', [call, blockTag(height)]);
     } catch (error) {
       if (isRevert(error)) return null;
       throw error;
     }
   }
 
-  async function readTogether(reads: ContractRead[], height?: number) {
-    const calls = reads.map((read) => [read.to, true, encode(read)]);
-    const answer = await readOne({ to: MULTICALL, signature: AGGREGATE, args: [calls] }, height);
-    const outcomes: [boolean, string][] = answer?.[0].toArray() ?? [];
+  async function callBatch(calls: EncodedCall[], height?: number) {
+    const returnData = await callOne({ to: MULTICALL, data: encodeAggregate(calls) }, height);
+    const outcomes = decodeAggregate(returnData ?? '0x', calls.length);
     return Promise.all(
-      reads.map((read, index) => {
-        const [succeeded, data] = outcomes[index] ?? [false, '0x'];
-        if (succeeded) return decode(read, data);
+      calls.map((call, index) => {
+        const { succeeded, data } = outcomes?.[index] ?? { succeeded: false, data: '0x' };
+        if (succeeded) return data;
         // The chain has no Multicall3, or another contract in the batch burnt all the gas.
-        return data === '0x' ? readOne(read, height) : null;
+        return data === '0x' ? callOne(call, height) : null;
       }),
     );
   }
 
-  async function read(reads: ContractRead[], height?: number): Promise<(Result | null)[]> {
-    const results: (Result | null)[] = [];
-    for (let start = 0; start < reads.length; start += READS_PER_REQUEST) {
-      results.push(...(await readTogether(reads.slice(start, start + READS_PER_REQUEST), height)));
+  async function callAll(calls: EncodedCall[], height?: number): Promise<(string | null)[]> {
+    const results: (string | null)[] = [];
+    for (let start = 0; start < calls.length; start += READS_PER_REQUEST) {
+      results.push(...(await callBatch(calls.slice(start, start + READS_PER_REQUEST), height)));
     }
     return results;
+  }
+
+  async function read(reads: ContractRead[], height?: number): Promise<(Result | null)[]> {
+    const results = await callAll(reads.map(encode), height);
+    return reads.map((contractRead, index) => decode(contractRead, results[index]));
   }
 
   async function balances(holdings: Holding[], height?: number): Promise<(bigint | null)[]> {
@@ -83,18 +99,11 @@ export function contractReads(chain: string, rpc: Rpc) {
     const isStranger = ({ contract }: Holding) =>
       Number(!!contract && !findVerified(chain, contract));
     const ordered = holdings.toSorted((a, b) => isStranger(a) - isStranger(b));
-    const results = await read(
-      ordered.map(({ address, contract }) => ({
-        to: contract ?? MULTICALL,
-        signature: contract ? TOKEN_BALANCE : COIN_BALANCE,
-        args: [address],
-      })),
-      height,
-    );
+    const results = await callAll(ordered.map(encodeBalanceCall), height);
     const found = new Map(ordered.map((holding, index) => [holding, results[index]]));
     return Promise.all(
       holdings.map(async (holding) => {
-        const balance: bigint | null = found.get(holding)?.[0] ?? null;
+        const balance = decodeBalance(found.get(holding));
         if (balance !== null || holding.contract) return balance;
         return BigInt(await rpc<string>('eth_getBalance', [holding.address, blockTag(height)]));
       }),
