@@ -7,6 +7,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { outcomeOf } from '../../../dev/world/outcome';
 import type { TestUser } from '../../../dev/world/test-user';
 import { testWorld } from '../../../dev/world/test-world';
+import { updateUser } from '../auth/users';
 
 const ADDRESS = '0x9858EfFD232B4033E47d90003D41EC34EcaEda94';
 
@@ -66,6 +67,26 @@ test('an account is found, frozen and unfrozen, each with a note in the audit lo
     { action: 'account.freeze', note: 'Stolen phone', operator: { displayName: 'Day Desk' } },
   ]);
   await expect(world.ctx.pool.query('delete from audit_log')).rejects.toThrow('append-only');
+});
+
+async function writeAuditNote(author: TestUser, note: string): Promise<void> {
+  const params = await world.signUp();
+  await author.call(api.setAccountFrozen, { params, body: { frozen: true, note } });
+}
+
+test('the audit log finds a former operator’s entries by name and by Sycee ID', async () => {
+  const author = await world.signUp({ role: 'operator', displayName: 'Night Desk' });
+  await writeAuditNote(author, 'Reported by phone');
+  await updateUser(world.ctx, author.id, { role: 'user' });
+  for (const query of ['NIGHT d', author.publicId]) {
+    expect(await logOf(query)).toMatchObject([{ note: 'Reported by phone' }]);
+  }
+});
+
+test('the audit log search treats LIKE wildcards as literal text', async () => {
+  await writeAuditNote(operator, 'Lost 100% of it');
+  expect(await logOf('%')).toMatchObject([{ note: 'Lost 100% of it' }]);
+  expect(await logOf('l_st')).toEqual([]);
 });
 
 test('a screening list is replaced whole, survives a bad upload, and can be removed', async () => {

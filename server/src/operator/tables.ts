@@ -37,4 +37,10 @@ export const operatorMigrations = {
     create index on users ((lower(display_name)) collate "C");
     create index on users (public_id) where frozen;
     create table policies (name text primary key, value jsonb not null)`,
+
+  '0021_audit_search': `
+    create extension if not exists pg_trgm;
+    create index audit_log_text on audit_log
+      using gin (lower(action || ' ' || subject || ' ' || coalesce(note, '')) gin_trgm_ops);
+    create index on audit_log (operator_id, id)`,
 };
