@@ -9,8 +9,9 @@ export const keysOf = (kind: EntryKind, text: string) =>
   kind === 'name' ? nameKeys(text) : addressKeys(text);
 
 async function screen(ctx: Context, kind: EntryKind, texts: string[]) {
+  const keysByText = new Map(texts.map((text) => [text, keysOf(kind, text)]));
   const near = new Map<string, ScreeningHit[]>(
-    texts.flatMap((text) => keysOf(kind, text)).map((key) => [key, []]),
+    [...keysByText.values()].flat().map((key) => [key, []]),
   );
   const rows = await ctx.db
     .selectFrom('screeningEntries')
@@ -22,8 +23,8 @@ async function screen(ctx: Context, kind: EntryKind, texts: string[]) {
   for (const { key, ...hit } of rows) near.get(key)?.push(hit);
 
   const found = new Map<string, ScreeningHit[]>();
-  for (const text of texts) {
-    const hits = keysOf(kind, text)
+  for (const [text, keys] of keysByText) {
+    const hits = keys
       .flatMap((key) => near.get(key) ?? [])
       .filter(({ value }) => kind === 'address' || namesMatch(text, value));
     const distinct = new Map(hits.map((hit) => [JSON.stringify(hit), hit]));

@@ -16,12 +16,15 @@ const MAX_LOOK_BACK = 500;
 const advance = (state: Receipt['state']) =>
   batched<Mark, undefined>(async (ctx, marks) => {
     const column = sql.raw(`${state}_seq`);
+    // Arrays, because the planner assumes 100 rows in a JSON value and then scans every member.
     const { rows } = await sql<Mark & { own: boolean }>`
       with wanted as (
-        select "conversationId" as conversation_id, "userId" as user_id, least(max(seq),
-          (select last_seq from conversations where id = "conversationId")) as seq
-        from json_to_recordset(${JSON.stringify(marks)})
-          as mark ("conversationId" uuid, "userId" uuid, seq integer)
+        select conversation_id, user_id, least(max(seq),
+          (select last_seq from conversations where id = conversation_id)) as seq
+        from unnest(
+          ${marks.map(({ conversationId }) => conversationId)}::uuid[],
+          ${marks.map(({ userId }) => userId)}::uuid[],
+          ${marks.map(({ seq }) => seq)}::integer[]) as mark (conversation_id, user_id, seq)
         group by 1, 2
       ), behind as (
         select conversation_id, user_id, seq, ${column} as before

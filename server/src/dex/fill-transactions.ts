@@ -80,7 +80,8 @@ export async function processPendingFill(context: KeeperContext): Promise<'idle'
   const fill = await ctx.db
     .selectFrom('dexFills')
     .selectAll()
-    .where((row) => row.and({ chain: chain.key, pending: true }))
+    .where('chain', '=', chain.key)
+    .where(sql<boolean>`pending`)
     .executeTakeFirst();
   if (!fill) return 'idle';
   const { signed, orderHash, hash } = fill;

@@ -137,6 +137,8 @@ export const listUnsettledOrders = ({ db }: Context, chain: string, kind: OrderR
   db
     .selectFrom('dexOrders')
     .selectAll()
-    .where((row) => row.and({ chain, kind, settled: false }))
+    .where((row) => row.and({ chain, kind }))
+    // Spelled as in the partial index, which the planner does not use for `settled is false`.
+    .where(sql<boolean>`not settled`)
     .orderBy('seq')
     .execute();

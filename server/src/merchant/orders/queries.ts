@@ -1,6 +1,6 @@
 import type { KycStatus } from '@sycee/domain/api/auth';
 import { requestError } from '@sycee/domain/api/request-errors';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { isAny } from '../../db/is-any';
 import type { Context, Tx } from '../../runtime/context';
 import type { OrderRow } from '../tables';
@@ -15,9 +15,15 @@ export interface Order extends OrderRow {
   refundDue: boolean;
 }
 
-export const hasRefundDue = sql<boolean>`exists (
+/** `offset 0` stops the planner from hashing every store's payments to answer for a few orders. */
+export const existsPerOrder = (subquery: RawBuilder<unknown>) =>
+  sql<boolean>`exists (${subquery} offset 0)`;
+
+const refundsDue = sql`
   select from merchant_payments
-  where store_id = orders.store_id and order_id = orders.id and refund_status = 'due')`;
+  where store_id = orders.store_id and order_id = orders.id and refund_status = 'due'`;
+
+export const hasRefundDue = sql<boolean>`exists (${refundsDue})`;
 
 // Literals, so that the planner can use the partial index on `expires_at`.
 export const isOpen = sql<boolean>`orders.status in ('awaiting', 'underpaid')`;
@@ -34,7 +40,7 @@ export const selectOrders = ({ db }: Context) =>
       'owner.kycStatus as ownerKycStatus',
       'owner.frozen as isOwnerFrozen',
       sql<boolean>`store.webhook_url is not null`.as('hasWebhook'),
-      hasRefundDue.as('refundDue'),
+      existsPerOrder(refundsDue).as('refundDue'),
     ]);
 
 export async function requireOrder(ctx: Context, orderId: string): Promise<Order> {

@@ -8,7 +8,7 @@ import type { Context } from '../../runtime/context';
 import { loadAssetLookup } from '../asset-lookup';
 import { findSettlementTerms } from '../payments/settlement';
 import { readCurrentOrder } from './expire';
-import { hasRefundDue, isOpen, selectOrders } from './queries';
+import { existsPerOrder, hasRefundDue, isOpen, selectOrders } from './queries';
 import { toOrderView, toPaymentView } from './views';
 
 /** Anyone can send dust to an order's address, so only the largest payments are listed. */
@@ -23,7 +23,7 @@ const FILTERS = {
 
 // Anyone can create orders from the standing QR code, so they are listed only once money was sent.
 const isListed = sql<boolean>`(not orders.from_storefront
-  or exists (select from merchant_payments where order_id = orders.id))`;
+  or ${existsPerOrder(sql`select from merchant_payments where order_id = orders.id`)})`;
 
 export async function listOrders(ctx: Context, storeId: string, request: OrderQuery) {
   const { cursor, limit, filter, externalId } = request;
