@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Party } from '../auth/parties';
 import { batched } from '../db/batcher';
 import { newId } from '../db/ids';
-import { push } from '../realtime/push';
+import { pushSerialized } from '../realtime/push';
 import type { Context, Tx } from '../runtime/context';
 import type { AppendAnswer } from './append-function';
 
@@ -31,8 +31,9 @@ async function appendAll(ctx: Context, drafts: Draft[]): Promise<(Placement | Sy
 
   const createdAt = ctx.clock.now().toISOString();
   const conversationIds = [...new Set(drafts.map(({ conversationId }) => conversationId))];
+  const draftJsons = drafts.map((draft) => JSON.stringify(draft));
   const { rows } = await sql<{ answer: AppendAnswer }>`
-    select append_messages(${conversationIds}, ${JSON.stringify(drafts)}, ${createdAt}) as answer
+    select append_messages(${conversationIds}, ${`[${draftJsons.join()}]`}, ${createdAt}) as answer
   `.execute(ctx.db);
   const { outcomes = [], audiences = {} } = rows[0]?.answer ?? {};
 
@@ -40,8 +41,9 @@ async function appendAll(ctx: Context, drafts: Draft[]): Promise<(Placement | Sy
     const draft = drafts[index];
     if (refusal || !draft) return chatError(refusal ?? 'conversation_unknown');
     if (storedAt) return { seq, createdAt: new Date(storedAt).toISOString(), isNew: false };
-    const message = Object.assign({ seq, createdAt }, draft);
-    push(ctx, audiences[draft.conversationId] ?? [], messageArrived, message);
+    // Extends the draft's JSON object, so that the ciphertext is serialized once.
+    const messageJson = `{"seq":${seq},"createdAt":"${createdAt}",${draftJsons[index]?.slice(1)}`;
+    pushSerialized(ctx, audiences[draft.conversationId] ?? [], messageArrived, messageJson);
     return { seq, createdAt, isNew: true };
   });
 }

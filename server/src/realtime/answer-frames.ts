@@ -2,7 +2,7 @@ import { requestError } from '@sycee/domain/api/request-errors';
 import { type Frame, frameSchema } from '@sycee/domain/api/socket';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
-import { authorize } from '../auth/caller';
+import type { Authorizer } from '../auth/caller';
 import { toRefusal } from '../http/to-refusal';
 import { type Context, perServer } from '../runtime/context';
 import type { SendFrame } from './frame-sender';
@@ -33,17 +33,17 @@ export function answerFrames(
   ctx: Context,
   socket: WebSocket,
   sendFrame: SendFrame,
-  token: string,
+  authorize: Authorizer,
   follow: SocketRequest<unknown>['follow'],
 ): void {
   let unanswered = 0;
-  const send = (frame: Frame) => sendFrame(JSON.stringify(frame));
+  const send = (frame: Frame) => sendFrame(Buffer.from(JSON.stringify(frame)));
 
   async function run(frame: Frame): Promise<unknown> {
     if (unanswered > MAX_UNANSWERED) throw requestError('rate_limited', { seconds: 1 });
     const handler = handlersOf(ctx).get(frame.type);
     if (!handler) throw requestError('not_found');
-    const { user, session } = await authorize(ctx, token, handler.command.access);
+    const { user, session } = await authorize(handler.command.access);
     const data = readValid(() => handler.command.data.parse(frame.data));
     return handler.handle(ctx, { user, session, data, follow });
   }

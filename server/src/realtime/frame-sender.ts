@@ -2,8 +2,10 @@ import type { Socket } from 'node:net';
 import type { WebSocket } from 'ws';
 
 const MAX_BACKLOG_BYTES = 8 * 1024 * 1024;
+const TEXT_FRAME = { binary: false };
 
-export type SendFrame = (frame: string) => void;
+/** `frame` is JSON in UTF-8. */
+export type SendFrame = (frame: Buffer) => void;
 
 /** Corks `tcpSocket` until the next tick, so the frames of one commit share one write syscall. */
 export function createFrameSender(socket: WebSocket, tcpSocket: Socket): SendFrame {
@@ -14,6 +16,6 @@ export function createFrameSender(socket: WebSocket, tcpSocket: Socket): SendFra
       tcpSocket.cork();
       process.nextTick(uncorkSocket);
     }
-    socket.send(frame);
+    socket.send(frame, TEXT_FRAME);
   };
 }

@@ -8,7 +8,7 @@ import {
 } from '@sycee/domain/api/socket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { WebSocket } from 'ws';
-import { authorize } from '../auth/caller';
+import { type Authorizer, authorize, createAuthorizer } from '../auth/caller';
 import { metricsOf } from '../http/metrics';
 import { bearerOf } from '../http/mount-route';
 import type { Context } from '../runtime/context';
@@ -30,13 +30,13 @@ function tokenOf(request: FastifyRequest): string {
   return token;
 }
 
-function keepAlive(ctx: Context, socket: WebSocket, token: string): void {
+function keepAlive(socket: WebSocket, authorizeSocket: Authorizer): void {
   let answered = true;
   const heartbeat = setInterval(() => {
     if (!answered) return socket.terminate();
     answered = false;
     socket.ping();
-    authorize(ctx, token, 'user').catch(() => socket.close(TRY_AGAIN));
+    authorizeSocket('user').catch(() => socket.close(TRY_AGAIN));
   }, HEARTBEAT_MS);
   socket.on('pong', () => {
     answered = true;
@@ -51,8 +51,12 @@ export async function mountSocket(http: FastifyInstance, ctx: Context): Promise<
   const gauge = metricsOf(ctx).sockets;
 
   ctx.bus.subscribe<Push>(PUSH_TOPIC, (message) => {
+    let frame: Buffer | undefined;
     for (const room of message.rooms) {
-      for (const socket of rooms.socketsIn(room)) frameSenders.get(socket)?.(message.frame);
+      for (const socket of rooms.socketsIn(room)) {
+        frame ??= Buffer.from(message.frame);
+        frameSenders.get(socket)?.(frame);
+      }
     }
   });
   ctx.bus.subscribe<string>(CLOSE_TOPIC, (sessionId) => {
@@ -82,8 +86,9 @@ export async function mountSocket(http: FastifyInstance, ctx: Context): Promise<
       for (const old of leftBehind) old.terminate();
       gauge.inc();
       socket.on('close', () => gauge.dec());
-      keepAlive(ctx, socket, tokenOf(request));
-      answerFrames(ctx, socket, sendFrame, tokenOf(request), follow);
+      const authorizeSocket = createAuthorizer(ctx, tokenOf(request));
+      keepAlive(socket, authorizeSocket);
+      answerFrames(ctx, socket, sendFrame, authorizeSocket, follow);
       socket.send(JSON.stringify({ type: socketReady.type, data: {} }));
     },
   );

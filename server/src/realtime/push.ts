@@ -15,11 +15,21 @@ export interface Push {
 export function push<Data extends z.ZodType>(
   ctx: Context,
   rooms: string[],
-  { type }: SocketEvent<Data>,
+  event: SocketEvent<Data>,
   data: z.output<Data>,
 ): void {
+  pushSerialized(ctx, [...new Set(rooms)], event, JSON.stringify(data));
+}
+
+/** `push` for data that is JSON already. `rooms` must hold no duplicates. */
+export function pushSerialized(
+  ctx: Context,
+  rooms: string[],
+  { type }: SocketEvent,
+  dataJson: string,
+): void {
   if (rooms.length === 0) return;
-  const message: Push = { rooms: [...new Set(rooms)], frame: JSON.stringify({ type, data }) };
+  const message: Push = { rooms, frame: `{"type":"${type}","data":${dataJson}}` };
   ctx.afterCommit(() => ctx.bus.publish(PUSH_TOPIC, message));
 }
 
