@@ -10,7 +10,12 @@ export const RATE_DECIMALS = 18;
 
 export type Rounding = 'down' | 'up';
 
-export const pow10 = (exponent: number): bigint => BigInt(`1${'0'.repeat(exponent)}`);
+const powersOfTen: bigint[] = [];
+
+export function pow10(exponent: number): bigint {
+  powersOfTen[exponent] ??= BigInt(`1${'0'.repeat(exponent)}`);
+  return powersOfTen[exponent];
+}
 
 export function toDecimal(units: bigint, decimals: number): string {
   if (units < 0n) return `-${toDecimal(-units, decimals)}`;

@@ -85,7 +85,7 @@ const readStanding = batched<Plan, Standing>(async (ctx, plans) => {
   const accounts = plans.flatMap(({ posting }) => accountsOf(posting));
   const [policy, tallies, amounts] = await Promise.all([
     convertPolicy.read(ctx),
-    readTallies(ctx, plans.flatMap(tallyKeys)),
+    readTallies(ctx, [...new Set(plans.flatMap(tallyKeys))]),
     readBalances(ctx, accounts),
   ]);
   const balances = new Map(accounts.map(({ id }, index) => [id, amounts[index]]));
@@ -110,14 +110,13 @@ export async function quoteConversion(
     limitQuoteRate(ctx, user.id, policy),
   ]);
   const limitLeft = limitLeftOf(user, policy, standing.tallies) - deal.usdCents;
-  return {
+  return Object.assign(viewOf(deal, asset), {
     quoteId: toQuoteId(ctx, user.id, deal, expiresAt),
     expiresAt: expiresAt.toISOString(),
     validForMs: QUOTE_LIFE_MS,
     limitLeft: cash.write(greatest(0n, limitLeft)),
     obstacle: obstacleTo(plan, standing)?.refusal ?? null,
-    ...viewOf(deal, asset),
-  };
+  });
 }
 
 export async function readTerms(ctx: Context, user: Customer, fiat: string) {

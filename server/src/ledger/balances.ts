@@ -7,7 +7,7 @@ export async function readBalances(ctx: Context, accounts: Account[]): Promise<b
   const rows = await ctx.db
     .selectFrom('ledgerAccounts')
     .select(['id', 'balance'])
-    .where('id', '=', sql<string>`any(${accounts.map(({ id }) => id)})`)
+    .where('id', '=', sql<string>`any(${[...new Set(accounts.map(({ id }) => id))]})`)
     .execute();
   const balances = new Map(rows.map(({ id, balance }) => [id, balance]));
   return accounts.map(({ id }) => balances.get(id) ?? 0n);
