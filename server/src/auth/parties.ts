@@ -1,13 +1,26 @@
 import { publicIdError } from '@sycee/domain/public-id';
+import { MINUTE } from '@sycee/domain/time';
+import { LRUCache } from 'lru-cache';
 import { batched } from '../db/batcher';
+import { type Context, perServer } from '../runtime/context';
 import type { User } from './tables';
 
-/** What one user may know of another. */
+const RENAMED_TOPIC = 'cache.party';
+const MAX_CACHED_PARTIES = 50_000;
+// Bounds how long a process can keep an old name when the invalidation is lost.
+const CACHE_TTL_MS = MINUTE;
+
+/** What one user may know of another. Only `displayName` ever changes. */
 export type Party = Pick<User, 'id' | 'publicId' | 'displayName'>;
 
-/** By a parsed Sycee ID. Batched, so not for use inside a transaction. */
-export const findParty = batched<string, Party>(async ({ pool }, publicIds) => {
-  const { rows } = await pool.query<Party>({
+const getPartyCache = perServer(({ bus }) => {
+  const cache = new LRUCache<string, Party>({ max: MAX_CACHED_PARTIES, ttl: CACHE_TTL_MS });
+  bus.subscribe<string>(RENAMED_TOPIC, (publicId) => cache.delete(publicId));
+  return cache;
+});
+
+const loadParty = batched<string, Party>(async (ctx, publicIds) => {
+  const { rows } = await ctx.pool.query<Party>({
     name: 'find-parties',
     text: `
       select id, public_id as "publicId", display_name as "displayName"
@@ -15,6 +28,14 @@ export const findParty = batched<string, Party>(async ({ pool }, publicIds) => {
         lateral (select * from users where public_id = key limit 1) as users`,
     values: [publicIds],
   });
-  const parties = new Map(rows.map((party) => [party.publicId, party]));
-  return publicIds.map((publicId) => parties.get(publicId) ?? publicIdError('user_unknown'));
+  const cache = getPartyCache(ctx);
+  for (const party of rows) cache.set(party.publicId, party);
+  return publicIds.map((publicId) => cache.get(publicId) ?? publicIdError('user_unknown'));
 });
+
+/** By a parsed Sycee ID. Batched, so not for use inside a transaction. */
+export const findParty = async (ctx: Context, publicId: string): Promise<Party> =>
+  getPartyCache(ctx).get(publicId) ?? loadParty(ctx, publicId);
+
+export const invalidateParty = (ctx: Context, publicId: string) =>
+  ctx.afterCommit(() => ctx.bus.publish(RENAMED_TOPIC, publicId));

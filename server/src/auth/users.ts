@@ -6,6 +6,7 @@ import { parsePublicId, publicIdError, withCheckDigit } from '@sycee/domain/publ
 import { sql } from 'kysely';
 import { push } from '../realtime/push';
 import type { Context } from '../runtime/context';
+import { invalidateParty } from './parties';
 import type { User } from './tables';
 
 export const findUsers = (
@@ -55,6 +56,12 @@ export async function updateUser(
   changes: Partial<Omit<User, 'id' | 'publicId' | 'createdAt'>>,
 ): Promise<void> {
   if (Object.keys(changes).length === 0) return;
-  await ctx.db.updateTable('users').set(changes).where('id', '=', id).execute();
+  const user = await ctx.db
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', id)
+    .returning('publicId')
+    .executeTakeFirst();
+  if (user && changes.displayName) invalidateParty(ctx, user.publicId);
   push(ctx, [id], accountUpdated, {});
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { requireActiveAsset } from '../assets/listed-assets';
 import { newReference } from '../db/ids';
 import type { Write } from '../db/transact';
-import { onceBatched } from '../http/idempotency';
+import { onceBatched } from '../http/once-batched';
 import { accountsOf, openBook } from '../ledger/book';
 import { requireEnabledCurrency } from '../prices/currencies';
 import type { Context } from '../runtime/context';

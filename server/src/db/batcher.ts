@@ -21,16 +21,21 @@ export function batched<Item, Result>(
 ) {
   const queueOf = perServer(() => ({ waiting: [] as Waiter<Item, Result>[], draining: false }));
 
+  function deliverOutcomes(batch: Waiter<Item, Result>[], outcomes: (Result | Error)[]): void {
+    outcomes.forEach((outcome, index) => {
+      if (outcome instanceof Error) batch[index]?.reject(outcome);
+      else batch[index]?.resolve(outcome);
+    });
+  }
+
   async function settle(ctx: Context, batch: Waiter<Item, Result>[]): Promise<void> {
     try {
       const outcomes = await run(
         ctx,
         batch.map(({ item }) => item),
       );
-      outcomes.forEach((outcome, index) => {
-        if (outcome instanceof Error) batch[index]?.reject(outcome);
-        else batch[index]?.resolve(outcome);
-      });
+      // Deferred, so that the database works on the next batch while these replies are written.
+      setImmediate(deliverOutcomes, batch, outcomes);
     } catch (error) {
       const retryAlone = batch.length > 1 && isOneItemsFault(error);
       for (const waiter of batch) {

@@ -1,8 +1,9 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Context, Tx } from '../runtime/context';
+import { sha256 } from '../runtime/secrets';
 import { sqlStateOf } from './pool';
 
-const DEADLOCK = '40P01';
+export const DEADLOCK = '40P01';
 const MAX_ATTEMPTS = 4;
 
 const isTx = (ctx: Context): ctx is Tx => 'inTransaction' in ctx;
@@ -28,11 +29,49 @@ export async function transact<Result>(
   }
 }
 
+/** An INSERT, UPDATE or DELETE. */
 export type Write = RawBuilder<unknown>;
+/** A call of an SQL function that writes. */
+export interface FunctionCall {
+  call: RawBuilder<unknown>;
+}
+export type Statement = Write | FunctionCall;
 
-/** Sends inserts and updates in one round trip. None of them sees what the others wrote. */
-export async function writeTogether(tx: Tx, writes: Write[]): Promise<void> {
-  if (writes.length === 0) return;
-  const steps = writes.map((write, index) => sql`${sql.raw(`write_${index}`)} as (${write})`);
-  await sql`with ${sql.join(steps)} select`.execute(tx.db);
+// PostgreSQL runs the calls in the main query first, and then the writes, which it does not read.
+function combineStatements(statements: Statement[]): RawBuilder<unknown> {
+  const calls: RawBuilder<unknown>[] = [];
+  const writes: RawBuilder<unknown>[] = [];
+  for (const statement of statements) {
+    if ('call' in statement) calls.push(statement.call);
+    else writes.push(sql`${sql.raw(`write_${writes.length}`)} as (${statement})`);
+  }
+  const mainQuery = sql`select ${sql.join(calls)}`;
+  return writes.length > 0 ? sql`with ${sql.join(writes)} ${mainQuery}` : mainQuery;
+}
+
+/** Sends `statements` in one round trip. None of them may depend on what another writes. */
+export async function writeTogether(tx: Tx, statements: Statement[]): Promise<void> {
+  if (statements.length > 0) await combineStatements(statements).execute(tx.db);
+}
+
+/**
+ * A whole transaction in one round trip, as a prepared statement, for work that reads nothing.
+ * Each distinct SQL text stays prepared, so the text must not vary with the data.
+ */
+export async function commitStatements<Work extends { statements: Statement[] }>(
+  ctx: Context,
+  buildWork: (ctx: Context) => Work,
+): Promise<Work> {
+  const effects: (() => void)[] = [];
+  const work = buildWork({ ...ctx, afterCommit: (effect) => effects.push(effect) });
+  const { sql: text, parameters } = combineStatements(work.statements).compile(ctx.db);
+  // `pool.query` would discard the connection after any error, a constraint violation included.
+  const client = await ctx.pool.connect();
+  try {
+    await client.query({ name: sha256(text).slice(0, 32), text, values: [...parameters] });
+  } finally {
+    client.release();
+  }
+  for (const effect of effects) effect();
+  return work;
 }

@@ -4,7 +4,7 @@ import { orRefusal } from '@sycee/domain/errors';
 import { getOppositeSide, orderSideSchema } from '@sycee/domain/exchange/order';
 import { groupBy } from '@sycee/domain/group-by';
 import { toDecimal } from '@sycee/domain/money/units';
-import type { Decisions } from '../http/idempotency';
+import type { Decisions } from '../http/once-batched';
 import { openBook } from '../ledger/book';
 import type { Tx } from '../runtime/context';
 import { createMatcher, type Matcher } from './matcher';

@@ -14,7 +14,7 @@ declare module 'fastify' {
   }
 }
 
-const idempotencyHeaders = z.looseObject({ 'idempotency-key': z.string().min(1).max(200) });
+const idempotencyHeaders = z.object({ 'idempotency-key': z.string().min(1).max(200) });
 
 export const bearerOf = (request: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

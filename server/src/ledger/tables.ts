@@ -1,6 +1,7 @@
 import type { Transaction } from '@sycee/domain/api/ledger';
 import type { Generated, Selectable } from 'kysely';
 import type { Account } from './accounts';
+import { changeBalancesFunction } from './balance-function';
 
 interface TransactionsTable
   extends Pick<
@@ -95,4 +96,6 @@ export const ledgerMigrations = {
       created_at timestamptz not null
     );
     create index on transactions (user_id, seq)`,
+
+  '0031_change_balances': changeBalancesFunction,
 };

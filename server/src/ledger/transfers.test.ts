@@ -122,6 +122,19 @@ test('random transfers racing over two servers conserve every unit', async () =>
   await other.stop();
 });
 
+test('a receipt names the recipient as renamed on another server', async () => {
+  const { sender, recipient, send } = await pair('1000');
+  const otherServer = await world.addServer();
+  await send();
+  await updateUser(otherServer.ctx, recipient.id, { displayName: 'Tea House' });
+  const sendAndReadName = async () => {
+    const { transactionId } = await send({ amount: '1' });
+    return (await sender.call(getTransaction, { params: { id: transactionId } })).partyName;
+  };
+  await expect.poll(sendAndReadName).toBe('Tea House');
+  await otherServer.stop();
+});
+
 test('history comes in pages, newest first', async () => {
   const { sender, send } = await pair();
   for (const amount of ['1', '2', '3']) await send({ amount });

@@ -6,11 +6,12 @@ import { parsePublicId } from '@sycee/domain/public-id';
 import { requireActiveAsset } from '../assets/listed-assets';
 import { findParty, type Party } from '../auth/parties';
 import { newId } from '../db/ids';
-import { type Claim, onceBatched } from '../http/idempotency';
-import type { Context } from '../runtime/context';
+import type { Claim } from '../http/idempotency';
+import { onceBatched } from '../http/once-batched';
+import type { Context, Tx } from '../runtime/context';
 import { userAccount } from './accounts';
 import type { Activity, Money } from './activity';
-import { accountsOf, openBook, type Posting } from './book';
+import { accountsOf, buildPostingStatements, openBook, type Posting } from './book';
 
 /** A free move between two users. Its `reference` is the id of the sender's transaction. */
 export function transferPosting(
@@ -40,16 +41,25 @@ export function transferPosting(
   };
 }
 
-const commitTransfer = onceBatched(async (tx, postings: Posting[]) => {
+const toReply = ({ reference }: Posting) => ({ transactionId: reference });
+
+async function decideTransfers(tx: Tx, postings: Posting[]) {
   const book = await openBook(tx, postings.flatMap(accountsOf));
   const outcomes = postings.map((posting) =>
     orRefusal(() => {
       book.post(posting);
-      return { transactionId: posting.reference };
+      return toReply(posting);
     }),
   );
   return { outcomes, writes: book.writes() };
+}
+
+const acceptTransfers = (ctx: Context, postings: Posting[]) => ({
+  outcomes: postings.map(toReply),
+  writes: buildPostingStatements(ctx, postings),
 });
+
+const commitTransfer = onceBatched(decideTransfers, acceptTransfers);
 
 export const transfer = (
   ctx: Context,
