@@ -18,6 +18,7 @@
   <uses-feature android:name="android.hardware.microphone" android:required="false" />
   <uses-feature android:name="android.hardware.location" android:required="false" />
 
+  <!-- React Navigation does not support predictive back, hence enableOnBackInvokedCallback. -->
   <application
     android:name=".MainApplication"
     android:label="@string/app_name"
@@ -25,6 +26,8 @@
     android:allowBackup="false"
     android:fullBackupContent="false"
     android:dataExtractionRules="@xml/data_extraction_rules"
+    android:enableOnBackInvokedCallback="false"
+    android:localeConfig="@xml/locale_config"
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}">
     <activity
