@@ -16,7 +16,7 @@ export interface FoundAccount {
 export interface Discovery {
   /** The first account, used or not, and every other that has been used. */
   found: FoundAccount[];
-  /** False if a chain did not answer. */
+  /** False if the server or a chain did not answer. */
   complete: boolean;
 }
 
@@ -44,13 +44,14 @@ export async function discoverAccounts(
       await new Promise<void>((resolve) => setTimeout(resolve, 0));
       accounts.push(tree.addresses(slot));
     }
-    const reply = await api.call(discoverWallets, { body: { accounts } });
+    // An import needs no connection: a failed request ends the search with what it has found.
+    const reply = await api.call(discoverWallets, { body: { accounts } }).catch(() => undefined);
     const found = slots.flatMap((slot, at) => {
-      const { used = false, holdings = [] } = reply.accounts[at] ?? {};
+      const { used = false, holdings = [] } = reply?.accounts[at] ?? {};
       return used || slot.index === 0 ? { slot, address: tree.addresses(slot).evm, holdings } : [];
     });
     discovery.found.push(...found.slice(0, MAX_ACCOUNTS - discovery.found.length));
-    discovery.complete &&= reply.unreachable.length === 0;
+    discovery.complete &&= reply?.unreachable.length === 0;
     if (!found.some(({ slot }) => slot.index > 0)) break;
   }
   return discovery;

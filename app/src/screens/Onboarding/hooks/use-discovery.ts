@@ -15,12 +15,7 @@ export function useDiscovery(secret: Secret, onDone: (slots: Slot[]) => unknown)
 
   const search = useEffectEvent(async (): Promise<Discovery> => {
     const tree = keyTree(await keySourceOf(secret, device.crypto.pbkdf2Sha512));
-    const first = { slot: FIRST_SLOT, address: tree.addresses().evm, holdings: [] };
-    // An import needs no connection: without one, the first account is offered.
-    return discoverAccounts(api, tree, setProgress).catch(() => ({
-      found: [first],
-      complete: false,
-    }));
+    return discoverAccounts(api, tree, setProgress);
   });
 
   const settle = useEffectEvent((result: Discovery) => {
