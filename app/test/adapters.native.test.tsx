@@ -4,16 +4,34 @@ import { fileURLToPath } from 'node:url';
 import { render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import { CaptureProtection } from 'react-native-capture-protection';
+import { launchImageLibrary } from 'react-native-image-picker';
 import * as Keychain from 'react-native-keychain';
 import { WebView as NativeWebView } from 'react-native-webview';
 import { biometrics } from '@/device/native/biometrics';
 import { createFiles } from '@/device/native/kept-files';
+import { pickers } from '@/device/native/pickers';
 import { createScratchFolder } from '@/device/native/scratch-folder';
 import Safeguards from '@/device/native/specs/NativeSafeguards';
+import { clipboard, setScreenProtected } from '@/device/native/system';
 import { WebView } from '@/device/native/views';
+import { countedScreenGuard } from '@/device/screen-guard';
 
 // These stand-ins show the adapters' own logic, not that the libraries are called rightly.
-jest.mock('@/device/native/specs/NativeSafeguards', () => ({ hasEnrolmentChanged: jest.fn() }));
+jest.mock('@/device/native/specs/NativeSafeguards', () => ({
+  hasEnrolmentChanged: jest.fn(),
+  copySecret: jest.fn(),
+}));
+jest.mock('react-native-capture-protection', () => ({
+  CaptureProtection: { prevent: jest.fn(), allow: jest.fn() },
+}));
+jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('@react-native-clipboard/clipboard', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-localize', () => ({}));
+jest.mock('react-native-nitro-image', () => ({}));
+jest.mock('react-native-vision-camera', () => ({}));
 jest.mock('react-native-keychain', () => ({
   ACCESS_CONTROL: {},
   ERROR_CODE: { AUTH_INVALIDATED: 'E_AUTH_INVALIDATED' },
@@ -66,7 +84,38 @@ describe('biometrics', () => {
   });
 });
 
+describe('secrets', () => {
+  test('a copied secret goes to the system with a 60-second expiry', async () => {
+    await clipboard.writeSecret('phrase');
+    expect(Safeguards.copySecret).toHaveBeenCalledWith('phrase', 60);
+  });
+
+  test('captures are blocked until the last guarded view is released', () => {
+    const captures = { screenshot: true, record: true };
+    const guard = countedScreenGuard(setScreenProtected);
+    const [releaseFirst, releaseSecond] = [guard.protect(), guard.protect()];
+    expect(CaptureProtection.prevent.mock.calls).toEqual([[captures]]);
+    releaseFirst();
+    expect(CaptureProtection.allow).not.toHaveBeenCalled();
+    releaseSecond();
+    expect(CaptureProtection.allow.mock.calls).toEqual([[captures]]);
+  });
+});
+
 describe('files', () => {
+  test('no copy of a picked video stays in the cache', async () => {
+    const directory = BlobUtil.fs.dirs.CacheDir;
+    const names = ['rn_image_picker_lib_temp_1.mp4', 'rn_image_picker_lib_temp_2.mp4', 'unrelated'];
+    fs.mkdirSync(directory, { recursive: true });
+    for (const name of names) fs.writeFileSync(`${directory}/${name}`, 'video');
+    launchImageLibrary.mockResolvedValue({ assets: [{ uri: `file://${directory}/${names[0]}` }] });
+
+    const { bytes } = await pickers.video({ maxBytes: 100 });
+
+    expect(bytes.toString()).toBe('video');
+    expect(names.filter((name) => fs.existsSync(`${directory}/${name}`))).toEqual(['unrelated']);
+  });
+
   test.each(['../../kept/outbox', '..', '', 'a?b#c%2F.mp4', `${'账单'.repeat(200)}.pdf`])(
     'an attachment stays in its folder and is wiped at the next start (name %#)',
     async (name) => {

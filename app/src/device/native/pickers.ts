@@ -1,4 +1,5 @@
 import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker';
+import BlobUtil from 'react-native-blob-util';
 import {
   type ImagePickerResponse,
   launchCamera,
@@ -8,14 +9,26 @@ import { checkFileSize, deviceError, refuseUnreadable } from '../errors';
 import type { DocumentKind, Pickers } from '../media';
 import { eraseVideoTags } from '../video-tags';
 import { codeOf } from './error-code';
-import { consumeCopy, readBytes } from './files';
+import { consumeCopy, readBytes, removePath } from './files';
 import { loadUpright, photoOf } from './images';
 import { mayUseCamera } from './permissions';
 
-function assetOf({ didCancel, errorCode, assets }: ImagePickerResponse) {
+const PICKER_COPY_PREFIX = 'rn_image_picker_lib_temp_';
+
+/** On Android the picker leaves extra copies of the original, location included, in the cache. */
+async function deleteExtraCopies(pickedUri = '') {
+  const directory = BlobUtil.fs.dirs.CacheDir;
+  const names = (await BlobUtil.fs.ls(directory)).filter(
+    (name) => name.startsWith(PICKER_COPY_PREFIX) && !pickedUri.endsWith(name),
+  );
+  await Promise.allSettled(names.map((name) => removePath(`${directory}/${name}`)));
+}
+
+async function takeAsset({ didCancel, errorCode, assets }: ImagePickerResponse) {
+  const asset = assets?.[0];
+  await deleteExtraCopies(asset?.uri);
   if (didCancel) return undefined;
   if (errorCode === 'camera_unavailable') throw deviceError('camera_unavailable');
-  const asset = assets?.[0];
   return asset?.uri ? { ...asset, uri: asset.uri } : refuseUnreadable();
 }
 
@@ -24,7 +37,7 @@ export async function pickImage(source: 'library' | 'camera', maxSide: number) {
     throw deviceError('camera_denied');
   }
   const launch = source === 'camera' ? launchCamera : launchImageLibrary;
-  const asset = assetOf(
+  const asset = await takeAsset(
     await launch({ mediaType: 'photo', maxWidth: maxSide, maxHeight: maxSide }),
   );
   return asset && consumeCopy(asset.uri, loadUpright).catch(refuseUnreadable);
@@ -47,7 +60,7 @@ export const pickers: Pickers = {
 
   async video({ maxBytes }) {
     // "Compatible" asks an iPhone for H.264, which every phone plays, in place of HEVC.
-    const asset = assetOf(
+    const asset = await takeAsset(
       await launchImageLibrary({ mediaType: 'video', assetRepresentationMode: 'compatible' }),
     );
     if (!asset) return undefined;
