@@ -28,7 +28,8 @@ test.each([
   const to = await payee.address(chain);
   const send = await payer.send(chain, asset, to, '2');
   await comesTo(payer, send.id, { status: 'confirmed', amount: '2', toRef: to });
-  const { fee } = await payer.transaction(send.id);
+  const { fee, explorerUrl } = await payer.transaction(send.id);
+  expect(explorerUrl).toBe(world.chain(chain).chain.explorer.transaction + send.txHash);
   expect(Number(await payer.balance(chain, asset))).toBeCloseTo(3 - Number(fee), 8);
   expect(await payer.history()).toHaveLength(2);
   expect(await payee.history()).toMatchObject([
