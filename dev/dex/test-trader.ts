@@ -2,6 +2,7 @@ import * as api from '@sycee/domain/api/dex';
 import { getCallFacts } from '@sycee/domain/api/wallets';
 import {
   ORDER_SALT_BYTES,
+  planOrderFunding,
   prepareCancellation,
   prepareLimitOrder,
   signLimitOrder,
@@ -14,6 +15,7 @@ import {
 import type { TradeSide } from '@sycee/domain/dex/pairs';
 import { DEFAULT_SLIPPAGE_BPS } from '@sycee/domain/dex/slippage';
 import { type PricedSteps, planSteps } from '@sycee/domain/dex/steps';
+import type { EvmPlan } from '@sycee/domain/evm/plan';
 import { signEvm } from '@sycee/domain/evm/sign';
 import { parseAmount } from '@sycee/domain/money/parse-amount';
 import { RATE_DECIMALS, toDecimal } from '@sycee/domain/money/units';
@@ -76,17 +78,21 @@ export async function connectTrader(world: TraderWorld, chainKey: string, user: 
       body: { chain: chainKey, to: address, value: '0', data: '0x' },
     });
 
-  /** Signs and broadcasts the steps, waits until they are mined, and returns the last hash. */
-  async function sendSteps({ sender, steps, fundsError }: PricedSteps) {
-    if (fundsError) throw fundsError;
+  /** Signs and broadcasts the plans, waits until they are mined, and returns the last hash. */
+  async function sendPlans(plans: EvmPlan[]) {
     let lastHash = '';
-    for (const plan of planSteps(sender, steps, await fetchFacts())) {
+    for (const plan of plans) {
       const { hash, signed } = signEvm(plan, privateKeyAt);
       await wallet.broadcast({ chain: chainKey, signed });
       lastHash = hash;
     }
     if (lastHash) await local.waitForReceipt(lastHash);
     return lastHash;
+  }
+
+  async function sendSteps({ sender, steps, fundsError }: PricedSteps) {
+    if (fundsError) throw fundsError;
+    return sendPlans(planSteps(sender, steps, await fetchFacts()));
   }
 
   return {
@@ -144,8 +150,9 @@ export async function connectTrader(world: TraderWorld, chainKey: string, user: 
       const facts = await user.call(api.getOrderFacts, {
         body: side === 'buy' ? buildTradeBody('usdt', coin) : buildTradeBody(coin, 'usdt'),
       });
-      const prepared = prepareLimitOrder(request, facts);
-      await sendSteps(prepared);
+      const prepared = prepareLimitOrder(request, facts, getNowMs());
+      if (prepared.fundsError) throw prepared.fundsError;
+      await sendPlans(planOrderFunding(prepared, await fetchFacts()));
       const signedOrder = signLimitOrder(
         prepared.order,
         randomBytes(ORDER_SALT_BYTES),

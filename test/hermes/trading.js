@@ -49,8 +49,10 @@ export function signDexOrder(maker, getPrivateKey) {
       balance: '5000000000',
       allowance: '0',
       committed: '0',
+      openOrders: [],
       facts: ETHEREUM_FACTS,
     },
+    NOW_MS,
   );
   const signed = signLimitOrder(order, new Uint8Array(ORDER_SALT_BYTES).fill(7), getPrivateKey);
   const signer = recoverAddress(hashOrder({ ...order, salt: signed.salt }), signed.signature);

@@ -98,12 +98,23 @@ export const registerDexTrade = endpoint({
   reply: dexOrderSchema,
 });
 
+/** The terms that the device needs, beside its own, to verify that it signed an order. */
+const openOrderSchema = z.object({
+  to: tokenSchema,
+  pay: baseUnits,
+  minimum: baseUnits,
+  expiresAt: instant,
+  signing: orderSigningSchema,
+});
+
 const orderFactsSchema = fundsSchema.extend({
   domain: signingDomain,
   /** The keeper's contract, which is the only sender allowed to fill the order. */
   filler: evmAddress,
   /** The part of `balance` that open orders need. For a native coin, both are of its wrapper. */
   committed: baseUnits,
+  /** The orders that make up `committed`. */
+  openOrders: z.array(openOrderSchema),
 });
 export type OrderFacts = z.infer<typeof orderFactsSchema>;
 

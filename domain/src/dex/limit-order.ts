@@ -3,9 +3,10 @@ import type { DexOrder, OrderFacts } from '../api/dex';
 import type { EvmChain } from '../chains/chain';
 import { evmError } from '../evm/errors';
 import type { EvmFacts } from '../evm/facts';
+import type { EvmPlan } from '../evm/plan';
 import type { PrivateKeyAt } from '../keys/account-keys';
 import { amountError, parseAmount } from '../money/parse-amount';
-import { atRate, least, toDecimal } from '../money/units';
+import { atRate, least, sum, toDecimal } from '../money/units';
 import { DAY } from '../time';
 import { checkToken } from '../tokens/verified';
 import { getErc20Address, ORDER_PROTOCOL } from './contracts';
@@ -13,6 +14,7 @@ import { dexError } from './errors';
 import {
   buildCancelCall,
   hashOrder,
+  isSignedByMaker,
   type LimitOrder,
   type OrderTerms,
   verifyOrderSignature,
@@ -22,6 +24,7 @@ import {
   buildApprovalSteps,
   buildWrapStep,
   type PricedSteps,
+  planSteps,
   priceSteps,
   SIMPLE_CALL_GAS,
   type Step,
@@ -46,10 +49,13 @@ export interface LimitRequest {
 
 type ListedOrder = Pick<DexOrder, 'from' | 'to' | 'pay' | 'minimum' | 'expiresAt' | 'signing'>;
 type UnsignedOrder = Omit<LimitOrder, 'salt'>;
+type SignedOrder = LimitOrder & { signature: string };
 
 /** An unsigned order and the transactions that fund it, as the user reviews them. */
 export interface PreparedLimitOrder extends PricedSteps {
   order: UnsignedOrder;
+  /** The other orders that the approval covers. `planOrderFunding` verifies their signatures. */
+  coveredOrders: SignedOrder[];
   /** The fill's estimated gas cost in the native coin, which the pools must pay above `minimum`. */
   fillFee: bigint;
 }
@@ -64,13 +70,33 @@ function getOrderTerms(request: LimitRequest): OrderTerms {
   return { chain: pair.chain, maker, expiresAt, ...getTradeTokens(pair, side), ...amounts };
 }
 
-/** Open orders share one allowance, so the approval covers `facts.committed` plus `pay`. */
-function buildFundingSteps({ chain, from, pay }: OrderTerms, facts: OrderFacts): Step[] {
-  const requiredAmount = BigInt(facts.committed) + pay;
+/** Rebuilds the distinct, unexpired `openOrders` with the chain, maker and maker asset of `terms`. */
+function listCoveredOrders(terms: OrderTerms, { openOrders }: OrderFacts, deviceNowMs: number) {
+  const orders = openOrders.map(
+    ({ to, pay, minimum, expiresAt, signing }): SignedOrder => ({
+      ...signing,
+      ...terms,
+      to,
+      pay: BigInt(pay),
+      minimum: BigInt(minimum),
+      expiresAt: new Date(expiresAt),
+    }),
+  );
+  const ordersBySalt = new Map(orders.map((order) => [BigInt(order.salt), order]));
+  return [...ordersBySalt.values()].filter(({ expiresAt }) => expiresAt.getTime() > deviceNowMs);
+}
+
+/** Open orders share one allowance, so the approval is for `coveredOrders` plus `pay`. */
+function buildFundingSteps(
+  { chain, from, pay }: OrderTerms,
+  facts: OrderFacts,
+  coveredOrders: SignedOrder[],
+): Step[] {
+  const requiredAmount = sum(coveredOrders.map((order) => order.pay)) + pay;
   const shortfall = requiredAmount - BigInt(facts.balance);
   const contract = getErc20Address(chain, from);
   return [
-    ...(shortfall > 0n ? [buildWrapStep(chain, least(shortfall, pay))] : []),
+    ...(!from.contract && shortfall > 0n ? [buildWrapStep(chain, least(shortfall, pay))] : []),
     ...buildApprovalSteps(contract, ORDER_PROTOCOL, requiredAmount, facts.allowance),
   ];
 }
@@ -82,23 +108,46 @@ function findTokenBalanceError({ from, pay }: OrderTerms, { balance, committed }
   return pay + BigInt(committed) > BigInt(balance) ? dexError('dex_funds_committed') : undefined;
 }
 
-export function prepareLimitOrder(request: LimitRequest, facts: OrderFacts): PreparedLimitOrder {
+/** `deviceNowMs` must not come from the server, which could otherwise revive expired orders. */
+export function prepareLimitOrder(
+  request: LimitRequest,
+  facts: OrderFacts,
+  deviceNowMs: number,
+): PreparedLimitOrder {
   const terms = getOrderTerms(request);
   if (terms.pay <= 0n || terms.minimum <= 0n) throw dexError('dex_order_too_small');
   if (terms.pay > MAX_ORDER_UNITS || terms.minimum > MAX_ORDER_UNITS) {
     throw amountError('amount_too_large');
   }
+  const coveredOrders = listCoveredOrders(terms, facts, deviceNowMs);
   const pricedSteps = priceSteps(
     { chain: terms.chain, from: terms.maker, facts: facts.facts, speed: 'normal' },
-    buildFundingSteps(terms, facts),
+    buildFundingSteps(terms, facts, coveredOrders),
   );
   const { baseFee, tips, l1Fee } = facts.facts;
   return {
     ...pricedSteps,
+    coveredOrders,
     fillFee: TYPICAL_FILL_GAS * (BigInt(baseFee) + BigInt(tips.fast)) + BigInt(l1Fee),
     order: { ...terms, domain: facts.domain, filler: facts.filler },
     fundsError: findTokenBalanceError(terms, facts) ?? pricedSteps.fundsError,
   };
+}
+
+/**
+ * Plans the reviewed funding transactions. Throws if the approval covers an order that the maker
+ * did not sign. Signature recovery is slow, so it runs here and not on every keystroke.
+ */
+export function planOrderFunding(
+  { sender, steps, coveredOrders }: PreparedLimitOrder,
+  currentFacts: EvmFacts,
+): EvmPlan[] {
+  if (steps.some(({ kind }) => kind === 'approve')) {
+    for (const order of coveredOrders) {
+      if (!isSignedByMaker(order, order.signature)) throw dexError('dex_quote_mismatch');
+    }
+  }
+  return planSteps(sender, steps, currentFacts);
 }
 
 /** Returns the signed order as fields of the `placeDexOrder` request. `salt` must be random. */

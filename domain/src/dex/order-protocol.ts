@@ -80,10 +80,11 @@ function recoverSigner(hash: string, signature: string): string | undefined {
   }
 }
 
+export const isSignedByMaker = (order: LimitOrder, signature: string) =>
+  recoverSigner(hashOrder(order), signature) === order.maker;
+
 export function verifyOrderSignature(order: LimitOrder, signature: string): void {
-  if (recoverSigner(hashOrder(order), signature) !== order.maker) {
-    throw dexError('dex_order_signature_invalid');
-  }
+  if (!isSignedByMaker(order, signature)) throw dexError('dex_order_signature_invalid');
 }
 
 export function buildCancelCall(order: LimitOrder): EvmCall {

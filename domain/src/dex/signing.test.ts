@@ -6,9 +6,11 @@ import { orRefusal } from '../errors';
 import { approveCall } from '../evm/calls';
 import type { EvmFacts } from '../evm/facts';
 import { pow10 } from '../money/units';
+import { DAY } from '../time';
 import { getDexContracts, ORDER_PROTOCOL } from './contracts';
 import {
   type LimitRequest,
+  planOrderFunding,
   prepareCancellation,
   prepareLimitOrder,
   signLimitOrder,
@@ -18,6 +20,8 @@ import { hashOrder } from './order-protocol';
 import { listDexPairs } from './pairs';
 import { routerInterface } from './router';
 import { parseSlippage } from './slippage';
+
+type OpenOrder = OrderFacts['openOrders'][number];
 
 const OWNER = '0x9d8A62f656a8d1615C1294fd71e9CFb3E4855A4F';
 const OTHER_ADDRESS = '0x9858EfFD232B4033E47d90003D41EC34EcaEda94';
@@ -146,7 +150,7 @@ describe('a limit order', () => {
     amount: pow10(18),
     price: 3000n * pow10(18),
     maker: OWNER,
-    expiresAt: new Date(NOW_MS),
+    expiresAt: new Date(NOW_MS + DAY),
   };
   const orderFacts: OrderFacts = {
     domain: { name: '1inch Limit Order Protocol', version: '4' },
@@ -154,33 +158,84 @@ describe('a limit order', () => {
     balance: '5000000000',
     allowance: '0',
     committed: '0',
+    openOrders: [],
     facts,
   };
   const salt = new Uint8Array(12).fill(7);
-  const { order } = prepareLimitOrder(request, orderFacts);
+  const { order } = prepareLimitOrder(request, orderFacts, NOW_MS);
   const signed = signLimitOrder(order, salt, getPrivateKey);
   const signing = { ...orderFacts, salt: signed.salt, signature: signed.signature };
   const listedOrder = { ...signed, from: order.from, to: order.to, signing };
   const prepareCancel = (changes: Partial<DexOrder>) =>
     prepareCancellation({ ...listedOrder, ...changes }, { chain, maker: OWNER, facts });
 
+  /** An order that the maker signed earlier, as the server lists it. */
+  function signOpenOrder(changes: Partial<typeof order>): OpenOrder {
+    const terms = { ...order, ...changes };
+    return {
+      to: terms.to,
+      pay: String(terms.pay),
+      minimum: String(terms.minimum),
+      expiresAt: terms.expiresAt.toISOString(),
+      signing: { ...signing, signature: signLimitOrder(terms, salt, getPrivateKey).signature },
+    };
+  }
+  const openOrder = signOpenOrder({ pay: 500_000_000n });
+  const planCalls = (changes: Partial<OrderFacts>, side = request.side) =>
+    planOrderFunding(
+      prepareLimitOrder({ ...request, side }, { ...orderFacts, ...changes }, NOW_MS),
+      facts,
+    ).map(({ call }) => call);
+  const buildApproval = (amount: bigint) =>
+    approveCall(String(usdt.contract), ORDER_PROTOCOL, amount);
+
   test('approves its own amount plus that of the open orders', () => {
-    const { steps } = prepareLimitOrder(request, { ...orderFacts, committed: '500000000' });
-    const expectedCall = approveCall(String(usdt.contract), ORDER_PROTOCOL, 3_500_000_000n);
-    expect(steps.map(({ call }) => call)).toEqual([expectedCall]);
+    expect(planCalls({ openOrders: [openOrder] })).toEqual([buildApproval(3_500_000_000n)]);
+  });
+
+  test('does not approve more for an overstated committed amount', () => {
+    expect(planCalls({ committed: '2000000000' })).toEqual([buildApproval(3_000_000_000n)]);
+  });
+
+  test('approves once for an open order that is listed twice', () => {
+    const openOrders = [openOrder, openOrder];
+    expect(planCalls({ openOrders })).toEqual([buildApproval(3_500_000_000n)]);
+  });
+
+  test('does not approve for an order that has expired by the device’s clock', () => {
+    const openOrders = [signOpenOrder({ pay: 500_000_000n, expiresAt: new Date(NOW_MS) })];
+    expect(planCalls({ openOrders })).toEqual([buildApproval(3_000_000_000n)]);
+  });
+
+  test.each<[string, OpenOrder]>([
+    ['with a raised amount', { ...openOrder, pay: '600000000' }],
+    ['with a later expiry', { ...openOrder, expiresAt: new Date(NOW_MS + 2 * DAY).toISOString() }],
+    ['for another token', signOpenOrder({ pay: 500_000_000n, from: usdc })],
+  ])('plans nothing if the server lists an open order %s', (_, forgedOrder) => {
+    const result = orRefusal(() => planCalls({ openOrders: [forgedOrder] }));
+    expect(result).toMatchObject({ code: 'dex_quote_mismatch' });
   });
 
   test('never wraps more than its own amount', () => {
-    const sellFacts = { ...orderFacts, balance: '0', committed: String(5n * pow10(18)) };
-    const { steps } = prepareLimitOrder({ ...request, side: 'sell' }, sellFacts);
-    expect(steps[0].call).toMatchObject({ to: wrappedCoin, value: pow10(18) });
+    const openOrders = [signOpenOrder({ from: ethPair.base, to: usdt, pay: 5n * pow10(18) })];
+    const [wrapCall] = planCalls({ balance: '0', openOrders }, 'sell');
+    expect(wrapCall).toMatchObject({ to: wrappedCoin, value: pow10(18) });
+  });
+
+  test('wraps nothing when it pays with a token', () => {
+    const calls = planCalls({ balance: '3000000000', openOrders: [openOrder] });
+    expect(calls).toEqual([buildApproval(3_500_000_000n)]);
   });
 
   test.each([
     ['buy', { pay: 3_000_000_000n }],
     ['sell', { minimum: 3_000_000_001n }],
   ] as const)('rounds a %s in the maker’s favour', (side, expected) => {
-    const prepared = prepareLimitOrder({ ...request, side, price: request.price + 1n }, orderFacts);
+    const prepared = prepareLimitOrder(
+      { ...request, side, price: request.price + 1n },
+      orderFacts,
+      NOW_MS,
+    );
     expect(prepared.order).toMatchObject(expected);
   });
 

@@ -7,6 +7,7 @@ import { hashOrder, verifyOrderSignature } from '@sycee/domain/dex/order-protoco
 import { parsePositiveAmount } from '@sycee/domain/money/parse-amount';
 import { sum } from '@sycee/domain/money/units';
 import { MINUTE } from '@sycee/domain/time';
+import type { NotNull } from 'kysely';
 import { type Context, fromNow } from '../runtime/context';
 import { findFillerAddress } from './filler';
 import { insertOrder, requireOrder, toDexOrder, updateOrder } from './orders';
@@ -28,29 +29,38 @@ async function requireSigningParameters(ctx: Context, { node, from, to }: Trade)
   return { filler, domain: { name: String(domain.name), version: String(domain.version) } };
 }
 
-async function sumCommittedAmount(ctx: Context, { node, wallet, from }: Trade): Promise<bigint> {
+/** The account's open orders that spend the same maker asset as `trade`. */
+async function listOpenOrders(ctx: Context, { node, wallet, from }: Trade) {
   const { chain } = node;
-  const openOrders = await ctx.db
+  const rows = await ctx.db
     .selectFrom('dexOrders')
-    .select(['fromToken', 'pay'])
+    .select(['fromToken', 'toToken as to', 'pay', 'minimum', 'expiresAt', 'signing'])
     .where((row) => row.and({ userId: wallet.userId, maker: wallet.keys.evm, chain: chain.key }))
     .where((row) => row.and({ kind: 'limit', status: 'open', cancelRequested: false }))
+    .$narrowType<{ signing: NotNull }>()
     .execute();
   const makerAsset = getErc20Address(chain, from);
-  return sum(
-    openOrders
-      .filter(({ fromToken }) => getErc20Address(chain, fromToken) === makerAsset)
-      .map(({ pay }) => pay),
-  );
+  return rows.filter(({ fromToken }) => getErc20Address(chain, fromToken) === makerAsset);
 }
 
 export async function readOrderFacts(ctx: Context, trade: Trade): Promise<OrderFacts> {
-  const [signingParameters, funds, committed] = await Promise.all([
+  const [signingParameters, funds, openOrders] = await Promise.all([
     requireSigningParameters(ctx, trade),
     readFunds(ctx, trade, getErc20Address(trade.node.chain, trade.from), ORDER_PROTOCOL),
-    sumCommittedAmount(ctx, trade),
+    listOpenOrders(ctx, trade),
   ]);
-  return { ...signingParameters, ...funds, committed: String(committed) };
+  return {
+    ...signingParameters,
+    ...funds,
+    committed: String(sum(openOrders.map(({ pay }) => pay))),
+    openOrders: openOrders.map(({ to, pay, minimum, expiresAt, signing }) => ({
+      to,
+      signing,
+      pay: String(pay),
+      minimum: String(minimum),
+      expiresAt: expiresAt.toISOString(),
+    })),
+  };
 }
 
 export async function placeLimitOrder(

@@ -8,6 +8,7 @@ import {
 import {
   ORDER_SALT_BYTES,
   type PreparedLimitOrder,
+  planOrderFunding,
   signLimitOrder,
 } from '@sycee/domain/dex/limit-order';
 import {
@@ -80,12 +81,13 @@ export async function signMarketTrade(
 
 export async function signOrderPlacement(
   context: SigningContext,
-  { order, sender, steps }: PreparedLimitOrder,
+  prepared: PreparedLimitOrder,
   side: TradeSide,
 ): Promise<Submit> {
   const { services, account } = context;
+  const { order } = prepared;
   const facts = await fetchAccountFacts(services, account, order.chain.key);
-  const queue = signPlans(context, planSteps(sender, steps, facts));
+  const queue = signPlans(context, planOrderFunding(prepared, facts));
   const salt = services.device.crypto.randomBytes(ORDER_SALT_BYTES);
   const body = {
     ...signLimitOrder(order, salt, context.privateKeyAt),

@@ -52,7 +52,7 @@ export function useLimitOrder(input: LimitOrderInput | undefined): LimitOrderSta
   if (!amount || !price) return { uncommittedBalance, refetch };
   const expiresAt = new Date(api.serverNow() + input.lifetimeMs);
   const request = { pair, side, amount, price, expiresAt, maker: account.keys.evm };
-  const result = orRefusal(() => prepareLimitOrder(request, facts));
+  const result = orRefusal(() => prepareLimitOrder(request, facts, Date.now()));
   return result instanceof SyceeError
     ? { error: result, uncommittedBalance, refetch }
     : { prepared: result, uncommittedBalance, refetch };
