@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
 /** `lose-reply` passes the request on and then cuts the connection; `cut` does so first. */
-type Fault = { code: number; message: string } | 'lose-reply' | 'cut' | 'hang';
+export type Fault = { code: number; message: string } | 'lose-reply' | 'cut' | 'hang';
 type FaultRule = (method: string, params: unknown[]) => Fault | undefined;
 
 /** Stands between the server and a local node, and fails the requests that a test picks. */

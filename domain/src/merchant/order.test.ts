@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { allocatePayment, getAmountDue, type OrderState, shouldExpire } from './order';
+import {
+  allocatePayment,
+  CONFIRMATION_TIMEOUT_MS,
+  getAmountDue,
+  type OrderState,
+  shouldExpire,
+} from './order';
 
 const deadline = new Date('2027-01-01T10:15:00.000Z');
 const beforeDeadline = new Date('2027-01-01T10:14:59.999Z');
@@ -48,4 +54,17 @@ test.each([
   [50n, false],
 ])('with %i of 50 pending, shouldExpire at the deadline is %s', (pending, expected) => {
   expect(shouldExpire({ ...order, pending }, deadline)).toBe(expected);
+});
+
+test.each([
+  [CONFIRMATION_TIMEOUT_MS - 1, false],
+  [CONFIRMATION_TIMEOUT_MS, true],
+])('with all of it pending, shouldExpire %i ms after the deadline is %s', (overdueMs, expected) => {
+  const now = new Date(deadline.getTime() + overdueMs);
+  expect(shouldExpire({ ...order, pending: 50n }, now)).toBe(expected);
+});
+
+test('a paid order does not expire at the confirmation timeout', () => {
+  const now = new Date(deadline.getTime() + CONFIRMATION_TIMEOUT_MS);
+  expect(shouldExpire({ ...order, status: 'paid', received: 50n }, now)).toBe(false);
 });

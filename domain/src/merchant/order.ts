@@ -1,7 +1,9 @@
 import { greatest, least } from '../money/units';
-import { MINUTE } from '../time';
+import { HOUR, MINUTE } from '../time';
 
 export const ORDER_LIFETIME_MS = 15 * MINUTE;
+/** How long after `expiresAt` a payment that was seen in time may take to become final. */
+export const CONFIRMATION_TIMEOUT_MS = 6 * HOUR;
 
 export const ORDER_STATUSES = ['awaiting', 'paid', 'underpaid', 'expired'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
@@ -28,9 +30,12 @@ export const isOrderOpen = ({ status }: Pick<OrderState, 'status'>) =>
 export const getAmountDue = (order: OrderState): bigint =>
   isOrderOpen(order) ? greatest(0n, order.amount - order.received - order.pending) : 0n;
 
-/** Confirmation can outlast the deadline, so an order that pending payments cover stays open. */
-export const shouldExpire = (order: OrderState, now: Date) =>
-  now >= order.expiresAt && getAmountDue(order) > 0n;
+/** An order that pending payments cover stays open for `CONFIRMATION_TIMEOUT_MS` longer. */
+export function shouldExpire(order: OrderState, now: Date): boolean {
+  const overdueMs = now.getTime() - order.expiresAt.getTime();
+  const allowedMs = getAmountDue(order) === 0n ? CONFIRMATION_TIMEOUT_MS : 0;
+  return isOrderOpen(order) && overdueMs >= allowedMs;
+}
 
 interface FinalPayment {
   asset: string;

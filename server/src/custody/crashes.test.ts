@@ -1,7 +1,6 @@
 import { itemAsset } from '@sycee/domain/money/item-asset';
 import { MINUTE } from '@sycee/domain/time';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
-import { type Fault, startFaultyNode } from '../../../dev/chains/evm/faulty-node';
+import { beforeAll, expect, test } from 'vitest';
 import { localEvm } from '../../../dev/chains/evm/local-evm-chain';
 import { deployCollection, mintItem } from '../../../dev/chains/evm/odd-contracts';
 import {
@@ -12,8 +11,13 @@ import {
   withdrawTo,
 } from '../../../dev/custody/checks';
 import { depositAll, gasPayments } from '../../../dev/custody/faucet';
+import {
+  type Breakpoint,
+  blockBroadcasts,
+  blockWrites,
+  killAt,
+} from '../../../dev/world/breakpoints';
 import { testWorld } from '../../../dev/world/test-world';
-import { nodeSetting } from '../chains/settings';
 import { scanLoopName } from '../chains/watcher';
 
 const ROUTES = [
@@ -42,66 +46,29 @@ async function requestWithdrawals() {
   return { user, withdrawals, readStatuses };
 }
 
-/** Blocks a worker at one step of a withdrawal, so that the test can kill it there. */
-interface Breakpoint {
-  /** Settings that the worker needs in order to hit the breakpoint. */
-  env?: Record<string, string>;
-  /** True once the worker is blocked on every chain that has a withdrawal. */
-  isHit(): Promise<boolean>;
-  release?(): Promise<unknown>;
-}
-
-async function blockBroadcasts(fault: Fault, chainCount = ROUTES.length): Promise<Breakpoint> {
-  const blockedChains = new Set<string>();
-  const env: Record<string, string> = {};
-  for (const { chain, url } of world.chains) {
-    const node = await startFaultyNode(url);
-    onTestFinished(node.stop);
-    env[nodeSetting(chain)] = node.url;
-    node.fail((method) => {
-      if (!/sendRawTransaction|broadcasthex/i.test(method)) return undefined;
-      blockedChains.add(chain.key);
-      return fault;
-    });
-  }
-  return { env, isHit: async () => blockedChains.size === chainCount };
-}
-
-async function blockWrites(table: string): Promise<Breakpoint> {
-  const { pool } = world.ctx;
-  const connection = await pool.connect();
-  onTestFinished(() => connection.release(true));
-  await connection.query(`begin; lock table ${table} in exclusive mode`);
-  const waitersQuery = `select from pg_locks where relation = '${table}'::regclass and not granted
-    and database = (select oid from pg_database where datname = current_database())`;
-  return {
-    isHit: async () => (await pool.query(waitersQuery)).rowCount === ROUTES.length,
-    release: () => connection.query('rollback'),
-  };
-}
-
 async function blockSettlement(): Promise<Breakpoint> {
   for (const localChain of world.chains) {
     await world.runLoop(`custody.send.${localChain.chain.key}`);
     await localChain.finalize();
   }
-  return blockWrites('ledger_entries');
+  return blockWrites(world, 'ledger_entries', ROUTES.length);
 }
 
 async function killWorkerAt(breakpoint: Breakpoint): Promise<void> {
   // A worker delays TRON withdrawals created before it started, so its clock is set back.
   const CLOCK_AHEAD_MS = String(world.clock.aheadMs - 10 * MINUTE);
   const worker = await world.spawnServer({ ...breakpoint.env, ROLE: 'worker', CLOCK_AHEAD_MS });
-  onTestFinished(worker.kill);
-  await expect.poll(breakpoint.isHit).toBe(true);
-  await worker.kill();
-  await breakpoint.release?.();
+  await killAt(worker, breakpoint);
 }
 
 test.each([
-  ['signed and not yet stored', 'queued', () => blockWrites('custody_attempts')],
-  ['stored and not yet broadcast', 'sent', () => blockBroadcasts('hang')],
-  ['broadcast, with the reply lost', 'sent', () => blockBroadcasts('lose-reply')],
+  [
+    'signed and not yet stored',
+    'queued',
+    () => blockWrites(world, 'custody_attempts', ROUTES.length),
+  ],
+  ['stored and not yet broadcast', 'sent', () => blockBroadcasts(world.chains, 'hang')],
+  ['broadcast, with the reply lost', 'sent', () => blockBroadcasts(world.chains, 'lose-reply')],
   ['final and not yet posted', 'sent', blockSettlement],
 ])('a withdrawal %s when its worker is killed is paid once', async (_, status, setBreakpoint) => {
   const { user, withdrawals, readStatuses } = await requestWithdrawals();
@@ -135,7 +102,7 @@ test('an NFT is withdrawn once when workers are killed at its gas top-up and at 
 
   await localChain.setAutomine(false);
   for (const expectedStatus of ['queued', 'sent']) {
-    await killWorkerAt(await blockBroadcasts('hang', 1));
+    await killWorkerAt(await blockBroadcasts(world.chains, 'hang', 1));
     expect((await state()).status).toBe(expectedStatus);
     await world.runLoop(`custody.send.${chain}`);
     await localChain.mine(1);

@@ -3,17 +3,21 @@ import { cancelWithdrawal, quoteWithdrawal } from '@sycee/domain/api/custody';
 import { decideReview, listReviews } from '@sycee/domain/api/custody-console';
 import {
   keepPayment,
+  listOrders,
   type RefundDestination,
   refundPayment,
 } from '@sycee/domain/api/merchant-orders';
+import { CONFIRMATION_TIMEOUT_MS, ORDER_LIFETIME_MS } from '@sycee/domain/merchant/order';
 import { MINUTE } from '@sycee/domain/time';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { localEvm } from '../../../dev/chains/evm/local-evm-chain';
 import { faucetAddress } from '../../../dev/chains/utxo/faucet';
 import { localUtxo } from '../../../dev/chains/utxo/start-utxo-chain';
 import { newRecipient, withdrawTo } from '../../../dev/custody/checks';
 import { depositAll, gasPayments, mineUntil, runCustody } from '../../../dev/custody/faucet';
 import { createPayer, createTestStore, sendOnChain } from '../../../dev/merchant/test-store';
+import type { CallOptions } from '../../../dev/world/api-client';
+import { blockBroadcasts, blockWrites, killAt } from '../../../dev/world/breakpoints';
 import { outcomeOf } from '../../../dev/world/outcome';
 import { pauseAssetDuringTest } from '../../../dev/world/pause-asset';
 import { testWorld } from '../../../dev/world/test-world';
@@ -132,20 +136,52 @@ describe('payments', () => {
   });
 });
 
+describe('a bitcoin payment that is still in the mempool at the confirmation timeout', () => {
+  async function createTimedOutOrder() {
+    const bitcoin = localUtxo(world.chain('bitcoin'));
+    const store = await createTestStore(world);
+    const order = await store.createOrder({ asset: 'btc', amount: '0.01' });
+    await bitcoin.setAutomine(false);
+    onTestFinished(() => bitcoin.setAutomine(true));
+    await sendOnChain(world, order);
+    await world.runLoop('coins.mempool.bitcoin');
+    world.clock.advance(ORDER_LIFETIME_MS + CONFIRMATION_TIMEOUT_MS);
+    await world.runLoop('merchant.expire');
+    return { store, order };
+  }
+
+  test('no longer keeps the order open', async () => {
+    const { store } = await createTimedOutOrder();
+    const { items } = await store.owner.call(listOrders, { query: {} });
+    expect(items).toMatchObject([{ status: 'expired', pending: '0.01' }]);
+  });
+
+  test('is credited unconverted and flagged as late when it confirms', async () => {
+    const { store, order } = await createTimedOutOrder();
+    await mineUntil(world, async () => (await store.readOrder(order)).pending === '0');
+    expect(await store.readOrder(order)).toMatchObject({
+      status: 'expired',
+      payments: [{ status: 'credited', refund: { reason: 'late', amount: '0.01', status: 'due' } }],
+    });
+    expect(await store.owner.balance('btc')).toBe('0.01');
+  });
+});
+
 describe('refunds', () => {
   /** An order of 50 that received 80 on chain. */
   async function createOverpaidOrder() {
     const { store, order } = await createOrderOf50();
     const params = { id: String((await store.payOnChain(order, '80')).payments[0]?.id) };
-    const sendRefund = (destination: RefundDestination, caller = store.owner) =>
-      caller.call(refundPayment, { params, body: { destination } });
-    async function refundToAddress(address: string) {
+    const sendRefund = (destination: RefundDestination, options?: CallOptions) =>
+      store.owner.call(refundPayment, { params, body: { destination } }, options);
+    async function quoteDestination(address: string): Promise<RefundDestination> {
       const body = { asset: 'usdt', chain: 'ethereum', to: address };
       const { fee } = await store.owner.call(quoteWithdrawal, { body });
-      return sendRefund({ kind: 'address', address, maxFee: fee });
+      return { kind: 'address', address, maxFee: fee };
     }
+    const refundToAddress = async (address: string) => sendRefund(await quoteDestination(address));
     const readRefund = async () => (await store.readOrder(order)).payments[0]?.refund;
-    return { store, order, params, sendRefund, refundToAddress, readRefund };
+    return { store, order, params, sendRefund, quoteDestination, refundToAddress, readRefund };
   }
 
   test('the excess is paid to the address that the payer supplied', async () => {
@@ -202,6 +238,36 @@ describe('refunds', () => {
     expect(await payer.balance('usdt')).toBe('30');
   });
 
+  test('a refund to a Sycee ID whose process is killed before the commit is paid once', async () => {
+    const { store, sendRefund } = await createOverpaidOrder();
+    const payer = await world.signUp();
+    const destination = { kind: 'account', publicId: payer.publicId } as const;
+    const server = await world.spawnServer();
+    const breakpoint = await blockWrites(world, 'idempotency_keys');
+    const attempt = sendRefund(destination, { idempotencyKey: 'refund', via: server });
+    await Promise.all([expect(attempt).rejects.toThrow(), killAt(server, breakpoint)]);
+
+    await sendRefund(destination, { idempotencyKey: 'refund' });
+
+    expect([await payer.balance('usdt'), await store.owner.balance('usdt')]).toEqual(['30', '50']);
+  });
+
+  test('a refund to an address whose process is killed at the broadcast is paid once', async () => {
+    const { sendRefund, quoteDestination, readRefund } = await createOverpaidOrder();
+    const recipient = await newRecipient(world, 'ethereum');
+    const destination = await quoteDestination(recipient.address);
+    const firstReply = await sendRefund(destination, { idempotencyKey: 'refund' });
+    const { env } = await blockBroadcasts([world.chain('ethereum')], 'lose-reply');
+    const worker = await world.spawnServer({ ...env, ROLE: 'worker' });
+    await killAt(worker, { isHit: async () => (await recipient.payments('usdt')).length > 0 });
+
+    expect(await sendRefund(destination, { idempotencyKey: 'refund' })).toEqual(firstReply);
+    world.clock.advance(2 * MINUTE);
+    await mineUntil(world, async () => (await readRefund())?.status === 'refunded');
+
+    expect(await recipient.payments('usdt')).toEqual(['30']);
+  });
+
   test('a refund to a Sycee ID is refused while the asset is paused', async () => {
     const { sendRefund } = await createOverpaidOrder();
     const { publicId } = await world.signUp();
@@ -210,9 +276,10 @@ describe('refunds', () => {
   });
 
   test('another merchant cannot refund the payment', async () => {
-    const { sendRefund } = await createOverpaidOrder();
+    const { params } = await createOverpaidOrder();
     const { owner } = await createTestStore(world);
-    const refund = sendRefund({ kind: 'account', publicId: owner.publicId }, owner);
+    const destination = { kind: 'account', publicId: owner.publicId } as const;
+    const refund = owner.call(refundPayment, { params, body: { destination } });
     expect(await outcomeOf(refund)).toBe('not_found');
   });
 

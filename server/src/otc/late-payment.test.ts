@@ -2,6 +2,7 @@ import { listTransactions } from '@sycee/domain/api/ledger';
 import * as api from '@sycee/domain/api/otc';
 import { afterEach, expect, test } from 'vitest';
 import { createTrade, createTrader, takeAdvert } from '../../../dev/otc/trading';
+import { blockWrites, killAt } from '../../../dev/world/breakpoints';
 import { outcomeOf } from '../../../dev/world/outcome';
 import { pauseAssetDuringTest } from '../../../dev/world/pause-asset';
 import { testWorld } from '../../../dev/world/test-world';
@@ -42,6 +43,18 @@ test('only the seller sees the other party’s legal name again', async () => {
 test('a repeated release pays once from the seller’s balance, with the frozen fee', async () => {
   const { seller, buyer, order } = await createLateTrade();
   await Promise.all([1, 2].map(() => seller.call(api.releaseOrder, { params: order })));
+  expect([await seller.balance('usdt'), await buyer.balance('usdt')]).toEqual(['899.9', '100']);
+});
+
+test('a release killed between its posting and its status change pays once on retry', async () => {
+  const { seller, buyer, order } = await createLateTrade();
+  const server = await world.spawnServer({ ROLE: 'api' });
+  const breakpoint = await blockWrites(world, 'otc_orders');
+  const attempt = seller.call(api.releaseOrder, { params: order }, { via: server });
+  await Promise.all([expect(attempt).rejects.toThrow(), killAt(server, breakpoint)]);
+
+  await seller.call(api.releaseOrder, { params: order });
+
   expect([await seller.balance('usdt'), await buyer.balance('usdt')]).toEqual(['899.9', '100']);
 });
 

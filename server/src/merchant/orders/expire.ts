@@ -1,10 +1,10 @@
-import { shouldExpire } from '@sycee/domain/merchant/order';
+import { CONFIRMATION_TIMEOUT_MS, shouldExpire } from '@sycee/domain/merchant/order';
 import { SECOND } from '@sycee/domain/time';
 import { sql } from 'kysely';
 import { isAny } from '../../db/is-any';
 import { transact } from '../../db/transact';
 import { wakeLoop } from '../../jobs/loops';
-import type { Context } from '../../runtime/context';
+import { type Context, fromNow } from '../../runtime/context';
 import type { Loop } from '../../runtime/feature';
 import { publishOrderEvents } from './events';
 import { isOpen, lockOrders, type Order, requireOrder } from './queries';
@@ -42,12 +42,13 @@ export const expiryLoop: Loop = {
   name: 'merchant.expire',
   everyMs: 2 * SECOND,
   async run(ctx) {
+    const confirmationCutoff = fromNow(ctx, -CONFIRMATION_TIMEOUT_MS);
     const overdue = await ctx.db
       .selectFrom('merchantOrders as orders')
       .select('id')
       .where(isOpen)
       .where('expiresAt', '<=', ctx.clock.now())
-      .where(sql<boolean>`received + pending < amount`)
+      .where(sql<boolean>`(received + pending < amount or expires_at <= ${confirmationCutoff})`)
       .limit(BATCH_SIZE)
       .execute();
     const overdueIds = overdue.map(({ id }) => id);
