@@ -1,11 +1,29 @@
+import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@sycee/domain/time';
-import { Logger, type Runner, run, type Task } from 'graphile-worker';
+import { Logger, type Runner, run, type Task, type WorkerEvents } from 'graphile-worker';
 import type { Context } from '../runtime/context';
+import { HEARTBEAT_INTERVAL_MS, recordHeartbeat } from './heartbeats';
 
 const RESTART_DELAY = SECOND;
 
+/** Records heartbeats from the creation of the runner's pool until its last job has ended. */
+function sendHeartbeats(ctx: Context, events: WorkerEvents): void {
+  events.once('pool:create', ({ workerPool }) => {
+    const sendHeartbeat = () =>
+      recordHeartbeat(ctx, workerPool.id).catch((err: unknown) =>
+        ctx.log.warn({ err }, 'job heartbeat failed'),
+      );
+    void sendHeartbeat();
+    const timer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+    const stopTimer = () => clearInterval(timer);
+    workerPool.promise.then(stopTimer, stopTimer);
+  });
+}
+
 function createRunner(ctx: Context): Promise<Runner> {
+  const events: WorkerEvents = new EventEmitter();
+  sendHeartbeats(ctx, events);
   const tasks = ctx.features
     .flatMap((feature) => feature.jobs ?? [])
     .map((job): [string, Task] => [
@@ -13,6 +31,7 @@ function createRunner(ctx: Context): Promise<Runner> {
       (payload, helpers) => job.run(ctx, payload, helpers.job.attempts),
     ]);
   return run({
+    events,
     pgPool: ctx.pool,
     concurrency: ctx.pool.options.max,
     noHandleSignals: true,
