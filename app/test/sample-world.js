@@ -7,7 +7,7 @@ const repositoryRoot = path.join(__dirname, '../..');
 // Forked at import, so that the server seeds its data while Jest loads the app's modules.
 const child = fork(path.join(repositoryRoot, 'dev/world/child-sample-world.ts'), {
   cwd: repositoryRoot,
-  execArgv: ['--import', 'tsx'],
+  execArgv: ['--import', 'tsx', '--import', './test/support/exit-on-external-hosts.ts'],
 });
 const exited = once(child, 'exit');
 const started = once(child, 'message');
@@ -21,5 +21,6 @@ export async function waitForWorld() {
 
 export async function stopWorld() {
   if (child.connected) child.disconnect();
-  await exited;
+  const [exitCode] = await exited;
+  if (exitCode !== 0) throw new Error(`The sample server exited with code ${exitCode}`);
 }

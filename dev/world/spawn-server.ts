@@ -3,6 +3,9 @@ import { once } from 'node:events';
 import type { Env } from '../../server/src/runtime/settings';
 import { bundleEntry } from './bundle-entry';
 
+/** Node options under which a child process records its hosts for the test run's check. */
+export const RECORD_HOSTS_ARGS = ['--import', new URL('record-hosts.js', import.meta.url).href];
+
 export interface ServerProcess {
   url: string;
   /** SIGKILL, as in a crash. */
@@ -14,7 +17,10 @@ export async function spawnServer(
   env: Env,
   module = new URL('child-server.ts', import.meta.url),
 ): Promise<ServerProcess> {
-  const child = fork(await bundleEntry(module), { env: { ...process.env, ...env }, execArgv: [] });
+  const child = fork(await bundleEntry(module), {
+    env: { ...process.env, ...env },
+    execArgv: process.env.CONTACTED_HOSTS_PATH ? RECORD_HOSTS_ARGS : [],
+  });
   const exited = once(child, 'exit');
   const [url] = await Promise.race([once(child, 'message'), exited]);
   if (typeof url !== 'string') throw new Error('The server process ended before it listened');

@@ -24,7 +24,9 @@ import { apiClient } from '../../dev/world/api-client';
 import { createThrowawayDatabase } from '../../dev/world/database';
 import { freePort } from '../../dev/world/free-port';
 import { type Inbox, startInbox } from '../../dev/world/inbox';
+import { RECORD_HOSTS_ARGS } from '../../dev/world/spawn-server';
 import { defaultFeeds } from '../../server/src/prices/chain/default-feeds';
+import { CONTACTED_HOSTS_PATH } from '../support/external-hosts';
 
 const run = promisify(execFile);
 // RELEASE_DIR names a checkout that is already built and pruned; otherwise this one is built.
@@ -55,6 +57,8 @@ beforeAll(async () => {
     CUSTODY_CHAINS: 'ethereum',
     CUSTODY_SECRET: randomBytes(32).toString('hex'),
     LOG_LEVEL: 'debug',
+    NODE_OPTIONS: RECORD_HOSTS_ARGS.join(' '),
+    CONTACTED_HOSTS_PATH,
   };
 });
 afterAll(() => Promise.all([database?.drop(), inbox?.stop(), chain?.stop()]));

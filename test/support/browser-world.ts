@@ -1,7 +1,7 @@
 import { type BrowserContextOptions, expect, type Page, test } from '@playwright/test';
 import { serveBuild } from '../../dev/bundler/serve-build';
 import { startWorld, type World, type WorldOptions } from '../../dev/world/world';
-import { listExternalHosts } from './external-hosts';
+import { drainExternalHosts } from './external-hosts';
 
 export interface BrowserWorld extends World {
   appUrl: string;
@@ -50,7 +50,7 @@ export function browserWorld(options?: WorldOptions): BrowserWorld {
   test.afterEach(async () => {
     await Promise.all(pages.splice(0).map((page) => page.context().close()));
     expect(problems.splice(0)).toEqual([]);
-    expect(listExternalHosts(), 'hosts outside the settings').toEqual([]);
+    expect(drainExternalHosts(), 'hosts outside the settings').toEqual([]);
   });
 
   test.afterAll(async () => {

@@ -1,5 +1,9 @@
-import { Socket } from 'node:net';
+import { randomUUID } from 'node:crypto';
+import { existsSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { devSettings } from '../../dev/settings';
+import '../../dev/world/record-hosts.js';
 
 const CONFIGURED_HOSTS = [
   '127.0.0.1',
@@ -7,19 +11,18 @@ const CONFIGURED_HOSTS = [
   'localhost',
   new URL(devSettings().DATABASE_URL).hostname,
 ];
-const contactedHosts = new Set<string>();
 
-const { connect } = Socket.prototype;
-Socket.prototype.connect = function connectAndRecord(...args) {
-  let hostname = '';
-  this.on('lookup', (_error, _address, _family, host) => {
-    hostname = host;
-    contactedHosts.add(host);
-  });
-  this.on('connectionAttempt', (address) => contactedHosts.add(hostname || address));
-  return connect.apply(this, args);
-};
+export const CONTACTED_HOSTS_PATH = join(tmpdir(), `sycee-hosts-${randomUUID()}.log`);
+// Spawned servers inherit the variable, and append to the same file.
+process.env.CONTACTED_HOSTS_PATH = CONTACTED_HOSTS_PATH;
 
-/** The hosts other than loopback and the database's that this process has tried to reach over TCP. */
-export const listExternalHosts = () =>
-  [...contactedHosts].filter((host) => !CONFIGURED_HOSTS.includes(host));
+/**
+ * Empties the log of hosts that this process and its spawned servers have tried to reach over TCP,
+ * and returns those outside `allowedHosts`.
+ */
+export function drainExternalHosts(allowedHosts = CONFIGURED_HOSTS): string[] {
+  if (!existsSync(CONTACTED_HOSTS_PATH)) return [];
+  const hosts = new Set(readFileSync(CONTACTED_HOSTS_PATH, 'utf8').split('\n').filter(Boolean));
+  rmSync(CONTACTED_HOSTS_PATH);
+  return [...hosts].filter((host) => !allowedHosts.includes(host));
+}

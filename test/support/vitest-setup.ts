@@ -1,4 +1,4 @@
 import { afterAll, expect } from 'vitest';
-import { listExternalHosts } from './external-hosts';
+import { drainExternalHosts } from './external-hosts';
 
-afterAll(() => expect(listExternalHosts(), 'hosts outside the settings').toEqual([]));
+afterAll(() => expect(drainExternalHosts(), 'hosts outside the settings').toEqual([]));
