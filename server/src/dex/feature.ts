@@ -9,6 +9,7 @@ import { registerMarketOrder, syncMarketOrders } from './market-orders';
 import { getDexLoopName, listOrders, requireOrder, toDexOrder } from './orders';
 import { quoteTrade } from './quote';
 import { dexSettings } from './settings';
+import { makerWatcher } from './sync-limit-orders';
 import { dexMigrations } from './tables';
 import { listDexNodes, requireTrade } from './trade';
 
@@ -37,6 +38,7 @@ export const dexFeature: Feature = {
   migrations: dexMigrations,
   settings: [dexSettings],
   routes,
+  chainWatcher: makerWatcher,
   labelWalletTransactions: labelOrderTransfers,
   commands: [keeperCommand],
   loops(ctx) {

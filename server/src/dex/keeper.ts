@@ -4,12 +4,12 @@ import { DEFAULT_SLIPPAGE_BPS, getMinimumOutput } from '@sycee/domain/dex/slippa
 import { hasCode } from '@sycee/domain/errors';
 import type { EvmFacts } from '@sycee/domain/evm/facts';
 import { type EvmPlan, type EvmSender, evmFee, planEvmCall } from '@sycee/domain/evm/plan';
-import { groupBy } from '@sycee/domain/group-by';
 import { divide, greatest } from '@sycee/domain/money/units';
 import { MINUTE } from '@sycee/domain/time';
 import type { EvmNode } from '../chains/evm/evm-node';
 import { type Context, fromNow } from '../runtime/context';
 import { readFeeFacts } from './chain-reads';
+import { type CrossedPair, listCrossedPairs } from './crossed-orders';
 import {
   type KeeperContext,
   listThrottledUsers,
@@ -21,7 +21,8 @@ import { buildFillCall, type LimitOrderRow } from './filler';
 import { type Pool, readPaths } from './pools';
 import { estimatePath, quotePaths, selectBestPath } from './routing';
 import { getKeeper } from './settings';
-import { syncLimitOrders } from './sync-limit-orders';
+import { syncDueOrders, syncLimitOrders } from './sync-limit-orders';
+import type { OrderRow } from './tables';
 
 /** A lower bound on a fill's gas. An order whose surplus is below its cost is not simulated. */
 const MIN_FILL_GAS = '200000';
@@ -105,47 +106,44 @@ async function planFill(
   }
 }
 
-/** Plans the oldest fillable order of `orders`, which all have the same maker and taker assets. */
+/** Plans the oldest fillable order of one pair. */
 async function findFill(
   context: KeeperContext,
-  orders: LimitOrderRow[],
+  { takerAsset, paths, orders }: CrossedPair,
+  throttledUsers: Set<string>,
 ): Promise<PlannedFill | undefined> {
   const { ctx, node } = context;
-  const [firstOrder] = orders;
-  if (!firstOrder) return undefined;
-  const makerAsset = getErc20Address(node.chain, firstOrder.fromToken);
-  const takerAsset = getErc20Address(node.chain, firstOrder.toToken);
-  const paths = await readPaths(node, makerAsset, takerAsset);
-  const hasSurplus = ({ pay, minimum }: LimitOrderRow, surplus: bigint) =>
+  const hasSurplus = ({ pay, minimum }: OrderRow, surplus: bigint) =>
     paths.some(
       (path) => estimatePath(path, { fixedSide: 'from', amount: pay }) >= minimum + surplus,
     );
 
-  if (!orders.some((order) => hasSurplus(order, 0n))) return undefined;
+  const candidates = orders.filter(
+    (order) => !throttledUsers.has(order.userId) && hasSurplus(order, 0n),
+  );
+  if (candidates.length === 0) return undefined;
   const minGasCost = await quoteMinGasCost(context, takerAsset);
   if (!minGasCost) return undefined;
-  for (const order of orders) {
-    if (!hasSurplus(order, minGasCost.inTakerAsset)) continue;
+  const profitableOrders = candidates.filter((order) => hasSurplus(order, minGasCost.inTakerAsset));
+  // Synced again, because the stored state trails the chain by the scanner's lag.
+  for (const order of await syncLimitOrders(ctx, node, profitableOrders)) {
     const plan = await planFill(context, order, paths, minGasCost);
     if (plan && (await recordFillAttempt(ctx, order))) return { plan, orderHash: order.hash };
   }
   return undefined;
 }
 
-/** Syncs the chain's limit orders, then sends at most one fill. */
+/** Syncs the chain's limit orders that are due, then sends at most one fill. */
 export async function runKeeper(ctx: Context, node: EvmNode): Promise<void> {
   const keeper = getKeeper(ctx);
   const context = keeper && { ctx, node, keeper };
-  const fillableOrders = await syncLimitOrders(ctx, node);
+  await syncDueOrders(ctx, node);
   if (!context || (await processPendingFill(context)) === 'pending') return;
-  if (fillableOrders.length === 0) return;
+  const crossedPairs = await listCrossedPairs(ctx, node);
+  if (crossedPairs.length === 0) return;
   const throttledUsers = await listThrottledUsers(ctx, node.chain.key);
-  const dueOrders = fillableOrders
-    .filter(({ userId }) => !throttledUsers.has(userId))
-    .filter(({ retryAt }) => !retryAt || retryAt <= ctx.clock.now());
-  const ordersByPair = groupBy(dueOrders, (order) => `${order.fromToken.id} ${order.toToken.id}`);
-  for (const orders of ordersByPair.values()) {
-    const fill = await findFill(context, orders);
+  for (const crossedPair of crossedPairs) {
+    const fill = await findFill(context, crossedPair, throttledUsers);
     if (fill) return sendFill(context, fill);
   }
 }

@@ -13,7 +13,7 @@ import { requireWallet } from '../wallets/accounts';
 import { readWalletTransaction } from '../wallets/history';
 import { sendsByAttempt } from '../wallets/history-rows';
 import { readTransactionLogs } from './chain-reads';
-import { insertOrder, listUnsettledOrders, updateOrder } from './orders';
+import { insertOrder, updateOrder } from './orders';
 import type { OrderRow } from './tables';
 import type { Trade } from './trade';
 
@@ -87,7 +87,12 @@ async function syncMarketOrder(ctx: Context, node: EvmNode, order: OrderRow): Pr
 
 /** Copies each swap's state from the wallet history, which tracks replacements and reorganisations. */
 export async function syncMarketOrders(ctx: Context, node: EvmNode): Promise<void> {
-  for (const order of await listUnsettledOrders(ctx, node.chain.key, 'market')) {
-    await syncMarketOrder(ctx, node, order);
-  }
+  const orders = await ctx.db
+    .selectFrom('dexOrders')
+    .selectAll()
+    .where((row) => row.and({ chain: node.chain.key, kind: 'market' }))
+    .where('settled', '=', false)
+    .orderBy('seq')
+    .execute();
+  for (const order of orders) await syncMarketOrder(ctx, node, order);
 }

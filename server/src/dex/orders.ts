@@ -131,14 +131,3 @@ export async function updateOrder(
     .execute();
   push(ctx, [row.userId], dexOrderUpdated, { id: row.id });
 }
-
-/** Oldest first. */
-export const listUnsettledOrders = ({ db }: Context, chain: string, kind: OrderRow['kind']) =>
-  db
-    .selectFrom('dexOrders')
-    .selectAll()
-    .where((row) => row.and({ chain, kind }))
-    // Spelled as in the partial index, which the planner does not use for `settled is false`.
-    .where(sql<boolean>`not settled`)
-    .orderBy('seq')
-    .execute();

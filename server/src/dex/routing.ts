@@ -118,13 +118,18 @@ export function selectBestPath(
   return quotes.toSorted((a, b) => Number(getNetScore(b) - getNetScore(a))).at(0);
 }
 
-export function computePriceImpactBps({ path, amountIn, amountOut }: PathQuote): number {
-  // The output at the spot price after pool fees is numerator / denominator.
+/** The output for `amountIn` at the spot price after pool fees, as an exact fraction. */
+export function computeSpotOutput(path: Pool[], amountIn: bigint) {
   let numerator = amountIn;
   let denominator = 1n;
   for (const { fee, reserveIn, reserveOut } of path) {
     numerator *= (FEE_SCALE - BigInt(fee)) * reserveOut;
     denominator *= FEE_SCALE * reserveIn;
   }
+  return { numerator, denominator };
+}
+
+export function computePriceImpactBps({ path, amountIn, amountOut }: PathQuote): number {
+  const { numerator, denominator } = computeSpotOutput(path, amountIn);
   return Number((greatest(0n, numerator - amountOut * denominator) * BASIS_POINTS) / numerator);
 }

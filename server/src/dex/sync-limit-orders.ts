@@ -1,15 +1,21 @@
-import { getErc20Address, ORDER_PROTOCOL } from '@sycee/domain/dex/contracts';
-import { MINUTE } from '@sycee/domain/time';
+import { getErc20Address, hasDex, ORDER_PROTOCOL } from '@sycee/domain/dex/contracts';
+import { HOUR, MINUTE } from '@sycee/domain/time';
 import { MaxUint256 } from 'ethers';
+import { sql } from 'kysely';
 import type { ContractRead, EvmNode } from '../chains/evm/evm-node';
+import { addressesIn, type ChainWatcher } from '../chains/watcher';
+import { isAny } from '../db/is-any';
 import { type Context, fromNow } from '../runtime/context';
 import { buildAllowanceRead, buildBalanceRead, readTransactionLogs } from './chain-reads';
 import { type LimitOrderRow, parseFilledAmount } from './filler';
-import { listUnsettledOrders, updateOrder } from './orders';
+import { updateOrder } from './orders';
 import type { OrderRow } from './tables';
 
 /** The time allowed for mining a new order's approval, or a fill sent just before the expiry. */
 const GRACE_PERIOD_MS = 5 * MINUTE;
+/** Detects a change that names the maker in no block, such as an allowance set by a permit. */
+const IDLE_SYNC_INTERVAL_MS = HOUR;
+const SYNC_BATCH_SIZE = 500;
 const READS_PER_ORDER = 3;
 /** The invalidator's value for an order that is fully filled or cancelled. */
 const INVALIDATED = MaxUint256;
@@ -43,11 +49,14 @@ async function readOutcome(ctx: Context, node: EvmNode, order: OrderRow) {
 }
 
 /**
- * Updates each unsettled limit order from the chain's state, and returns the fillable ones. An
- * order reopens if a reorganisation removes its fill or cancellation.
+ * Updates each of `orders` from the chain's state, and returns the fillable ones. An order reopens
+ * if a reorganisation removes its fill or cancellation.
  */
-export async function syncLimitOrders(ctx: Context, node: EvmNode): Promise<LimitOrderRow[]> {
-  const orders = await listUnsettledOrders(ctx, node.chain.key, 'limit');
+export async function syncLimitOrders(
+  ctx: Context,
+  node: EvmNode,
+  orders: OrderRow[],
+): Promise<LimitOrderRow[]> {
   if (orders.length === 0) return [];
   const { height, finalHeight } = await node.head();
   const reads = orders.flatMap((order) => buildStateReads(node, order));
@@ -85,3 +94,59 @@ export async function syncLimitOrders(ctx: Context, node: EvmNode): Promise<Limi
   }
   return fillableOrders;
 }
+
+/** Defers the next sync of those of `orders` that are open. Closed ones stay due until settled. */
+async function deferNextSync(ctx: Context, orders: OrderRow[], syncedAt: Date): Promise<void> {
+  const nextSyncTimes = orders.map(({ createdAt, expiresAt }) => {
+    const timesMs = [syncedAt.getTime() + IDLE_SYNC_INTERVAL_MS, expiresAt.getTime()];
+    const gracePeriodEndMs = createdAt.getTime() + GRACE_PERIOD_MS;
+    if (gracePeriodEndMs >= syncedAt.getTime()) timesMs.push(gracePeriodEndMs);
+    return new Date(Math.min(...timesMs));
+  });
+  // An order that the scanner has marked in the meantime has another `sync_at`, and stays due.
+  await sql`
+    update dex_orders
+    set sync_at = case when status = 'open' then next_sync_at else ${syncedAt}::timestamptz end
+    from unnest(
+      ${orders.map(({ id }) => id)}::uuid[],
+      ${orders.map(({ syncAt }) => syncAt)}::timestamptz[],
+      ${nextSyncTimes}::timestamptz[]) as synced (id, previous_sync_at, next_sync_at)
+    where dex_orders.id = synced.id and sync_at = previous_sync_at`.execute(ctx.db);
+}
+
+export async function syncDueOrders(ctx: Context, node: EvmNode): Promise<void> {
+  const now = ctx.clock.now();
+  const orders = await ctx.db
+    .selectFrom('dexOrders')
+    .selectAll()
+    .where('chain', '=', node.chain.key)
+    .where(sql<boolean>`kind = 'limit' and not settled`)
+    .where('syncAt', '<=', now)
+    .orderBy('syncAt')
+    .limit(SYNC_BATCH_SIZE)
+    .execute();
+  if (orders.length === 0) return;
+  await syncLimitOrders(ctx, node, orders);
+  await deferNextSync(ctx, orders, now);
+}
+
+const markOpenOrdersDue = ({ db, clock }: Context, chain: string) =>
+  db
+    .updateTable('dexOrders')
+    .set({ syncAt: clock.now() })
+    .where('chain', '=', chain)
+    .where(sql<boolean>`kind = 'limit' and status = 'open'`);
+
+/** A fill, a cancellation, an approval and a balance change each name the maker in their block. */
+export const makerWatcher: ChainWatcher = {
+  async onBlocks(tx, chain, blocks) {
+    if (!hasDex(chain)) return;
+    await markOpenOrdersDue(tx, chain.key)
+      .where(isAny('maker', addressesIn(blocks)))
+      .execute();
+  },
+
+  async onRollback(tx, chain) {
+    if (hasDex(chain)) await markOpenOrdersDue(tx, chain.key).execute();
+  },
+};

@@ -26,6 +26,8 @@ interface DexOrdersTable extends Pick<DexOrder, 'id' | 'accountId' | 'chain' | '
   settled: Generated<boolean>;
   /** The earliest time of the keeper's next fill attempt. */
   retryAt: Date | null;
+  /** When a limit order's state is next read from the chain. */
+  syncAt: Generated<Date>;
   createdAt: Date;
   expiresAt: Date;
   closedAt: Date | null;
@@ -103,4 +105,11 @@ export const dexMigrations = {
     create index on dex_orders (tx_hash) where tx_hash is not null;
     create index on dex_orders (user_id, seq) where status = 'open';
     create index on dex_fills (chain, sent_at)`,
+
+  '1002_dex_sync_schedule': `
+    alter table dex_orders add column sync_at timestamptz not null default 'epoch';
+    create index on dex_orders (chain, sync_at) where kind = 'limit' and not settled;
+    create index dex_fillable_orders
+      on dex_orders (chain, (from_token ->> 'id'), (to_token ->> 'id'), (minimum / pay))
+      where kind = 'limit' and status = 'open' and not cancel_requested and not unfunded`,
 };
