@@ -19,6 +19,7 @@ export const NFT_COLUMNS = [
   'imageHash',
   'metadataStatus',
   'spam',
+  'fetchAt',
 ] as const;
 
 export function toNft(row: Pick<NftRow, keyof Nft>): Nft {
@@ -55,6 +56,23 @@ export async function registerNfts(ctx: Context, assets: string[]): Promise<void
   wakeLoop(ctx, METADATA_LOOP);
 }
 
+/** Schedules a fetch for those of `rows` whose image was evicted. */
+export async function refetchEvicted(
+  ctx: Context,
+  rows: Pick<NftRow, 'asset' | 'metadataStatus' | 'fetchAt'>[],
+): Promise<void> {
+  const assets = rows
+    .filter(({ metadataStatus, fetchAt }) => metadataStatus === 'pending' && fetchAt === null)
+    .map(({ asset }) => asset);
+  if (assets.length === 0) return;
+  await ctx.db
+    .updateTable('nfts')
+    .set({ fetchAt: ctx.clock.now() })
+    .where(isAny('asset', assets))
+    .execute();
+  wakeLoop(ctx, METADATA_LOOP);
+}
+
 /** Describes item assets by id, without network I/O. Ids of other assets are omitted. */
 export async function describeNfts(ctx: Context, assets: string[]): Promise<Map<string, Nft>> {
   const itemAssets = assets.filter((asset) => itemOf(asset) !== null);
@@ -65,6 +83,7 @@ export async function describeNfts(ctx: Context, assets: string[]): Promise<Map<
     .select(NFT_COLUMNS)
     .where(isAny('asset', itemAssets))
     .execute();
+  await refetchEvicted(ctx, rows);
   return new Map(rows.map((row) => [row.asset, toNft(row)]));
 }
 

@@ -8,7 +8,7 @@ import { wakeLoop } from '../jobs/loops';
 import { type Context, fromNow } from '../runtime/context';
 import { sanitizeText } from '../tokens/catalogue';
 import { METADATA_LOOP } from './catalogue';
-import { storeImage } from './images';
+import { evictImages, storeImage } from './images';
 import { MAX_NAME_LENGTH, parseMetadata } from './parse-metadata';
 import { readUri } from './read-uri';
 import type { NftRow } from './tables';
@@ -90,7 +90,9 @@ async function listDueNfts({ db, clock }: Context): Promise<NftRow[]> {
 
 export async function fetchDueMetadata(ctx: Context): Promise<void> {
   const batch = await listDueNfts(ctx);
+  if (batch.length === 0) return;
   await Promise.all(batch.map((nft) => fetchMetadata(ctx, nft)));
+  await evictImages(ctx);
   if (batch.length === BATCH_SIZE) wakeLoop(ctx, METADATA_LOOP);
 }
 

@@ -10,7 +10,7 @@ import { readBalance, readUserBalances } from '../ledger/balances';
 import type { Context } from '../runtime/context';
 import { findPendingItemSend } from '../wallets/pending-sends';
 import type { Wallet } from '../wallets/tables';
-import { NFT_COLUMNS, registerNfts, requireNft, toNft } from './catalogue';
+import { NFT_COLUMNS, refetchEvicted, registerNfts, requireNft, toNft } from './catalogue';
 
 type ListQuery = ParsedInputOf<typeof listCustodialNfts>['query'];
 
@@ -44,6 +44,7 @@ export async function readWalletNfts(ctx: Context, wallet: Wallet, query: ListQu
     .$if(Boolean(query.cursor), (page) => page.where('holding.seq', '<', Number(query.cursor)))
     .orderBy('holding.seq', 'desc')
     .execute();
+  await refetchEvicted(ctx, rows);
   return toPage(rows, query.limit, ({ seq }) => seq, toNft);
 }
 
@@ -58,6 +59,7 @@ export async function readCustodialNfts(ctx: Context, userId: string, query: Lis
     .$if(Boolean(query.cursor), (page) => page.where('seq', '<', Number(query.cursor)))
     .orderBy('seq', 'desc')
     .execute();
+  await refetchEvicted(ctx, rows);
   return toPage(rows, query.limit, ({ seq }) => seq, toNft);
 }
 
@@ -79,6 +81,7 @@ export async function readNftDetail(
   const isCustodial = (await readBalance(ctx, userAccount(userId, asset))) > 0n;
   if (isCustodial) await registerNfts(ctx, [asset]);
   const row = await requireNft(ctx, asset);
+  await refetchEvicted(ctx, [row]);
   const { hidden } = await selectNfts(ctx, userId)
     .select(IS_HIDDEN.as('hidden'))
     .where('asset', '=', asset)

@@ -6,4 +6,5 @@ export const nftSettings = defineSettings({
     .url({ protocol: /^https?$/ })
     .transform((url) => url.replace(/(\/ipfs)?\/?$/, ''))
     .optional(),
+  NFT_IMAGE_STORAGE_MB: z.coerce.number().int().positive().default(20_000),
 });

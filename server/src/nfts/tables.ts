@@ -12,7 +12,7 @@ interface NftsTable extends Item {
   imageHash: string | null;
   spam: Generated<boolean>;
   metadataStatus: Generated<NftDetail['metadataStatus']>;
-  /** When the next metadata fetch is due; null if none is scheduled. */
+  /** When the next metadata fetch is due; null if none is scheduled, as after an eviction. */
   fetchAt: Date | null;
   failureCount: Generated<number>;
 }
@@ -40,6 +40,7 @@ declare module '../db/tables' {
   interface Tables {
     nfts: NftsTable;
     nftHoldings: NftHoldingsTable;
+    /** `storedAt` is when the image was last stored or, to within an hour, served. */
     nftImages: NftImages & { hash: string; storedAt: Date };
     nftVisibility: { userId: string; chain: string; contract: string; hidden: boolean };
   }
