@@ -1,4 +1,5 @@
 import { afterEach, beforeAll, expect, test } from 'vitest';
+import { holdingsOf, mineUntilIdle, withdrawTo } from '../../../dev/custody/checks';
 import { depositAll, gasPayments, runCustody } from '../../../dev/custody/faucet';
 import { conversionDesk } from '../../../dev/prices/conversion-desk';
 import { createSwapClient, type TokenName } from '../../../dev/swaps/swap-client';
@@ -34,6 +35,28 @@ test.each([
   const { status, amountOut } = await client.mineUntilClosed(id);
   expect([status, await client.wallet.balance('tron', 'usdt')]).toEqual(['completed', amountOut]);
 });
+
+test.each([
+  { from: BTC, balance: '0.02', amount: '0.01' },
+  { from: TRX, balance: '1000', amount: '500' },
+])(
+  '$from withdrawn to a quote’s address before its acceptance returns to the hot wallet',
+  async ({ from, balance, amount }) => {
+    const [asset, chain] = from;
+    const client = await createSwapClient(world, await world.signUp());
+    await world.credit(client.user, asset, balance);
+    await mineUntilIdle(world, chain);
+    const { unswept } = await holdingsOf(world, asset, chain);
+    const quote = await client.quoteOnChain(from, USDT, amount);
+    await withdrawTo(client.user, { asset, chain, amount, to: String(quote.addresses?.deposit) });
+    await client.acceptQuote(quote);
+
+    await mineUntilIdle(world, chain);
+
+    expect(await client.user.balance(asset)).toBe(balance);
+    expect(await holdingsOf(world, asset, chain)).toMatchObject({ unswept, surplus: '0' });
+  },
+);
 
 test('a Bitcoin refund appears in the wallet’s history as part of the swap', async () => {
   const { client, id } = await setUpPaidSwap(BTC, '0.02', '0.01');

@@ -7,6 +7,7 @@ import { wakeLoop } from '../../jobs/loops';
 import { outsideAccount, reserveAccount } from '../../ledger/accounts';
 import { openBook } from '../../ledger/book';
 import { type Context, fromNow, type Tx } from '../../runtime/context';
+import { isHouse, ownersOf } from '../addresses';
 import { eachInTurn } from '../each-in-turn';
 import { raiseIncident } from '../incidents';
 import { sendLoopName, settleLoopName } from '../loop-names';
@@ -60,6 +61,20 @@ async function lockAccounts(tx: Tx, { chain, payoutId }: Send, assets: string[])
   await openBook(tx, [...sources, ...houseAccounts]);
 }
 
+/**
+ * A payout's recipient, if it became a deposit address after the payout was queued, as a swap
+ * quote's does on acceptance. Nothing then leaves custody, so the payout is refunded and swept back.
+ */
+async function findInternalRecipient(
+  tx: Tx,
+  { chain }: ChainNetworks,
+  { payoutId, recipient }: Send,
+) {
+  if (!payoutId || !recipient) return undefined;
+  const owner = (await ownersOf(tx, chain, [recipient])).get(recipient);
+  return owner && !isHouse(owner) ? recipient : undefined;
+}
+
 async function settle(tx: Tx, networks: ChainNetworks, send: Send): Promise<void> {
   const { chain, asset, effect, payoutId } = send;
   const coin = networks.coin.asset.id;
@@ -68,7 +83,12 @@ async function settle(tx: Tx, networks: ChainNetworks, send: Send): Promise<void
     .set({ settled: true })
     .where('id', '=', send.id)
     .execute();
-  await changePockets(tx, chain, effect?.changes ?? []);
+  const sweepAddress = await findInternalRecipient(tx, networks, send);
+  const changes = effect?.changes.map((change) => ({
+    ...change,
+    sweep: change.address === sweepAddress,
+  }));
+  await changePockets(tx, chain, changes ?? []);
 
   // What a found spend took is its incident's, for an operator to book.
   const isOurs = effect && send.kind !== 'found';

@@ -70,16 +70,29 @@ async function sweepAccount(outbox: Outbox, pocket: Pocket): Promise<boolean> {
   return true;
 }
 
+const COIN_TX_HASH = sql`split_part(coin.outpoint collate "default", ':', 1)`;
+
+const IS_CREDITED_DEPOSIT = sql`exists (
+  select from custody_deposits
+  where chain = coin.chain and tx_hash = ${COIN_TX_HASH}
+    and position = split_part(coin.outpoint collate "default", ':', 2)
+    and status = 'credited' and height is not null and purpose not in ('hot', 'cold'))`;
+
+/** The output of a settled payout that reached a deposit address. */
+const IS_INTERNAL_PAYOUT = sql`exists (
+  select from custody_attempts as attempt
+    join custody_sends as send on send.id = attempt.send_id
+    join custody_addresses as owner on owner.address = send.recipient
+  where attempt.chain = coin.chain and attempt.hash = ${COIN_TX_HASH}
+    and send.recipient = coin.address and kind = 'payout' and settled and send.height is not null
+    and purpose not in ('hot', 'cold'))`;
+
 /** Gathers the credited coins of many addresses into one. */
 async function sweepCoins(outbox: Outbox, node: UtxoNode): Promise<boolean> {
   const { ctx, networks, hot } = outbox;
   const { chain } = node;
   const rows = await freeCoins(ctx, chain)
-    .where(sql<boolean>`exists (
-      select from custody_deposits
-      where chain = coin.chain and tx_hash = split_part(coin.outpoint collate "default", ':', 1)
-        and position = split_part(coin.outpoint collate "default", ':', 2)
-        and status = 'credited' and height is not null and purpose not in ('hot', 'cold'))`)
+    .where(sql<boolean>`(${IS_CREDITED_DEPOSIT} or ${IS_INTERNAL_PAYOUT})`)
     .limit(MAX_COINS)
     .execute();
   const feeRate = (await node.feeRates()).normal;
