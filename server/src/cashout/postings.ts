@@ -73,7 +73,7 @@ export async function refund(tx: Tx, row: CashOutRow): Promise<void> {
   } else {
     await post(tx, { ...posting, moves: [{ from: hold, to: user, amount: row.payout + row.fee }] });
   }
-  await updateActivity(tx, [row.id], { status: 'failed' });
+  await updateActivity(tx, [row.id], { status: 'failed', fee: '0' });
 }
 
 export const checkHeldCash = (ctx: Context) =>

@@ -81,4 +81,8 @@ export const cashOutMigrations = {
     create index on cash_outs (user_id, seq);
     create index on cash_outs (status, seq);
     create index on cash_outs (batch_id, seq)`,
+
+  '0521_refunded_cashout_fees': `
+    update transactions set fee = '0'
+    where id in (select id from cash_outs where status in ('cancelled', 'rejected', 'returned'))`,
 };
