@@ -6,6 +6,7 @@ import { SWAP_TIMEOUT_MS } from '@sycee/domain/dex/router';
 import { hasCode } from '@sycee/domain/errors';
 import { parsePositiveAmount } from '@sycee/domain/money/parse-amount';
 import { sum } from '@sycee/domain/money/units';
+import { sql } from 'kysely';
 import type { EvmNode } from '../chains/evm/evm-node';
 import { transfersInLogs } from '../chains/evm/transfers';
 import { type Context, fromNow } from '../runtime/context';
@@ -91,7 +92,8 @@ export async function syncMarketOrders(ctx: Context, node: EvmNode): Promise<voi
     .selectFrom('dexOrders')
     .selectAll()
     .where((row) => row.and({ chain: node.chain.key, kind: 'market' }))
-    .where('settled', '=', false)
+    // Spelled as in the partial index, which the planner does not use for `settled is false`.
+    .where(sql<boolean>`not settled`)
     .orderBy('seq')
     .execute();
   for (const order of orders) await syncMarketOrder(ctx, node, order);
