@@ -4,7 +4,7 @@ import type { Token } from '@sycee/domain/tokens/token';
 import { formatAmount } from '../format/numbers';
 
 const PRICE_SIGNIFICANT_DIGITS = 6;
-const MAX_PRICE_DECIMALS = 12;
+const MAX_PRICE_DECIMALS = 18;
 
 export const formatUnits = (
   units: bigint,
@@ -19,7 +19,7 @@ export function computeUnitPrice(quoteAmount: string, baseAmount: string): strin
   if (!Number.isFinite(price) || price <= 0) return '0';
   const decimals = PRICE_SIGNIFICANT_DIGITS - 1 - Math.floor(Math.log10(price));
   if (decimals <= 0) return BigInt(Math.round(price)).toString();
-  return price.toFixed(Math.min(decimals, MAX_PRICE_DECIMALS));
+  return price.toFixed(Math.min(decimals, MAX_PRICE_DECIMALS)).replace(/\.?0+$/, '');
 }
 
 /** An order's base and quote sides. A swap's base is the token paid. */
