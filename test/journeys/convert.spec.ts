@@ -30,7 +30,7 @@ async function pass(page: Page, ms: number) {
 
 test('converts to euros, shares the receipt, and converts the cash back', async () => {
   const { user, page } = await openConvert({ usdt: '1250' });
-  await expect(text(page, /needs a verified identity\. Minimum .* business day/)).toBeVisible();
+  await expect(text(page, /needs a verified identity\.\sMinimum .* business day/)).toBeVisible();
   await shoot(page, 'convert-empty');
   await tap(page, 'Currency: USD');
   await button(page, /^EUR/).waitFor();

@@ -1,18 +1,17 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { amountWords } from '@/locales/amounts';
 import { useWords } from '@/locales/use-words';
 import type { Tone } from '@/theme/palette';
-import { textSizes } from '@/theme/typography';
+import { AmountInput } from './AmountInput';
 import { CARD } from './Card';
 import { Chip } from './choices';
-import { InlineError, Input } from './fields';
+import { InlineError } from './fields';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-const DIGIT_WIDTH = 0.62;
 const SHARES = [25, 50, 75, 100];
 
 export interface AmountCardProps {
@@ -34,44 +33,31 @@ export interface AmountCardProps {
 export function AmountCard(props: AmountCardProps) {
   const { label, note, amount, onChangeAmount, tone, token, onShare, error, children } = props;
   const t = useWords();
-  const [width, setWidth] = useState(Number.POSITIVE_INFINITY);
-  const fitting = Math.floor(width / (DIGIT_WIDTH * Math.max(1, amount.length)));
-  const fontSize = Math.max(
-    textSizes.caption.fontSize,
-    Math.min(textSizes.title.fontSize, fitting),
-  );
   return (
     <View className={`${CARD} gap-0.5 px-4 py-3.5`}>
-      <View className="flex-row justify-between gap-3 pb-1">
+      <View className="flex-row flex-wrap justify-between gap-x-3 pb-1">
         <Text size="label" tone="muted">
           {label}
         </Text>
-        <Text size="label" tone="muted" className="min-w-0 flex-1 text-right">
+        <Text size="label" tone="muted" className="max-w-full">
           {note}
         </Text>
       </View>
-      <View className="flex-row items-center gap-2">
-        <Input
-          aria-label={label}
-          size="title"
-          tone={tone}
-          value={amount}
-          onChangeText={onChangeAmount}
-          readOnly={!onChangeAmount}
-          placeholder="0"
-          inputMode="decimal"
-          maxLength={60}
-          className="flex-1"
-          style={{ fontSize }}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        />
-        <Chip
-          label={token.label}
-          picks={token.picks}
-          leading={token.logo}
-          onPress={token.onPress}
-        />
-      </View>
+      <AmountInput
+        aria-label={label}
+        tone={tone}
+        value={amount}
+        onChangeText={onChangeAmount}
+        readOnly={!onChangeAmount}
+        unit={
+          <Chip
+            label={token.label}
+            picks={token.picks}
+            leading={token.logo}
+            onPress={token.onPress}
+          />
+        }
+      />
       <InlineError error={error} />
       {children}
       {onShare && (

@@ -14,6 +14,8 @@ const looks = {
   danger: { ground: 'bg-down/10', tone: 'down' },
   plain: { ground: 'bg-transparent', tone: 'accent' },
 } as const;
+/** Stays legible, because a disabled button's label often says what is missing. */
+const disabledLook = { ground: 'bg-well', tone: 'muted' } as const;
 
 interface ButtonProps {
   label: string;
@@ -43,14 +45,15 @@ export function Button({
   const colors = useColors();
   const offline = !useOnline() && needsConnection;
   const blocked = disabled || offline;
-  const { ground, tone } = looks[kind];
+  const { tone } = blocked ? disabledLook : looks[kind];
+  const { ground } = blocked && kind !== 'plain' ? disabledLook : looks[kind];
   const shape = small ? 'min-h-11 rounded-xl px-5' : 'min-h-14 rounded-2xl px-3';
   return (
     <Tap
       disabled={Boolean(blocked || busy)}
       aria-busy={busy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 py-1 ${shape} ${ground} ${blocked ? 'opacity-40' : 'opacity-100'} ${className}`}
+      className={`flex-row items-center justify-center gap-2 py-1 ${shape} ${ground} ${className}`}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />

@@ -30,15 +30,19 @@ export function Section({ title, children }: { title?: string; children: ReactNo
   );
 }
 
-/** A line of a review or receipt, inside a `Card`. */
+/** A line of a review or receipt, inside a `Card`. A value that is too long takes its own line. */
 export function Detail({ label, value, tone }: { label: string; value: ReactNode; tone?: Tone }) {
   return (
-    <View role="group" aria-label={label} className="flex-row items-start justify-between gap-4">
-      <Text size="label" tone="muted" className="max-w-[55%]">
+    <View
+      role="group"
+      aria-label={label}
+      className="flex-row flex-wrap items-start justify-between gap-x-4"
+    >
+      <Text size="label" tone="muted" className="max-w-full">
         {label}
       </Text>
       {typeof value === 'string' ? (
-        <Text size="label" weight="medium" tone={tone} className="min-w-0 flex-1 text-right">
+        <Text size="label" weight="medium" tone={tone} className="max-w-full grow text-right">
           {value}
         </Text>
       ) : (

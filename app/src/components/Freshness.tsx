@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useOnline, useServerNow } from '@/core/api/hooks';
 import { useDates, useWords } from '@/locales/use-words';
+import { useScreenSize } from '@/theme/use-screen-size';
 import { Notice } from './Notice';
 
 const LATE_AFTER_MS = 2 * MINUTE;
@@ -13,19 +14,23 @@ export function Freshness({ pricesAsOf }: { pricesAsOf?: number }) {
   const t = useWords();
   const dates = useDates();
   const online = useOnline();
+  const { isNarrow } = useScreenSize();
   const now = useServerNow(5000);
   const age = pricesAsOf ? now - pricesAsOf : 0;
   if (online && age < LATE_AFTER_MS) return null;
-  const text = [
-    !online && t('noConnection'),
+  const isStale = age > STALE_AFTER_MS;
+  const priceStatus = [
     pricesAsOf && t('pricesAsOf', { time: dates.formatTimestamp(pricesAsOf) }),
-    age > STALE_AFTER_MS && t('stale'),
+    isStale && t('stale'),
   ]
     .filter(Boolean)
     .join(' · ');
+  const text = [!online && t('noConnection'), priceStatus]
+    .filter(Boolean)
+    .join(isNarrow && isStale ? '\n' : ' · ');
   return (
     <Notice tone="warn" icon={online ? Clock : WifiOff}>
-      {text.charAt(0).toUpperCase() + text.slice(1)}
+      {text.replace(/^./gm, (initial) => initial.toUpperCase())}
     </Notice>
   );
 }

@@ -22,6 +22,7 @@ export function LeaveGuard({ isDirty, isSaved }: { isDirty: boolean; isSaved: bo
       title={t('leaveTitle')}
       text={t('leaveText')}
       confirmLabel={t('leave')}
+      cancelLabel={t('keepEditing')}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(undefined)}
     />

@@ -1,29 +1,22 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Tone } from '@/theme/palette';
 import { useScreenSize } from '@/theme/use-screen-size';
 import { CARD } from './Card';
 import { Icon } from './Icon';
+import { chooseRowLayout, type RowTexts } from './row-layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-/** A longer value is set one size smaller on a narrow screen. */
-const MAX_FULL_SIZE_VALUE_LENGTH = 11;
-
-export interface ListRowProps {
-  title: string;
-  subtitle?: string;
+export interface ListRowProps extends RowTexts {
   /** Beside the title, such as a badge. */
   mark?: ReactNode;
   icon?: LucideIcon;
   /** A logo or avatar, in place of `icon`. */
   leading?: ReactNode;
-  value?: string;
   valueTone?: Tone;
-  /** Under the value. */
-  note?: string;
   noteTone?: Tone;
   /** In place of the chevron. */
   trailing?: ReactNode;
@@ -31,6 +24,19 @@ export interface ListRowProps {
   /** A card of its own, as in lists of coins. Otherwise a row of a `Section`. */
   card?: boolean;
   onPress?(): unknown;
+}
+
+/** Typical widths of the parts of a row that are not text. */
+const PART_WIDTHS = { pageMargins: 42, leading: 44, icon: 20, mark: 72, trailing: 20 };
+
+function estimateReservedWidth(props: ListRowProps, isTight: boolean): number {
+  const { leading, icon, mark, trailing, onPress, card } = props;
+  const [gap, padding] = isTight ? [8, 12] : [12, 16];
+  let width = PART_WIDTHS.pageMargins + 2 * padding + gap;
+  if (leading || icon) width += PART_WIDTHS[leading ? 'leading' : 'icon'] + gap;
+  if (mark) width += PART_WIDTHS.mark;
+  if (trailing ?? (onPress && !card)) width += PART_WIDTHS.trailing + gap;
+  return width;
 }
 
 export function ListRow(props: ListRowProps) {
@@ -50,9 +56,42 @@ export function ListRow(props: ListRowProps) {
     onPress,
   } = props;
   const { isNarrow } = useScreenSize();
-  const isLongValue = (value?.length ?? 0) > MAX_FULL_SIZE_VALUE_LENGTH;
-  const spacing = isNarrow && card ? 'gap-2 px-3' : 'gap-3 px-4';
+  const { width, fontScale } = useWindowDimensions();
+  const isTight = Boolean(isNarrow && card);
+  const layout = chooseRowLayout(
+    props,
+    (width - estimateReservedWidth(props, isTight)) / fontScale,
+  );
+  const isStacked = layout === 'stacked';
+  const isSingleLine = card && !isStacked;
+  const spacing = isTight ? 'gap-2 px-3' : 'gap-3 px-4';
   const className = `flex-row items-center ${spacing} ${card ? `${CARD} min-h-[68px] py-2.5` : 'min-h-[52px] py-2'}`;
+  const figures =
+    value || note ? (
+      <View
+        className={
+          isStacked
+            ? 'flex-row flex-wrap items-center justify-between gap-x-2 pt-0.5'
+            : 'max-w-[60%] items-end'
+        }
+      >
+        {value ? (
+          <Text
+            weight={card ? 'semibold' : 'regular'}
+            size={layout === 'compact' || (isStacked && isNarrow) ? 'label' : 'body'}
+            tone={valueTone ?? (card ? 'ink' : 'muted')}
+            className="max-w-full"
+          >
+            {value}
+          </Text>
+        ) : null}
+        {note ? (
+          <Text size="label" tone={noteTone ?? 'muted'} className="max-w-full">
+            {note}
+          </Text>
+        ) : null}
+      </View>
+    ) : null;
   const content = (
     <>
       {leading ?? (icon && <Icon of={icon} tone={tone ?? 'accent'} />)}
@@ -61,7 +100,7 @@ export function ListRow(props: ListRowProps) {
           <Text
             weight={card ? 'semibold' : 'medium'}
             tone={tone}
-            numberOfLines={card ? 1 : 2}
+            numberOfLines={isSingleLine ? 1 : 2}
             className="shrink"
           >
             {title}
@@ -69,31 +108,13 @@ export function ListRow(props: ListRowProps) {
           {mark}
         </View>
         {subtitle ? (
-          <Text size="label" tone="muted" numberOfLines={card ? 1 : 3}>
+          <Text size="label" tone="muted" numberOfLines={isSingleLine ? 1 : 5}>
             {subtitle}
           </Text>
         ) : null}
+        {isStacked && figures}
       </View>
-      {value || note ? (
-        <View className="max-w-[48%] items-end">
-          {value ? (
-            <Text
-              weight={card ? 'semibold' : 'regular'}
-              size={isNarrow && isLongValue ? 'label' : 'body'}
-              tone={valueTone ?? (card ? 'ink' : 'muted')}
-              numberOfLines={2}
-              className="text-right"
-            >
-              {value}
-            </Text>
-          ) : null}
-          {note ? (
-            <Text size="label" tone={noteTone ?? 'muted'} numberOfLines={1}>
-              {note}
-            </Text>
-          ) : null}
-        </View>
-      ) : null}
+      {!isStacked && figures}
       {trailing ?? (onPress && !card && <Icon of={ChevronRight} tone="muted" size={18} />)}
     </>
   );

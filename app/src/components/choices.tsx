@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/locales/use-words';
 import type { Side } from '@/stores/settings';
+import { useScreenSize } from '@/theme/use-screen-size';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -116,7 +117,10 @@ export function Chip({
   picks,
 }: ChipProps) {
   const tone = strong ? 'on-accent' : quiet ? 'muted' : 'ink';
-  const shape = leading ? 'min-h-10 pr-3 pl-1.5' : 'min-h-[34px] px-3.5';
+  const padding = useScreenSize().isNarrow ? 'px-2.5' : 'px-3.5';
+  const shape = leading
+    ? 'min-h-10 pr-3 pl-1.5'
+    : `min-h-[34px] min-w-11 justify-center ${padding}`;
   const pill = quiet ? '' : `rounded-full ${shape} ${strong ? 'bg-accent' : 'bg-well'}`;
   return (
     <Tap

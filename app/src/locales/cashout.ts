@@ -6,7 +6,7 @@ export const cashOutWords = defineWords('cashout', {
   historyEmpty: ['Your cash-outs will appear here.', '你的提现记录会显示在这里。'],
   youCashOut: ['You cash out', '提现金额'],
   available: ['Cash {{amount}}', '现金 {{amount}}'],
-  currency: ['Currency', '币种'],
+  currency: ['Currency', '货币'],
   to: ['To', '收款账户'],
   holder: ['Account holder', '账户持有人'],
   minimum: ['Minimum', '最低金额'],
@@ -63,7 +63,7 @@ export const cashOutWords = defineWords('cashout', {
   accountAdded: ['Bank account added', '银行账户已添加'],
   holderHint: [
     'The account must be in your verified name, {{name}}.',
-    '账户须为你的认证姓名“{{name}}”所有。',
+    '户名须与认证姓名“{{name}}”一致。',
   ],
   iban: ['IBAN', 'IBAN'],
   ibanInvalid: [
@@ -93,7 +93,7 @@ export const cashOutWords = defineWords('cashout', {
   statement: ['Statement', '对账单'],
   statementLead: [
     'Your custodial activity as a CSV file, with rates and fees.',
-    '导出托管账户的交易记录（CSV），包含当时的汇率和手续费。',
+    '将托管账户的交易记录导出为 CSV，含汇率和手续费。',
   ],
   thisMonth: ['This month', '本月'],
   lastMonth: ['Last month', '上月'],

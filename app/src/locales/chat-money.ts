@@ -12,7 +12,7 @@ export const chatMoneyWords = defineWords('chat-money', {
   note: ['Note', '备注'],
   greeting: ['Greeting', '祝福语'],
   defaultGreeting: ['Best wishes!', '恭喜发财，大吉大利'],
-  available: ['Custodial balance: {{amount}}', '托管余额：{{amount}}'],
+  available: ['Custodial {{amount}}', '托管余额 {{amount}}'],
   balanceAfter: ['Balance after', '付款后余额'],
   noFunds: [
     'Money in chat comes from your custodial balance, which holds no coins yet.',

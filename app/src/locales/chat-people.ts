@@ -21,9 +21,9 @@ export const peopleWords = defineWords('chat-people', {
 
   saveContact: ['Save to contacts', '保存到联系人'],
   mute: ['Mute', '消息免打扰'],
-  muteHint: ['No badge on the Chats tab', '不计入底部标签的未读数'],
+  muteHint: ['No badge on the tab', '不计入底部标签的未读数'],
   block: ['Block', '屏蔽'],
-  blockHint: ['No messages or group invitations', '双方无法互发消息，对方也无法拉你入群'],
+  blockHint: ['No messages or group invitations', '不再收发消息和群邀请'],
   rename: ['Rename group', '修改群名'],
   renameEndsCertification: [
     'Certification is for one name. A new name needs a new review.',
@@ -56,14 +56,14 @@ export const peopleWords = defineWords('chat-people', {
     '安全码已变更。{{name}} 可能更换了钱包，也可能有他人在使用其账户。',
   ],
   acceptKey: ['Accept the new number', '确认新的安全码'],
-  compared: ['We compared it, and it matches', '已核对，完全一致'],
+  compared: ['The numbers match', '已核对，完全一致'],
   verified: ['Verified', '已核对'],
   changed: ['Changed', '已变更'],
 
   certification: ['Certification', '官方认证'],
   askCertification: ['Ask for certification', '申请官方认证'],
   certificationText: [
-    'An operator checks that this group is run by who its name says. They see the name, the owner and what you write here, never the messages.',
+    'An operator checks who runs this group. They see the name, the owner and what you write here, never the messages.',
     '运营人员将核实此群是否由群名所示的主体运营。他们只能看到群名、群主和你在此填写的内容，看不到任何消息。',
   ],
   statement: ['Who runs this group, and what is it for?', '此群由谁运营？用途是什么？'],

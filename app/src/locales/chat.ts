@@ -4,7 +4,7 @@ export const chatWords = defineWords('chat', {
   chats: ['Chats', '聊天'],
   noChats: [
     'No chats yet. Only you and the people you write to can read what you send.',
-    '还没有聊天。你发送的内容只有你和对方能看到。',
+    '还没有聊天。\n消息只有你和对方能看到。',
   ],
   startChat: ['Start a chat', '发起聊天'],
   newChat: ['New chat', '新聊天'],
@@ -23,7 +23,7 @@ export const chatWords = defineWords('chat', {
   location: ['Location', '位置'],
   transfer: ['Transfer', '转账'],
   redpacket: ['Red packet', '红包'],
-  unreadable: ['This message cannot be opened with your key.', '你的密钥无法打开这条消息。'],
+  unreadable: ['This message cannot be opened with your key.', '你的密钥无法解密此消息'],
 
   created: ['{{actor}} started the group “{{names}}”', '{{actor}}创建了群聊“{{names}}”'],
   added: ['{{actor}} added {{names}}', '{{actor}}邀请 {{names}} 加入了群聊'],
@@ -42,7 +42,7 @@ export const chatWords = defineWords('chat', {
   orderChat: ['Order chat', '订单聊天'],
   details: ['Chat details', '聊天详情'],
   beginning: [
-    'Messages here are encrypted end to end. Not even Sycee can read them.',
+    'Encrypted end to end. Not even Sycee can read these messages.',
     '这里的消息经端到端加密，元宝也无法查看。',
   ],
   gone: ['You are no longer in this conversation.', '你已不在此会话中。'],

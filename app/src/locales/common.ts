@@ -37,6 +37,7 @@ export const commonWords = defineWords('common', {
   leaveTitle: ['Leave this form?', '要离开吗？'],
   leaveText: ['What you have entered will be lost.', '已填写的内容将不会保留。'],
   leave: ['Leave', '离开'],
+  keepEditing: ['Keep editing', '继续填写'],
   zoomIn: ['Zoom in', '放大'],
   zoomOut: ['Zoom out', '缩小'],
   qrCode: ['QR code', '二维码'],

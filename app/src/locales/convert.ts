@@ -44,11 +44,11 @@ export const convertWords = defineWords('convert', {
   ],
   cashOutOpen: ['You can cash out to your bank.', '你可以提现到银行。'],
   cashOutTerms_one: [
-    'Minimum {{minimum}}, {{fee}}, within {{count}} business day.',
+    'Minimum {{minimum}}, {{fee}}, {{count}} business day.',
     '最低 {{minimum}}，{{fee}}，{{count}} 个工作日内到账。',
   ],
   cashOutTerms_other: [
-    'Minimum {{minimum}}, {{fee}}, within {{count}} business days.',
+    'Minimum {{minimum}}, {{fee}}, {{count}} business days.',
     '最低 {{minimum}}，{{fee}}，{{count}} 个工作日内到账。',
   ],
   noFee: ['no fee', '免手续费'],
@@ -71,11 +71,11 @@ export const convertWords = defineWords('convert', {
   date: ['Date', '时间'],
   cashOut: ['Cash out', '提现'],
 
-  fromWallet: ['Convert from self-custody', '从自托管钱包兑换'],
-  fromWalletHint: ['Move coins over, then get a quote', '先转入，再获取报价'],
+  fromWallet: ['Use self-custody coins', '从自托管钱包兑换'],
+  fromWalletHint: ['Move them over first', '先转入，再获取报价'],
   toCash: ['Convert to cash', '兑换为现金'],
   howItWorks: [
-    'Move coins to your custodial account first. You see the rate and fee before anything is converted.',
+    'Move coins to your custodial account first. You see the rate and fee before you convert.',
     '兑换在托管账户中进行。请先转入；兑换前你会看到汇率和手续费。',
   ],
   stepQuote: ['Get your quote', '获取报价'],

@@ -11,7 +11,7 @@ export const kycWords = defineWords('kyc', {
   approvedHeading: ['You are all set', '认证已完成'],
   rejectedHeading: ['Please try again', '请重新提交'],
   noneLead: [
-    'Do it once to cash out to your bank, trade on OTC and convert more each day.',
+    'Do it once to cash out, trade on OTC and convert more each day.',
     '完成一次认证，即可提现到银行、进行场外交易，并提高每日兑换额度。',
   ],
   pendingLead: [
@@ -25,7 +25,7 @@ export const kycWords = defineWords('kyc', {
   needId: ['A passport, ID card or driving licence', '护照、身份证或驾照'],
   needSelfie: ['A selfie, taken now', '现场自拍一张'],
   privacy: [
-    'Your photos and ID number are stored encrypted. Only Sycee’s operators can open them.',
+    'Your photos and ID number are encrypted. Only Sycee’s operators can open them.',
     '照片和证件号码均加密保存，仅元宝运营人员可以查看。',
   ],
   start: ['Start', '开始认证'],
@@ -68,15 +68,15 @@ export const kycWords = defineWords('kyc', {
   camera: ['Take a photo', '拍照'],
   library: ['Choose from photos', '从相册选择'],
   files: ['Choose a file', '从文件选择'],
-  selfieTitle: ['Take a selfie', '拍摄自拍照'],
+  selfieTitle: ['Take a selfie', '本人自拍'],
   selfieLead: [
     'Face the camera in good light, with no hat or dark glasses.',
-    '请在光线充足处正对镜头，不要戴帽子或墨镜。',
+    '请在光线充足处正对镜头，\n不要戴帽子或墨镜。',
   ],
   capture: ['Take selfie', '拍摄'],
   retake: ['Retake', '重拍'],
   submit: ['Submit for review', '提交审核'],
-  cameraNeeded: ['Sycee needs the camera for your selfie.', '元宝需要使用相机拍摄自拍照。'],
+  cameraNeeded: ['Sycee needs the camera for your selfie.', '自拍需要相机权限。'],
   cameraStep1: ['Open Settings with the button below.', '点击下方按钮打开“设置”。'],
   cameraStep2: [
     'Allow Camera. On Android it is under Permissions.',

@@ -34,8 +34,8 @@ export const onboardingWords = defineWords('onboarding', {
   nothingHeld: ['Nothing on EVM chains or TRON', 'EVM 链和 TRON 上没有余额'],
   balanceUnknown: ['Balance unknown', '余额未知'],
   coinsLater: [
-    'Bitcoin and Litecoin are searched once an account is added.',
-    '比特币和莱特币会在添加账户后查询。',
+    'Bitcoin and Litecoin are searched next, also in this phrase’s other accounts.',
+    '随后会查询比特币和莱特币，包括这组助记词的其他账户。',
   ],
   ledgerStyle: ['Ledger', 'Ledger'],
   addAccounts_one: ['Add {{count}} account', '添加 {{count}} 个账户'],

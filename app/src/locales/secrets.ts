@@ -11,7 +11,7 @@ export const secretWords = defineWords('secrets', {
   words_one: ['{{count}} word', '{{count}} 个词'],
   words_other: ['{{count}} words', '{{count}} 个词'],
   hasPassphrase: ['Add a passphrase', '添加密码短语'],
-  hasPassphraseHint: ['Only if you set one for this phrase.', '仅当你为这组助记词设置过时才需要。'],
+  hasPassphraseHint: ['Only if you set one before.', '仅在设置过时才需要。'],
   passphrase: ['Passphrase', '密码短语'],
   passphraseHint: [
     'Capitals and spaces count. Any difference opens another wallet.',
@@ -21,7 +21,7 @@ export const secretWords = defineWords('secrets', {
   hide: ['Hide', '隐藏'],
   wordAt: ['Word {{position}}', '第 {{position}} 个词'],
   wrongWord: [
-    'That is not word {{position}}. Check what you wrote down.',
+    'That is not word {{position}} of your phrase.',
     '这不是第 {{position}} 个词，请核对你抄写的内容。',
   ],
   phraseWarning: [

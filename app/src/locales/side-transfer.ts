@@ -1,9 +1,9 @@
 import { defineWords } from './words';
 
 export const sideTransferWords = defineWords('side-transfer', {
-  toCustodial: ['Move to your custodial account', '转入托管账户'],
-  toSelfCustody: ['Move to your self-custody wallet', '转入自托管钱包'],
-  confirmations: ['Network confirmations', '等待网络确认'],
+  toCustodial: ['Move to custodial', '转入托管账户'],
+  toSelfCustody: ['Move to self-custody', '转入自托管钱包'],
+  confirmations: ['Confirmations', '等待网络确认'],
   seenOf: ['{{seen}} of {{needed}}', '{{seen}} / {{needed}}'],
   pending: ['On its way', '转入中'],
   failed: ['Not moved', '未转入'],

@@ -4,7 +4,7 @@ export const signInWords = defineWords('sign-in', {
   signInTitle: ['Sign in', '登录'],
   signInLead: [
     'We email you a code. A new address opens a new account.',
-    '我们会向你的邮箱发送验证码，新邮箱将自动开户。',
+    '用验证码登录，新邮箱自动开户。',
   ],
   email: ['Email', '邮箱'],
   emailInvalid: [
@@ -13,10 +13,7 @@ export const signInWords = defineWords('sign-in', {
   ],
   sendCode: ['Send code', '发送验证码'],
   codeTitle: ['Check your email', '请查收邮件'],
-  codeLead: [
-    'Enter the six-digit code sent to {{email}}.',
-    '请输入发送至 {{email}} 的 6 位验证码。',
-  ],
+  codeLead: ['Enter the six-digit code sent to\n{{email}}', '6 位验证码已发送至\n{{email}}'],
   code: ['Code', '验证码'],
   resend: ['Send a new code', '重新发送验证码'],
   resendIn: ['Send a new code in {{time}}', '{{time}} 后可重新发送'],

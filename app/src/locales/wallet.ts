@@ -63,7 +63,7 @@ export const walletWords = defineWords('wallet', {
   sendAgain: ['Send it again', '再次发送'],
   discard: ['Discard', '放弃'],
 
-  receiveToken: ['Receive {{symbol}}', '收款 {{symbol}}'],
+  receiveToken: ['Receive {{symbol}}', '接收 {{symbol}}'],
   nothingToReceive: [
     'This account cannot receive yet. Switch to the other one above.',
     '该账户暂不支持收款，请在上方切换账户。',

@@ -19,13 +19,14 @@ export interface KeypadProps {
 export function Keypad({ onDigit, onDelete, disabled, extraKey }: KeypadProps) {
   const t = useWords(pinWords);
   const height = useScreenSize().isShort ? 'h-[52px]' : 'h-[68px]';
-  const key = `${height} flex-1 items-center justify-center rounded-2xl`;
+  const key = `${height} flex-1 items-center justify-center rounded-2xl border`;
+  const plainKey = `${key} border-page`;
   const digitKey = (digit: string) => (
     <Tap
       key={digit}
       disabled={disabled}
       onPress={() => onDigit(digit)}
-      className={`${key} border border-edge bg-card`}
+      className={`${key} border-edge bg-card`}
     >
       <Text size="heading" weight="medium">
         {digit}
@@ -45,15 +46,20 @@ export function Keypad({ onDigit, onDelete, disabled, extraKey }: KeypadProps) {
             aria-label={extraKey.label}
             disabled={disabled}
             onPress={() => extraKey.onPress()}
-            className={key}
+            className={plainKey}
           >
             <Icon of={extraKey.icon} tone="accent" size={28} />
           </Tap>
         ) : (
-          <View className={key} />
+          <View className={plainKey} />
         )}
         {digitKey('0')}
-        <Tap aria-label={t('deleteDigit')} disabled={disabled} onPress={onDelete} className={key}>
+        <Tap
+          aria-label={t('deleteDigit')}
+          disabled={disabled}
+          onPress={onDelete}
+          className={plainKey}
+        >
           <Icon of={Delete} size={26} />
         </Tap>
       </View>

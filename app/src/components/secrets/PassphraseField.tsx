@@ -25,6 +25,7 @@ export function PassphraseField({
   );
   return (
     <SecretField
+      autoFocus
       label={t('passphrase')}
       hint={t('passphraseHint')}
       value={value}

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
+import { useScreenSize } from '@/theme/use-screen-size';
 import { CARD } from '../Card';
 import { Text } from '../Text';
 import { useScreenGuard } from './use-screen-guard';
 
 export function WordGrid({ phrase }: { phrase: string }) {
   useScreenGuard();
+  const height = useScreenSize().isShort ? 'min-h-11' : 'min-h-12';
   const words = phrase.split(' ').map((word, at) => ({ word, position: at + 1 }));
   return (
     <View role="list" className="flex-row flex-wrap gap-2.5">
@@ -12,7 +14,7 @@ export function WordGrid({ phrase }: { phrase: string }) {
         <View
           key={position}
           role="listitem"
-          className={`${CARD} min-h-12 grow basis-2/5 flex-row items-center pr-2 pl-3.5`}
+          className={`${CARD} ${height} grow basis-2/5 flex-row items-center pr-2 pl-3.5`}
         >
           <Text tone="muted" tabular className="min-w-8">
             {position}

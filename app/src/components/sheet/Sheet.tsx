@@ -1,7 +1,7 @@
 import BottomSheet, { type BottomSheetBackdropProps, useBottomSheet } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, useEffectEvent, useReducer } from 'react';
+import { useContext, useEffect, useEffectEvent, useMemo, useReducer } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -27,8 +27,8 @@ export interface SheetLayout extends PageBodyProps {
   short?: boolean;
 }
 
-const TALL = ['90%'];
-const SHORT = [400];
+const TALL_HEIGHT = '90%';
+const SHORT_HEIGHT = 400;
 const SLIDE = { duration: 220 };
 
 function Backdrop({ animatedIndex }: BottomSheetBackdropProps) {
@@ -54,6 +54,10 @@ function Handle() {
 function Panel({ title, onClose, onBack, short, ...body }: SheetLayout) {
   const t = useWords();
   const insets = useSafeAreaInsets();
+  const snapPoints = useMemo(
+    () => [short ? SHORT_HEIGHT + insets.bottom : TALL_HEIGHT],
+    [short, insets.bottom],
+  );
   const covered = useIsCovered();
   // The sheet has no height until it is measured, and an unbounded list would mount every row.
   const { height: maxHeight } = useWindowDimensions();
@@ -68,7 +72,7 @@ function Panel({ title, onClose, onBack, short, ...body }: SheetLayout) {
   return (
     <View style={StyleSheet.absoluteFill} aria-hidden={covered} collapsable={false}>
       <BottomSheet
-        snapPoints={short ? SHORT : TALL}
+        snapPoints={snapPoints}
         topInset={insets.top}
         animationConfigs={SLIDE}
         enableDynamicSizing={false}

@@ -33,7 +33,7 @@ export function usePositionOption() {
     value: formatAmount(position.amount),
     note: getWorth(position.asset, position.amount),
     leading: <PositionLogo position={position} />,
-    mark: <UnverifiedMark position={position} />,
+    mark: !position.asset && <UnverifiedMark position={position} />,
   });
 }
 
@@ -46,7 +46,7 @@ export function PositionRow({
       card
       leading={<PositionLogo position={position} />}
       title={position.symbol}
-      mark={<UnverifiedMark position={position} />}
+      mark={!position.asset && <UnverifiedMark position={position} />}
       {...row}
     />
   );

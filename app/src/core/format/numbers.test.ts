@@ -5,6 +5,7 @@ import {
   formatCompactFiat,
   formatExact,
   formatFiat,
+  formatFiatChange,
   formatPrice,
 } from './numbers';
 
@@ -23,6 +24,19 @@ test('cash has its own minor units and sign', () => {
     formatFiat(-3.494, 'USD'),
     formatFiat(-0.001, 'CNY'),
   ]).toEqual(['€457.70', 'JP¥1,512', 'KWD\u00a01.500', '−$3.49', 'CN¥0.00']);
+});
+
+test('a valuation under the minor unit is not shown as zero', () => {
+  expect(['USD', 'JPY', 'KWD'].map((currency) => formatFiat(3e-15, currency))).toEqual([
+    '<$0.01',
+    '<JP¥1',
+    '<KWD\u00a00.001',
+  ]);
+});
+
+test('a change under the minor unit is only a percentage', () => {
+  expect(formatFiatChange(91.8, 0.76, 'USD')).toBe('+$91.80 (0.76%)');
+  expect(formatFiatChange(0.0004, 0.76, 'USD')).toBe('+0.76%');
 });
 
 test('a price keeps its significant digits', () => {

@@ -45,12 +45,16 @@ export function currencySign(currency: string): string {
   return sign;
 }
 
-/** Text is an exact amount and keeps every digit; a number is a valuation and is rounded. */
+/**
+ * Text is an exact amount and keeps every digit. A number is a valuation and is rounded, but a
+ * positive one never to zero: it reads `<$0.01`.
+ */
 export function formatFiat(value: string | number, currency: string): string {
   const { decimals } = currencyOf(currency);
-  const { sign, whole, fraction } = split(
-    typeof value === 'string' ? value : fixed(value, decimals),
-  );
+  const decimal = typeof value === 'string' ? value : fixed(value, decimals);
+  if (Number(value) > 0 && Number(decimal) === 0)
+    return `<${formatFiat(10 ** -decimals, currency)}`;
+  const { sign, whole, fraction } = split(decimal);
   return sign + currencySign(currency) + joined(whole, fraction.padEnd(decimals, '0'));
 }
 
@@ -74,6 +78,12 @@ export const formatMoney = (
 export function formatChange(percent: number): string {
   const size = Math.abs(percent).toFixed(2);
   return `${size === '0.00' ? '' : percent > 0 ? '+' : MINUS}${size}%`;
+}
+
+/** `+$91.80 (0.76%)`, or the percentage alone when `value` is under the currency's minor unit. */
+export function formatFiatChange(value: number, percent: number, currency: string): string {
+  if (Math.abs(value) < 10 ** -currencyOf(currency).decimals) return formatChange(percent);
+  return `${value > 0 ? '+' : ''}${formatFiat(value, currency)} (${Math.abs(percent).toFixed(2)}%)`;
 }
 
 export const toneOfChange = (percent: number) =>

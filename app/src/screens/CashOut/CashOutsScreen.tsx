@@ -5,7 +5,6 @@ import { IconButton } from '@/components/Button';
 import { IconDisc } from '@/components/Icon';
 import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
-import { Badge } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { usePages } from '@/core/api/hooks';
 import { cashOutWords } from '@/locales/cashout';
@@ -37,9 +36,11 @@ export function CashOutsScreen() {
           <ListRow
             card
             leading={<IconDisc of={Landmark} />}
-            title={headlineAmount(cashOut)}
-            subtitle={dates.dateTime(cashOut.createdAt)}
-            trailing={<Badge label={t(cashOut.status)} tone={statusTones[cashOut.status]} />}
+            title={cashOut.to}
+            subtitle={dates.formatTimestamp(cashOut.createdAt)}
+            value={headlineAmount(cashOut)}
+            note={t(cashOut.status)}
+            noteTone={statusTones[cashOut.status]}
             onPress={() => go('CashOutDetail', { id: cashOut.id })}
           />
         )}

@@ -30,7 +30,7 @@ export function ReceiveSheet({ params, onClose }: SheetProps<'Receive'>) {
       subtitle: asset.name,
       note: railNames(asset),
       leading: <PositionLogo position={asset} />,
-      mark: <UnverifiedMark position={asset} />,
+      mark: !asset.asset && <UnverifiedMark position={asset} />,
     }));
     return (
       <Sheet title={t('receive')} onClose={onClose} scroll={false}>

@@ -2,8 +2,8 @@ import { MAX_NOTE_LENGTH } from '@sycee/domain/chat/limits';
 import { groupPublicId } from '@sycee/domain/public-id';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
+import { AmountCard } from '@/components/AmountCards';
 import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
 import { CoinLogo } from '@/components/CoinLogo';
 import { Segmented } from '@/components/choices';
 import { FormField, SelectField } from '@/components/fields';
@@ -45,28 +45,19 @@ export function PaymentFields({ form }: { form: PaymentForm }) {
           onPress={() => setPicking('recipient')}
         />
       )}
-      <SelectField
-        label={t('coin')}
-        value={coin.symbol}
-        leading={<CoinLogo asset={coin.id} symbol={coin.symbol} size={28} />}
-        onPress={() => setPicking('coin')}
-      />
-      <FormField
-        control={control}
-        name="amount"
+      <AmountCard
         label={t(shared ? 'total' : 'amount')}
-        inputMode="decimal"
-        placeholder="0"
-        hint={t('available', { amount: `${formatAmount(coin.balance)} ${coin.symbol}` })}
+        note={t('available', { amount: `${formatAmount(coin.balance)} ${coin.symbol}` })}
+        amount={values.amount}
+        onChangeAmount={(amount) => setValue('amount', amount)}
+        onShare={form.setAmountPercent}
         error={form.amountError}
-        trailing={
-          <Button
-            small
-            kind="plain"
-            label={t('max')}
-            onPress={() => setValue('amount', coin.balance)}
-          />
-        }
+        token={{
+          label: coin.symbol,
+          picks: t('coin'),
+          logo: <CoinLogo asset={coin.id} symbol={coin.symbol} size={28} />,
+          onPress: () => setPicking('coin'),
+        }}
       />
       {shared && (
         <FormField

@@ -77,11 +77,18 @@ export function usePaymentForm({ id, kind }: Routes['ChatPayment']) {
     typeof count === 'number' &&
     (shared || recipient);
 
+  function setAmountPercent(percent: number) {
+    if (!coin) return;
+    const units = (parseAmount(coin.balance, coin.decimals) * BigInt(percent)) / 100n;
+    setValue('amount', toDecimal(units, coin.decimals));
+  }
+
   return {
     kind,
     control,
     values,
     setValue,
+    setAmountPercent,
     coins,
     coin,
     shared,

@@ -41,7 +41,7 @@ export function MessageList({ chat, whileLoading }: { chat: Chat; whileLoading: 
   }
 
   return (
-    <View className="flex-1">
+    <View className="flex-1 border-line border-t">
       <FlatList
         ref={list}
         inverted

@@ -32,7 +32,9 @@ export function TransferCard({
   const { asset, symbol, amount, recipientId, recipientName, transactionIds } = message.record;
   const id = transactionIds[selfId];
   const note = noteOf(message);
-  const outgoing = `${inGroup ? t('transferTo', { name: recipientName }) : t('transfer')} · ${t('free')}`;
+  const outgoing = inGroup
+    ? t('transferTo', { name: recipientName })
+    : `${t('transfer')} · ${t('free')}`;
   return (
     <Tap
       disabled={!id}

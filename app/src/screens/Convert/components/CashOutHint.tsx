@@ -23,7 +23,7 @@ export function CashOutHint({ currency }: { currency: string }) {
     <View className="mt-auto flex-row items-center gap-2.5 pt-1">
       <Icon of={Landmark} tone="muted" size={18} />
       <Text size="caption" tone="muted" className="min-w-0 flex-1">
-        {`${t(verified ? 'cashOutOpen' : 'cashOutNeedsKyc')} ${conditions}`}
+        {`${t(verified ? 'cashOutOpen' : 'cashOutNeedsKyc')}\n${conditions}`}
       </Text>
     </View>
   );

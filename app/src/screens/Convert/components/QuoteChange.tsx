@@ -27,7 +27,7 @@ export function QuoteChange({ before, after }: { before: DealView; after: DealVi
   return (
     <View aria-live="polite">
       <Notice icon={RefreshCw} tone={grew === (end === 'receive') ? 'up' : 'warn'}>
-        {sentences.filter(Boolean).join(' ')}
+        {sentences.filter(Boolean).join('\n')}
       </Notice>
     </View>
   );

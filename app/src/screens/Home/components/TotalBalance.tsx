@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { sizeToFit, Text } from '@/components/Text';
-import { formatFiat, toneOfChange } from '@/core/format/numbers';
+import { formatFiat, formatFiatChange, toneOfChange } from '@/core/format/numbers';
 import { useSettings } from '@/core/services-context';
 import { useWords } from '@/locales/use-words';
 import { walletWords } from '@/locales/wallet';
@@ -26,9 +26,9 @@ export function TotalBalance({ total }: { total: Total | undefined }) {
         <View className="h-11 w-44 rounded-xl bg-well" />
       )}
       {change && (
-        <Text size="label" tone={toneOfChange(change.percent)}>
+        <Text size="label" tone={toneOfChange(change.percent)} center>
           {t('today', {
-            change: `${change.value > 0 ? '+' : ''}${formatFiat(change.value, fiat)} (${Math.abs(change.percent).toFixed(2)}%)`,
+            change: formatFiatChange(change.value, change.percent, fiat),
           })}
         </Text>
       )}

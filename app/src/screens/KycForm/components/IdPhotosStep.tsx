@@ -17,6 +17,7 @@ import { useServices } from '@/core/services-context';
 import { kycWords } from '@/locales/kyc';
 import { useWords } from '@/locales/use-words';
 import { useColors } from '@/theme/ThemeProvider';
+import { useScreenSize } from '@/theme/use-screen-size';
 import type { KycForm } from '../hooks/use-kyc-form';
 import type { KycPhoto } from '../hooks/use-photo';
 
@@ -32,6 +33,7 @@ function PhotoField({ photo }: { photo: KycPhoto }) {
   const { pickers } = useServices().device;
   const [choosing, setChoosing] = useState(false);
   const { file, uri, busy } = photo;
+  const height = useScreenSize().isShort ? 'h-32' : 'h-40';
   const label = t(`${photo.kind}Photo`);
 
   return (
@@ -41,7 +43,7 @@ function PhotoField({ photo }: { photo: KycPhoto }) {
         aria-busy={busy}
         disabled={busy}
         onPress={() => setChoosing(true)}
-        className={`h-40 items-center justify-center gap-2 overflow-hidden rounded-2xl border bg-card px-4 ${photo.error ? 'border-down' : 'border-line'}`}
+        className={`${height} items-center justify-center gap-2 overflow-hidden rounded-2xl border bg-card px-4 ${photo.error ? 'border-down' : 'border-line'}`}
       >
         {busy ? (
           <ActivityIndicator aria-hidden color={accent} />

@@ -56,9 +56,7 @@ export function AddressStep({
       count: deposit.confirmations,
     });
   // Below the QR code, this warning would be off screen on a short phone.
-  const chainNotice = (
-    <Notice>{[t('onlyOn', { symbol, chain: chain.name }), terms].filter(Boolean).join(' ')}</Notice>
-  );
+  const chainNotice = <Notice>{t('onlyOn', { symbol, chain: chain.name })}</Notice>;
   return (
     <>
       <SideToggle value={receive.side} onChange={receive.setSide} />
@@ -73,20 +71,27 @@ export function AddressStep({
       <Loaded<string> from={receive.address}>
         {(address) => (
           <Card>
-            <QrCode value={receive.payload(address)} size={isShort ? 144 : 184} />
+            <QrCode value={receive.payload(address)} size={isShort ? 128 : 184} />
             {receive.requested ? (
               <Text weight="semibold" center>
                 {t('requesting', { amount: formatMoney(receive.requested, position, formatExact) })}
               </Text>
             ) : null}
             <View role="group" aria-label={t('address')} className="px-2">
-              <Text center>{groupAddress(address)}</Text>
+              <Text size={isShort ? 'label' : 'body'} center>
+                {groupAddress(address)}
+              </Text>
             </View>
           </Card>
         )}
       </Loaded>
       <ErrorNotice error={receive.amountError} />
       {!isShort && chainNotice}
+      {terms ? (
+        <Text size="label" tone="muted" className="px-1">
+          {terms}
+        </Text>
+      ) : null}
       {tooSmall?.map(({ id, amount }) => (
         <Notice key={id} tone="warn">
           {t('belowMinimum', { amount: formatMoney(amount, position) })}

@@ -1,10 +1,7 @@
 import type { Packet } from '@sycee/domain/api/chat-money';
-import Crown from 'lucide-react-native/icons/crown';
-import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Section } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { Badge } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { formatExact } from '@/core/format/numbers';
 import { chatMoneyWords } from '@/locales/chat-money';
@@ -32,16 +29,10 @@ export function Claims({ packet }: { packet: Packet }) {
               leading={<Avatar name={displayName} size={36} />}
               title={displayName}
               subtitle={dates.brief(claimedAt)}
-              trailing={
-                <View className="max-w-[55%] items-end gap-0.5">
-                  <Text weight="semibold" className="max-w-full">
-                    {money(amount)}
-                  </Text>
-                  {userId === packet.luckiestId && (
-                    <Badge icon={Crown} tone="warn" label={t('luckiest')} />
-                  )}
-                </View>
-              }
+              value={money(amount)}
+              valueTone="ink"
+              note={userId === packet.luckiestId ? t('luckiest') : undefined}
+              noteTone="warn"
             />
           ))}
         </Section>

@@ -14,6 +14,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useColors } from '@/theme/ThemeProvider';
+import { useScreenSize } from '@/theme/use-screen-size';
 
 export const SEAL_TURN_MS = 700;
 const BURST_MS = 1100;
@@ -53,6 +54,7 @@ interface EnvelopeProps {
 
 export function Envelope({ from, greeting, opening, won, emblem, children }: EnvelopeProps) {
   const { black, gold } = useColors();
+  const { isNarrow } = useScreenSize();
   const turn = useSharedValue(0);
   const burst = useSharedValue(0);
   useEffect(() => {
@@ -91,7 +93,7 @@ export function Envelope({ from, greeting, opening, won, emblem, children }: Env
         <Text size="label" tone="on-packet" center>
           {from}
         </Text>
-        <Text size="heading" tone="on-packet" center numberOfLines={4}>
+        <Text size={isNarrow ? 'button' : 'heading'} tone="on-packet" center numberOfLines={4}>
           {greeting}
         </Text>
       </View>

@@ -3,12 +3,13 @@ import { currencyOf } from '@sycee/domain/money/currency';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { AmountInput } from '@/components/AmountInput';
 import { CARD } from '@/components/Card';
 import { Chip } from '@/components/choices';
-import { InlineError, Input } from '@/components/fields';
+import { InlineError } from '@/components/fields';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
-import { sizeToFit, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { formatFiat, formatMoney } from '@/core/format/numbers';
 import { useQuotes } from '@/core/prices/use-quotes';
 import type { Position } from '@/core/wallet/positions';
@@ -43,7 +44,7 @@ export function AmountEntry({ send, position }: { send: Send; position: Position
   return (
     <View className="gap-1.5">
       <View className={`${CARD} px-4 pt-3.5 pb-1`}>
-        <View className="flex-row flex-wrap justify-between gap-x-3">
+        <View className="flex-row flex-wrap justify-between gap-x-3 pb-1">
           <Text size="label" tone="muted">
             {t('amount')}
           </Text>
@@ -51,20 +52,16 @@ export function AmountEntry({ send, position }: { send: Send; position: Position
             {t('available', { amount: formatMoney(position.amount, position) })}
           </Text>
         </View>
-        <View className="flex-row items-center gap-2 pt-1">
-          <Input
-            aria-label={t('amount')}
-            size={sizeToFit(text.padEnd(text.length + 6))}
-            inputMode="decimal"
-            placeholder="0"
-            className="flex-1"
-            value={text}
-            onChangeText={type}
-          />
-          <Text size="button" tone="muted" numberOfLines={1} className="max-w-[35%]">
-            {inFiat ? fiat : position.symbol}
-          </Text>
-        </View>
+        <AmountInput
+          aria-label={t('amount')}
+          value={text}
+          onChangeText={type}
+          unit={
+            <Text size="button" tone="muted" numberOfLines={1}>
+              {inFiat ? fiat : position.symbol}
+            </Text>
+          }
+        />
         <View className="flex-row items-center justify-between gap-2">
           {price ? (
             <Tap
@@ -73,7 +70,7 @@ export function AmountEntry({ send, position }: { send: Send; position: Position
               onPress={() => setPrefersFiat(!inFiat)}
             >
               <Icon of={ArrowUpDown} tone="accent" size={16} />
-              <Text tone="muted" numberOfLines={1}>
+              <Text tone="muted" className="shrink">
                 {otherText}
               </Text>
             </Tap>

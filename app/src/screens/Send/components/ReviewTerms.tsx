@@ -45,7 +45,6 @@ export function ReviewTerms({ send, warning, children }: ReviewTermsProps) {
       )}
       {offer && (
         <Card>
-          <FromDetail side={draft.side} />
           {chain && offer.seconds ? <Detail label={t('chain')} value={chain.name} /> : null}
           <FeeDetail fee={offer.fee} />
           {offer.feeNotes.map((note) => (
@@ -57,11 +56,12 @@ export function ReviewTerms({ send, warning, children }: ReviewTermsProps) {
             />
           ))}
           <Detail
-            label={t('arrivesIn')}
+            label={t(offer.seconds ? 'arrivesIn' : 'arrives')}
             value={
               offer.seconds ? t('about', { time: dates.duration(offer.seconds) }) : t('instantly')
             }
           />
+          <FromDetail side={draft.side} />
           {children}
         </Card>
       )}
