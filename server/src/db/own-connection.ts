@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { enableServerKeepalive } from './pool';
 
 /** A connection outside the pool, for what lasts as long as it does: LISTEN and advisory locks. */
 export function ownConnection(pool: pg.Pool, onLost: () => void = () => {}) {
@@ -6,7 +7,10 @@ export function ownConnection(pool: pg.Pool, onLost: () => void = () => {}) {
 
   function connect(): Promise<pg.Client> {
     const client = new pg.Client(pool.options);
-    const connecting = client.connect().then(() => client);
+    const connecting = client
+      .connect()
+      .then(() => enableServerKeepalive(client))
+      .then(() => client);
     const lose = () => {
       if (current !== connecting) return;
       current = undefined;

@@ -7,6 +7,12 @@ export const databaseSettings = defineSettings({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
 });
 
+/** Otherwise PostgreSQL keeps the locks of a host that lost power for the system's two hours. */
+export const enableServerKeepalive = (client: pg.ClientBase) =>
+  client.query(`
+    set tcp_keepalives_idle = 20; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3;
+    set tcp_user_timeout = '50s'`);
+
 export function createPool(settings: ReturnType<typeof databaseSettings>): pg.Pool {
   const types = new pg.TypeOverrides();
   // Every NUMERIC is a whole number of base units; BIGINT is for counters and block heights.
@@ -17,6 +23,7 @@ export function createPool(settings: ReturnType<typeof databaseSettings>): pg.Po
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: 20_000,
     keepAlive: true,
+    onConnect: enableServerKeepalive,
     types,
   });
   // A cut connection fails its query, which is where it is reported; the pool then replaces it.
