@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { HDKey } from '@scure/bip32';
 import { coinAddressAt } from '@sycee/domain/addresses/coin-key';
 import { bitcoin as chain } from '@sycee/domain/chains/utxo-chains';
 import type { ScriptType } from '@sycee/domain/keys/account-keys';
@@ -250,7 +251,15 @@ test('a coin spent while the node was scanning is not counted', async () => {
   expect(await account.balance()).toMatchObject({ confirmed: 200_000_000n });
 });
 
-test.each(['xpub', `02${'00'.repeat(32)}`, 'raw(51)'])('refuses to watch %s', async (key) => {
+const { publicKey, chainCode } = HDKey.fromMasterSeed(new Uint8Array(32));
+const tooDeepKey = new HDKey({
+  publicKey: publicKey ?? undefined,
+  chainCode: chainCode ?? undefined,
+  depth: 254,
+}).publicExtendedKey;
+const invalidKeys = ['xpub', `02${'00'.repeat(32)}`, 'raw(51)', tooDeepKey];
+
+test.each(invalidKeys)('refuses to watch %s', async (key) => {
   const keys = [{ chain: chain.key, script: 'wpkh', key } as const];
   const watching = transact(world.ctx, (tx) => watchCoinKeys(tx, keys, { imported: true }));
   await expect(watching).rejects.toMatchObject({ code: 'coins_key_invalid' });

@@ -1,3 +1,4 @@
+import { HDKey } from '@scure/bip32';
 import {
   coinAddressAt,
   isSingleKey,
@@ -16,6 +17,8 @@ import type { Context, Tx } from '../runtime/context';
 
 /** BIP-44's: how many unused addresses are watched beyond the last used one. */
 export const GAP_LIMIT = 20;
+/** BIP-32's maximum of 255, less the branch and address levels. */
+const MAX_ACCOUNT_DEPTH = 253;
 const PUBLIC_KEY = /^(xpub\w{107}|0[23][0-9a-f]{64}|04[0-9a-f]{128})$/;
 
 export type WatchedKey = CoinKey & { id: number };
@@ -73,14 +76,19 @@ export async function watchFirstAddresses(tx: Tx, key: WatchedKey, count = GAP_L
   for (const change of [false, true]) await watchBranch(tx, key, change, count);
 }
 
+function isUsableKey(chain: UtxoChain, key: CoinKey): boolean {
+  try {
+    if (isSingleKey(key)) return Boolean(coinAddressAt(chain, key, { change: false, index: 0 }));
+    // Parsing checks the checksum and the curve point, at a fraction of the cost of deriving.
+    return HDKey.fromExtendedKey(key.key).depth <= MAX_ACCOUNT_DEPTH;
+  } catch {
+    return false;
+  }
+}
+
 /** One key that the node cannot read would fail the scan of every key queued with it. */
 export function checkKey(chain: UtxoChain, key: CoinKey) {
-  if (!PUBLIC_KEY.test(key.key)) throw utxoError('coins_key_invalid');
-  try {
-    coinAddressAt(chain, key, { change: false, index: 0 });
-  } catch {
-    throw utxoError('coins_key_invalid');
-  }
+  if (!PUBLIC_KEY.test(key.key) || !isUsableKey(chain, key)) throw utxoError('coins_key_invalid');
 }
 
 async function watchKey(
