@@ -1,3 +1,4 @@
+import { getExchangeTerms } from '@sycee/domain/api/exchange';
 import { getAssets } from '@sycee/domain/api/ledger';
 import { type ChartRange, getChart } from '@sycee/domain/api/prices';
 import { requestError } from '@sycee/domain/api/request-errors';
@@ -20,6 +21,8 @@ export function useCoin(id: string) {
     { ...useLivePrices(), keep: false },
   );
   const assets = useApi(getAssets, undefined, { keep: true }).data;
+  // Prefetched: the Trade screen cannot mount its form or request its data without the terms.
+  useApi(getExchangeTerms, undefined, { keep: true });
   const balances = useBalances().data;
 
   const side: Side = balances?.some(({ tokenId }) => tokenId === id) ? 'sell' : 'buy';

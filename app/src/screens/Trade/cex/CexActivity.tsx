@@ -4,7 +4,7 @@ import {
   listExchangeOrders,
   type OrderBook,
 } from '@sycee/domain/api/exchange';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { UnderlinedTabs } from '@/components/choices';
 import { Icon } from '@/components/Icon';
@@ -37,12 +37,13 @@ function OpenOrder({ order }: { order: ExchangeOrder }) {
   );
 }
 
-function OpenOrders({ pairId }: { pairId: string }) {
+// Memoised: the form above renders on every keystroke, quote and order book update.
+const OpenOrders = memo(function OpenOrders({ pairId }: { pairId: string }) {
   const pages = usePages(listExchangeOrders, {
     query: { pairId, state: 'open', limit: OPEN_ORDERS_PAGE_SIZE },
   });
   return <OpenOrderList pages={pages} renderOrder={(order) => <OpenOrder order={order} />} />;
-}
+});
 
 function RecentTrades({ trades, listing }: Pick<OrderBook, 'trades'> & { listing: ExchangePair }) {
   const t = useWords(tradeWords);

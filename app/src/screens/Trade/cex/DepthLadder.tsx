@@ -1,13 +1,13 @@
 import type { ExchangePair, OrderBook } from '@sycee/domain/api/exchange';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, useTint } from '@/components/Icon';
 import { Text, type TextProps } from '@/components/Text';
 import { tradeWords } from '@/locales/trade';
 import { useWords } from '@/locales/use-words';
 import { formatToStep } from '../amounts';
-import type { CexVenue } from './use-cex-venue';
 
 const VISIBLE_LEVEL_COUNT = 6;
 
@@ -16,7 +16,7 @@ export const TRADE_DIRECTIONS = {
   sell: { of: ArrowDown, tone: 'down' },
 } as const;
 
-// The column's width is fixed, so its text scales less than the rest of the screen.
+// The rows' height is fixed, so its text scales less than the rest of the screen.
 const Cell = (props: TextProps) => (
   <Text size="caption" tabular numberOfLines={1} maxFontSizeMultiplier={1.15} {...props} />
 );
@@ -59,7 +59,7 @@ function Levels({ side, book, listing }: LevelsProps) {
           key={price}
           role="listitem"
           accessible
-          className="h-5 flex-row items-center justify-between gap-1"
+          className="h-5 flex-row items-center justify-between gap-2"
         >
           <View
             className="absolute inset-y-px right-0 rounded-sm"
@@ -68,28 +68,31 @@ function Levels({ side, book, listing }: LevelsProps) {
           <Cell tone={tone} weight="medium">
             {formatToStep(price, listing.tickSize)}
           </Cell>
-          <Cell className="shrink">{formatToStep(amount, listing.lotSize)}</Cell>
+          <Cell>{formatToStep(amount, listing.lotSize)}</Cell>
         </View>
       ))}
     </View>
   );
 }
 
-export function DepthLadder({ venue: { book, listing } }: { venue: CexVenue }) {
+type DepthLadderProps = Partial<Omit<LevelsProps, 'side'>>;
+
+/** As wide as its longest row, so that no figure is truncated. */
+export const DepthLadder = memo(function DepthLadder({ book, listing }: DepthLadderProps) {
   const t = useWords(tradeWords);
-  if (!book.data || !listing) {
+  if (!book || !listing) {
     return (
       <View role="progressbar" aria-label={t('loading')} className="w-[40%] rounded-xl bg-well" />
     );
   }
-  const [lastTrade] = book.data.trades;
+  const [lastTrade] = book.trades;
   return (
-    <View role="group" aria-label={t('orderBook')} className="w-[40%]">
+    <View role="group" aria-label={t('orderBook')} className="min-w-[40%] grow">
       <View className="h-5 flex-row justify-between">
         <Cell tone="muted">{t('price')}</Cell>
         <Cell tone="muted">{t('quantity')}</Cell>
       </View>
-      <Levels side="asks" book={book.data} listing={listing} />
+      <Levels side="asks" book={book} listing={listing} />
       <View role="group" aria-label={t('lastPrice')} className="h-9 flex-row items-center gap-1">
         <Cell
           size="body"
@@ -100,7 +103,7 @@ export function DepthLadder({ venue: { book, listing } }: { venue: CexVenue }) {
         </Cell>
         {lastTrade && <Icon {...TRADE_DIRECTIONS[lastTrade.takerSide]} size={16} />}
       </View>
-      <Levels side="bids" book={book.data} listing={listing} />
+      <Levels side="bids" book={book} listing={listing} />
     </View>
   );
-}
+});

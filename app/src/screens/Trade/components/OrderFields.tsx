@@ -38,7 +38,7 @@ export function OrderFields({ pair, draft, venue, canRoute, onChange }: OrderFie
   );
 
   return (
-    <View className="min-w-0 flex-1 gap-2">
+    <View className="min-w-0 grow-[100] basis-[140px] gap-2">
       <Segmented
         options={orderSideSchema.options.map((value) => ({ value, label: t(value) }))}
         value={draft.side}

@@ -94,9 +94,10 @@ export function TradeForm({ title, notice, ...options }: TradeFormProps) {
         />
       ) : (
         <>
-          <View className="flex-row gap-3">
+          {/* An order book too wide to sit beside the fields wraps below them. */}
+          <View className="flex-row flex-wrap gap-3">
             <OrderFields {...panelProps} venue={venue} canRoute={Boolean(routeOffer)} />
-            {isCex && <DepthLadder venue={venues.cex} />}
+            {isCex && <DepthLadder book={venues.cex.book.data} listing={venues.cex.listing} />}
           </View>
           {draft.kind === 'limit' && <LifetimePicker {...panelProps} />}
           {routeOffer && (
@@ -110,7 +111,7 @@ export function TradeForm({ title, notice, ...options }: TradeFormProps) {
           ) : (
             <>
               <DexPanel {...panelProps} venue={venues.dex} />
-              <DexOpenOrders pair={pair} />
+              <DexOpenOrders assetId={pair.base.id} />
             </>
           )}
         </>

@@ -1,5 +1,5 @@
 import { type DexOrder, listDexOrders } from '@sycee/domain/api/dex';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { CancelOrderSheet } from '@/components/dex/CancelOrderSheet';
 import { Text } from '@/components/Text';
@@ -9,14 +9,13 @@ import { tradeWords } from '@/locales/trade';
 import { useWords } from '@/locales/use-words';
 import { OPEN_ORDERS_PAGE_SIZE, OpenOrderList } from '../components/OpenOrderList';
 import { CancelRow } from '../components/OrderCard';
-import type { TradePair } from '../venue';
 import { DexOrderCard } from './DexOrderCard';
 
-export function DexOpenOrders({ pair }: { pair: TradePair }) {
+export const DexOpenOrders = memo(function DexOpenOrders({ assetId }: { assetId: string }) {
   const t = useWords(tradeWords);
   const accountId = useActiveAccount().id;
   const pages = usePages(listDexOrders, {
-    query: { accountId, state: 'open', asset: pair.base.id, limit: OPEN_ORDERS_PAGE_SIZE },
+    query: { accountId, state: 'open', asset: assetId, limit: OPEN_ORDERS_PAGE_SIZE },
   });
   const [orderToCancel, setOrderToCancel] = useState<DexOrder>();
   return (
@@ -41,4 +40,4 @@ export function DexOpenOrders({ pair }: { pair: TradePair }) {
       )}
     </>
   );
-}
+});
