@@ -40,7 +40,7 @@ test('the merchant creates a 50 USDT order, 50 arrives in time, and it becomes p
   await shoot(page, 'merchant-order-paid');
 
   await tap(page, 'Done');
-  await expect(button(page, /^50 USDT .* Paid$/)).toBeVisible();
+  await expect(button(page, / 50 USDT Paid$/)).toBeVisible();
   await expect(detail(page, 'Takings')).toContainText('50 USDT1 paid order');
   expect(await merchant.balance('usdt')).toBe('50');
 });

@@ -24,7 +24,7 @@ async function openConsole(row: RegExp) {
 const networkOf = async (id: string) =>
   (await world.call(listNetworks)).find(({ asset }) => asset === id);
 
-test('an operator approves a large withdrawal and raises the threshold', async () => {
+test('an operator approves a large withdrawal and raises the threshold, both in the audit log', async () => {
   const user = await world.signUp({ displayName: 'Lantern Imports' });
   await deposit(world, user, 'usdt', '20000', chain);
   const { address: to, payments } = await newRecipient(world, chain);
@@ -51,6 +51,17 @@ test('an operator approves a large withdrawal and raises the threshold', async (
   await expect(text(page, 'Limits saved')).toBeVisible();
   const next = await withdrawTo(user, { asset: 'usdt', chain, to, amount: '100' });
   expect((await next.state()).status).not.toBe('review');
+
+  await tap(page, 'Back');
+  await tap(page, 'Audit log');
+  await tap(page, /^Settings changed Withdrawal limits/);
+  await expect(detail(page, 'Review above (USD)')).toContainText('20,000');
+  await shoot(page, 'console-audit-settings');
+  await tap(page, 'Close');
+  await tap(page, /^Withdrawal approved/);
+  await expect(detail(page, 'Amount')).toContainText('12,500 USDT');
+  await expect(detail(page, 'Chain')).toContainText('Ethereum');
+  await shoot(page, 'console-audit-withdrawal');
 });
 
 test('an operator sees reserves against what is owed, pauses an asset and lists another', async () => {

@@ -35,7 +35,7 @@ test('a market buy shows its route and each transaction’s fee, then fills', as
   const { router } = getDexContracts(world.chain('ethereum').chain);
   const usdt = String(trader.getToken('usdt').contract);
   await trader.wallet.sendCall('ethereum', approveCall(usdt, router, 10_000_000n));
-  await expect(text(page, /Available.*2,000 USDT/)).toBeVisible();
+  await expect(detail(page, 'Available')).toContainText('2,000 USDT');
   await shoot(page, 'dex-empty');
   await field(page, 'Amount (ETH)').fill('0.5');
   await expect(detail(page, 'Route')).toContainText('Uniswap V3 0.05%');

@@ -45,7 +45,7 @@ test('a limit buy fills in part, follows the book live, and its remainder is can
   await shoot(page, 'trade-review');
   await tap(page, 'Place order');
   await enterPin(page);
-  await expect(text(page, 'Part filled')).toBeVisible();
+  await expect(text(page, 'Partly filled')).toBeVisible();
   await tap(page, 'Done');
   await expect(getRows(page, 'Buy orders').first()).toHaveText(/3,121.00\s*0.6000/);
 
@@ -55,7 +55,7 @@ test('a limit buy fills in part, follows the book live, and its remainder is can
   await getRows(page, 'Open orders').scrollIntoViewIfNeeded();
   await shoot(page, 'trade-open-order');
   await tap(page, 'Cancel');
-  await expect(text(page, 'Available 2,968.072 USDT')).toBeVisible();
+  await expect(detail(page, 'Available')).toContainText('2,968.072 USDT');
   await tab(page, 'Trades').click();
   await expect(getRows(page, 'Trades').first()).toContainText('0.2500');
   await shoot(page, 'trade-recent-trades');

@@ -86,10 +86,10 @@ test('the merchant refunds an excess to the payer’s address, not to the sendin
   await store.payOnChain(await store.createOrder({ amount: '50', fiat: 'EUR' }), '80');
   await store.createOrder({ asset: 'eth', fiat: 'EUR', fiatAmount: '38', description: 'Table 4' });
   const page = await openMerchantScreen(world, store.owner);
-  await expect(button(page, /^4.6 USDT/)).toBeVisible();
+  await expect(button(page, / 4.6 USDT/)).toBeVisible();
   await shoot(page, 'merchant-dashboard');
   await tap(page, 'Show');
-  await tap(page, /^50 USDT .* To refund$/);
+  await tap(page, / 50 USDT To refund$/);
   await expect(text(page, /30 USDT was paid above/)).toBeVisible();
   await shoot(page, 'merchant-order-flagged');
 

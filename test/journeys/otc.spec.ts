@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 import { listHeldItems } from '@sycee/domain/api/custody';
-import { getOtcFee } from '@sycee/domain/api/otc';
+import { getOtcFee, PAYMENT_TIMEOUT_MS } from '@sycee/domain/api/otc';
 import { giveCustodialNft } from '../../dev/nfts/mint';
 import { drawSampleReceipt } from '../../dev/otc/sample-receipt';
 import { createTrade, createTrader, postAdvert } from '../../dev/otc/trading';
@@ -50,10 +50,10 @@ test('a buyer appeals with a receipt and one chosen message, and the operator re
   await tap(page, 'Appeal');
   await field(page, 'What happened?').fill('I paid and the seller does not answer.');
   await pickFile(page, 'Add an image', 'receipt.jpg', await drawSampleReceipt());
+  await expect(button(page, 'Remove image 1')).toBeVisible();
   await tap(page, /Chat messages/);
   await page.getByRole('checkbox', { name: /The transfer left/ }).click();
   await tap(page, /Hand over/);
-  await expect(button(page, 'Remove image 1')).toBeVisible();
   await shoot(page, 'otc-appeal');
   await tap(page, 'Send to an operator');
   await expect(detail(page, /Your statement/)).toContainText('the seller does not answer');
@@ -169,4 +169,30 @@ test('an operator sets the advertiser’s fee', async () => {
   await tap(page, 'Save');
   await expect(button(page, /OTC fee/)).toContainText('0.25%');
   expect(await world.call(getOtcFee)).toEqual({ feePercent: '0.25' });
+});
+
+test('a buyer reports a payment after the timeout, and the seller releases it', async () => {
+  const { seller, buyer } = await createTrade(world, 'escrowed');
+  const [sellerPage, buyerPage] = await Promise.all(
+    [seller, buyer].map((user) => openOtcTab(world, user)),
+  );
+  await Promise.all([
+    openOrderWith(sellerPage, 'Northgate'),
+    openOrderWith(buyerPage, 'Jade Desk'),
+  ]);
+  world.clock.advance(PAYMENT_TIMEOUT_MS);
+  await world.runLoop('otc.expire-orders');
+
+  await tap(buyerPage, 'Already paid?');
+  await shoot(buyerPage, 'otc-late-payment-report');
+  await tap(buyerPage, 'Tell the seller');
+  await expect(text(buyerPage, 'We told the seller')).toBeVisible();
+  await shoot(buyerPage, 'otc-late-payment-buyer');
+
+  await expect(text(sellerPage, 'the buyer says they paid')).toBeVisible();
+  await shoot(sellerPage, 'otc-late-payment-seller');
+  await tap(sellerPage, 'Release');
+  await enterPin(sellerPage);
+  await expect(text(buyerPage, 'It is now in your custodial account.')).toBeVisible();
+  expect([await seller.balance('usdt'), await buyer.balance('usdt')]).toEqual(['899.9', '100']);
 });

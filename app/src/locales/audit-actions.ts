@@ -60,7 +60,7 @@ export const auditFieldLabels: WordBook = defineWords('audit-fields', {
   amount: ['Amount', '金额'],
   approved: ['Verified', '已认证'],
   businessDays: ['Business days', '工作日'],
-  chain: ['Chain', '网络'],
+  chain: ['Chain', '链'],
   chargedTo: ['Charged to', '承担方'],
   count: ['Count', '笔数'],
   dailyLimit: ['Daily limit', '每日限额'],
@@ -91,9 +91,9 @@ export const auditFieldLabels: WordBook = defineWords('audit-fields', {
   takerFeeBps: ['Taker fee', '吃单手续费'],
   tickSize: ['Tick size', '价格步长'],
   txHash: ['Hash', '哈希'],
-  unverifiedLimit: ['Limit when not verified (USD)', '未认证限额（USD）'],
+  unverifiedLimit: ['Unverified limit (USD)', '未认证限额（USD）'],
   usd: ['Price (USD)', '价格（USD）'],
-  verifiedLimit: ['Limit when verified (USD)', '已认证限额（USD）'],
+  verifiedLimit: ['Verified limit (USD)', '已认证限额（USD）'],
 });
 
 export const auditValueWords = defineWords('audit-values', {

@@ -3,10 +3,7 @@ import { defineWords } from './words';
 export const convertConsoleWords = defineWords('convertConsole', {
   policy: ['Conversion terms', '兑换费率与限额'],
   minimum: ['Minimum', '最低金额'],
-  dailyLimits: [
-    'Daily limit for each user, by identity status',
-    '每位用户的每日限额（按认证状态）',
-  ],
+  dailyLimits: ['Daily limit for each user, by identity status', '每人每日限额（按认证状态）'],
   none: ['Not verified', '未认证'],
   pending: ['In review', '审核中'],
   rejected: ['Rejected', '未通过'],

@@ -20,7 +20,7 @@ export const exchangeConsoleWords = defineWords('exchange-console', {
   ],
   outOfRange: ['Enter {{min}}% to {{max}}%.', '请输入 {{min}}% 至 {{max}}%。'],
   pairs: ['Pairs', '交易对'],
-  pairSummary: ['Tick {{tickSize}} · Lot {{lotSize}}', '价格 {{tickSize}} · 数量 {{lotSize}}'],
+  pairSummary: ['Tick {{tickSize}} · Lot {{lotSize}}', '步长：价 {{tickSize}} · 量 {{lotSize}}'],
   notListed: ['Not listed', '未上架'],
   paused: ['Paused', '已暂停'],
   tickSize: ['Tick size', '价格步长'],

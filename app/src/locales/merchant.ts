@@ -91,6 +91,7 @@ export const merchantWords = defineWords('merchant', {
     'Your website will no longer be told about payments, and waiting retries are dropped.',
     '你的网站将不再收到付款通知，等待重试的通知也会取消。',
   ],
+  attempts: ['Attempts', '发送尝试'],
   deliveryLog: ['Delivery log', '发送记录'],
   noDeliveries: [
     'Calls to your website appear here for 30 days.',

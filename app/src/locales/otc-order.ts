@@ -22,7 +22,7 @@ export const otcOrderWords = defineWords('otc-order', {
   exchangeFor: ['for {{amount}}', '对应 {{amount}}'],
   'buyer.escrowed': [
     'Pay the seller outside Sycee ({{method}}), then tap “I have paid” before the time runs out.',
-    '请在元宝之外向卖家付款（{{method}}），并在倒计时结束前点击“我已付款”。',
+    '请自行通过{{method}}向卖家付款，并在倒计时结束前点击“我已付款”。',
   ],
   'seller.escrowed': [
     'Your crypto is in escrow. It comes back to you if the buyer does not pay in time.',
@@ -72,6 +72,7 @@ export const otcOrderWords = defineWords('otc-order', {
   ],
 
   payTo: ['Pay to', '收款信息'],
+  paymentDetails: ['Payment details', '收款信息'],
   amountToPay: ['Amount to pay', '付款金额'],
   paymentReference: ['Payment reference', '付款附言'],
   sellerName: ['Seller’s verified name', '卖家认证姓名'],

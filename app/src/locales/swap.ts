@@ -33,7 +33,7 @@ export const swapWords = defineWords('swap', {
   payoutFee: ['Payout fee', '到账网络费'],
   minimumOutput: ['Minimum output', '最少获得'],
   estimatedTime: ['Estimated time', '预计用时'],
-  about: ['about {{time}}', '约 {{time}}'],
+  about: ['About {{time}}', '约 {{time}}'],
   instant: ['Instant', '即时到账'],
   account: ['Account', '账户'],
   depositAddress: ['Sycee’s address on {{chain}}', '元宝的 {{chain}} 收款地址'],

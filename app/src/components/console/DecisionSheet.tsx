@@ -82,7 +82,7 @@ export function DecisionSheet({
     }
     return (
       <Button
-        className="flex-1"
+        className="shrink grow"
         kind={decision === 'reject' ? 'danger' : 'primary'}
         label={label}
         needsConnection

@@ -4,7 +4,7 @@ import { Text } from '../Text';
 /** The value of a `Detail`, with a smaller second line. */
 export function CaptionedValue({ value, caption }: { value: string; caption?: string }) {
   return (
-    <View className="min-w-0 flex-1">
+    <View className="max-w-full grow">
       <Text size="label" weight="medium" className="text-right">
         {value}
       </Text>

@@ -7,6 +7,7 @@ import { computeUnitPrice, formatUnits } from '@/core/dex/format';
 import { signOrderPlacement } from '@/core/dex/submissions';
 import { useDexSubmission } from '@/core/dex/use-dex-submission';
 import { formatAmount } from '@/core/format/numbers';
+import { formatUnitPrice } from '@/core/prices/format-unit-price';
 import { useWorth } from '@/core/wallet/use-worth';
 import { dexWords } from '@/locales/dex';
 import { useDates, useWords } from '@/locales/use-words';
@@ -36,7 +37,7 @@ export function LimitReviewSheet({ prepared, side, onPlaced, onClose }: LimitRev
   const paid = { ...from, amount: toDecimal(order.pay, from.decimals) };
   const received = { ...to, amount: toDecimal(order.minimum, to.decimals) };
   const [base, quote] = side === 'buy' ? [received, paid] : [paid, received];
-  const price = `${formatAmount(computeUnitPrice(quote.amount, base.amount))} ${quote.symbol}`;
+  const price = `${formatUnitPrice(computeUnitPrice(quote.amount, base.amount))} ${quote.symbol}`;
   const terms = { pay: formatUnits(order.pay, from), minimum: formatUnits(order.minimum, to) };
 
   const placeOrder = () =>

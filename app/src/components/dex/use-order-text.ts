@@ -1,6 +1,7 @@
 import type { DexOrder } from '@sycee/domain/api/dex';
 import { getDisplayStatus, getOrderLegs } from '@/core/dex/format';
 import { formatAmount } from '@/core/format/numbers';
+import { formatUnitPrice } from '@/core/prices/format-unit-price';
 import { dexWords } from '@/locales/dex';
 import { tradeWords } from '@/locales/trade';
 import { useWords } from '@/locales/use-words';
@@ -25,7 +26,7 @@ export function useOrderText(order: DexOrder) {
   const status = getDisplayStatus(order);
   const amount = `${formatAmount(legs.base.amount)} ${symbol}`;
   const total = `${formatAmount(legs.quote.amount)} ${legs.quote.token.symbol}`;
-  const price = `${formatAmount(legs.price)} ${legs.quote.token.symbol}`;
+  const price = `${formatUnitPrice(legs.price)} ${legs.quote.token.symbol}`;
   const swapFigure = order.status === 'open' || order.status === 'filled' ? total : amount;
   return {
     title: t(`title_${order.side ?? 'swap'}`, { from: order.from.symbol, to: order.to.symbol }),

@@ -7,8 +7,9 @@ import { formatExact, formatFiat } from '../format/numbers';
 
 export const formatCoins = (amount: string, symbol: string) => `${formatExact(amount)} ${symbol}`;
 
+/** Undefined without a fiat value, or with one that rounds to zero. */
 export const formatOrderFiat = ({ fiat, fiatAmount }: PublicOrder) =>
-  fiat && fiatAmount ? formatFiat(fiatAmount, fiat) : undefined;
+  fiat && fiatAmount && fiatAmount !== '0' ? formatFiat(fiatAmount, fiat) : undefined;
 
 export const formatSettlementRate = ({ symbol, settlementSymbol }: PaymentOrder, rate: string) =>
   `1 ${symbol} = ${formatCoins(rate, settlementSymbol)}`;

@@ -8,9 +8,8 @@ import {
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { CoinLogo } from '@/components/CoinLogo';
 import { QueueScreen } from '@/components/console/QueueScreen';
-import { Badge, ErrorNotice } from '@/components/Notice';
+import { ErrorNotice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useAction, useApi, usePages } from '@/core/api/hooks';
 import { formatFiat } from '@/core/format/numbers';
@@ -54,15 +53,11 @@ export function BatchesScreen() {
       from={{ ...batches, refetch: () => Promise.all([batches.refetch(), ready.refetch()]) }}
       empty={t('batchesEmpty')}
       row={(batch) => ({
-        leading: <CoinLogo asset={batch.currency} symbol={batch.currency} />,
-        title: formatFiat(batch.total, batch.currency),
-        subtitle: `${dates.brief(batch.createdAt)} · ${batch.reference}`,
-        trailing:
-          batch.open > 0 ? (
-            <Badge tone="warn" label={t('open', { open: batch.open })} />
-          ) : (
-            <Badge tone="up" label={t('settled')} />
-          ),
+        title: batch.reference,
+        subtitle: dates.brief(batch.createdAt),
+        value: formatFiat(batch.total, batch.currency),
+        note: batch.open > 0 ? t('open', { open: batch.open }) : t('settled'),
+        noteTone: batch.open > 0 ? 'warn' : 'up',
         onPress: () => open(batch),
       })}
     />

@@ -7,7 +7,9 @@ import {
 import { getAssets } from '@sycee/domain/api/ledger';
 import Vault from 'lucide-react-native/icons/vault';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { CARD, Detail } from '@/components/Card';
 import { CoinLogo } from '@/components/CoinLogo';
 import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
@@ -15,6 +17,7 @@ import { CountBadge } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import { PickerSheet } from '@/components/sheet/PickerSheet';
+import { Tap } from '@/components/Tap';
 import { useAction, useApi } from '@/core/api/hooks';
 import { formatAmount } from '@/core/format/numbers';
 import { custodyWords } from '@/locales/custody-console';
@@ -27,17 +30,19 @@ function AssetRow({ books }: { books: AssetBooks }) {
   const { go } = useNavigator();
   const trouble = (halted && 'halted') || (paused && 'paused');
   return (
-    <ListRow
-      card
-      leading={<CoinLogo asset={id} symbol={symbol} />}
-      title={symbol}
-      mark={<CountBadge count={stalled} />}
-      subtitle={t('reserveOf', { amount: formatAmount(reserve) })}
-      value={formatAmount(owed)}
-      note={t(trouble || 'owed')}
-      noteTone={trouble ? 'down' : 'muted'}
-      onPress={() => go('ConsoleAsset', { id })}
-    />
+    <Tap className={`${CARD} pt-1 pb-3`} onPress={() => go('ConsoleAsset', { id })}>
+      <ListRow
+        leading={<CoinLogo asset={id} symbol={symbol} size={32} />}
+        title={symbol}
+        mark={<CountBadge count={stalled} />}
+        note={trouble ? t(trouble) : undefined}
+        noteTone="down"
+      />
+      <View className="gap-1 px-4">
+        <Detail label={t('owed')} value={formatAmount(owed)} />
+        <Detail label={t('reserve')} value={formatAmount(reserve)} />
+      </View>
+    </Tap>
   );
 }
 

@@ -6,6 +6,7 @@ import { ORDER_LIFETIME_MS } from '@sycee/domain/merchant/order';
 import type { Asset } from '@sycee/domain/money/asset';
 import { currencyOf } from '@sycee/domain/money/currency';
 import { MINUTE } from '@sycee/domain/time';
+import { AmountField } from '@/components/AmountField';
 import { Button } from '@/components/Button';
 import { Segmented } from '@/components/choices';
 import { Field } from '@/components/fields';
@@ -55,12 +56,8 @@ function OrderForm({ store, assets }: { store: Store; assets: Asset[] }) {
         value={draft.pricedIn}
         onChange={(pricedIn) => updateDraft({ pricedIn })}
       />
-      <Field
+      <AmountField
         label={t('amount')}
-        size="title"
-        inputMode="decimal"
-        placeholder="0"
-        maxLength={18}
         trailing={form.amountUnit}
         value={draft.amountText}
         onChangeText={(amountText) => updateDraft({ amountText })}

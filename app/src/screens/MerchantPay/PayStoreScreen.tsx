@@ -1,8 +1,8 @@
 import { getStorefront, payStorefront, type Storefront } from '@sycee/domain/api/merchant-checkout';
 import { useState } from 'react';
+import { AmountField } from '@/components/AmountField';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
-import { Field } from '@/components/fields';
 import { Hero } from '@/components/Hero';
 import { CoinField } from '@/components/merchant/CoinField';
 import { ScreenLoader } from '@/components/merchant/ScreenLoader';
@@ -58,12 +58,8 @@ function StorefrontCheckout({ storefront }: { storefront: Storefront }) {
     >
       <Hero picture={<Avatar name={name} size={56} />} figure={name} />
       <CoinField label={t('coin')} coins={assets} value={asset} onChange={setAssetId} />
-      <Field
+      <AmountField
         label={t('amount')}
-        size="title"
-        inputMode="decimal"
-        placeholder="0"
-        maxLength={18}
         trailing={symbol}
         value={amountText}
         onChangeText={setAmountText}

@@ -14,11 +14,13 @@ import { useOwnAddress } from '@/core/wallet/use-own-address';
 import { nftWords } from '@/locales/nfts';
 import { useWords } from '@/locales/use-words';
 import type { SheetProps } from '@/navigation/routes';
+import { useScreenSize } from '@/theme/use-screen-size';
 import { NftChainChoice } from './components/NftChainChoice';
 import { useChainChoice } from './hooks/use-chain-choice';
 
 export function ReceiveNftSheet({ params, onClose }: SheetProps<'NftReceive'>) {
   const t = useWords(nftWords);
+  const { isShort } = useScreenSize();
   const copyText = useCopy();
   const [side, setSide] = useState(params.side);
   const choice = useChainChoice(side);
@@ -37,7 +39,7 @@ export function ReceiveNftSheet({ params, onClose }: SheetProps<'NftReceive'>) {
             <Loaded<string> from={ownAddress}>
               {(value) => (
                 <Card>
-                  <QrCode value={value} size={184} />
+                  <QrCode value={value} size={isShort ? 144 : 184} />
                   <View role="group" aria-label={t('address')} className="px-2">
                     <Text center>{groupAddress(value)}</Text>
                   </View>

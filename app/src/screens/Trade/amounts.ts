@@ -2,7 +2,10 @@ import { orRefusal } from '@sycee/domain/errors';
 import { parseAmount } from '@sycee/domain/money/parse-amount';
 import { RATE_DECIMALS } from '@sycee/domain/money/units';
 import { formatAmount, formatExact } from '@/core/format/numbers';
+import { formatUnitPrice } from '@/core/prices/format-unit-price';
 import type { TradeAsset } from './venue';
+
+const MAX_FLOAT_WITH_CENTS = 1e13;
 
 /** The scale at which amounts from the ledger and from any chain are compared. */
 export const COMMON_DECIMALS = RATE_DECIMALS;
@@ -29,9 +32,7 @@ export function formatToStep(value: string, step: string): string {
 /** A price or total for comparison: two decimal places from 10 up, and six digits below. */
 export function formatQuoteFigure(value: string, { symbol }: TradeAsset): string {
   const figure = Number(value);
-  const text =
-    figure >= 10
-      ? formatExact(figure.toFixed(2))
-      : formatAmount(Number(figure.toPrecision(6)).toFixed(8));
+  const isRounded = figure >= 10 && figure < MAX_FLOAT_WITH_CENTS;
+  const text = isRounded ? formatExact(figure.toFixed(2)) : formatUnitPrice(value);
   return `${text} ${symbol}`;
 }

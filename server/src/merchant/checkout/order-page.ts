@@ -9,6 +9,9 @@ import { renderLayout } from './layout';
 import { type Messages, messagesByLanguage } from './messages';
 import type { ChainInstructions, Checkout } from './read-checkout';
 
+/** A longer amount would break between digits at the heading's full size. */
+const MAX_FULL_SIZE_AMOUNT_LENGTH = 8;
+
 type Outcome = keyof Messages['outcome'];
 
 const OUTCOME_ICON_PATHS: Record<Outcome, string> = {
@@ -83,7 +86,8 @@ function renderDetails(order: PublicOrder, messages: Messages): Html {
 }
 
 function formatCaption({ fiat, fiatAmount, description }: PublicOrder): string {
-  const fiatText = fiat && fiatAmount && `${withMinorUnits(fiatAmount, fiat)} ${fiat}`;
+  const hasFiatValue = fiat && fiatAmount && fiatAmount !== '0';
+  const fiatText = hasFiatValue && `${withMinorUnits(fiatAmount, fiat)} ${fiat}`;
   return [fiatText, description].filter(Boolean).join(' · ');
 }
 
@@ -93,6 +97,7 @@ export async function renderOrderPage(checkout: Checkout, language: Language): P
   const status = getDisplayStatus(order);
   const needsTopUp = isPayable(status) && order.due !== order.amount;
   const caption = formatCaption(order);
+  const amountClass = order.amount.length > MAX_FULL_SIZE_AMOUNT_LENGTH ? 'long-amount' : '';
   const main = html`<main>
     <p id="offline" class="notice" hidden>${messages.noConnection}</p>
     <noscript><p class="notice">${messages.noScript}</p></noscript>
@@ -103,7 +108,7 @@ export async function renderOrderPage(checkout: Checkout, language: Language): P
       <section class="card centered">
         <div>
           <p class="store">${order.storeName}</p>
-          <h1>${order.amount} ${order.symbol}</h1>
+          <h1 class="${amountClass}">${order.amount} ${order.symbol}</h1>
           ${caption && html`<p class="muted">${caption}</p>`}
         </div>
         <p class="badge ${status}">

@@ -12,7 +12,8 @@ const SIGNS = { up: '+', down: '−', muted: '' };
 function Move({ from, to, fiat }: { from: number; to: number; fiat: string }) {
   const percent = (to / from - 1) * 100;
   const tone = toneOfChange(percent);
-  const size = formatPrice(tone === 'muted' ? 0 : Math.abs(to - from), fiat);
+  const difference = tone === 'muted' ? 0 : Math.abs(to - from);
+  const size = difference < 1 ? formatPrice(difference, fiat) : formatFiat(difference, fiat);
   return (
     <Text size="label" tone={tone}>
       {`${SIGNS[tone]}${size} (${Math.abs(percent).toFixed(2)}%)`}
@@ -42,10 +43,8 @@ export function PriceHeadline({ coin, range, points = [], touched }: PriceHeadli
     <View className="min-h-[60px] flex-row items-center gap-3">
       <CoinLogo asset={coin.tokenId} symbol={coin.symbol} size={52} />
       <View role="group" aria-label={coin.symbol} className="min-w-0 flex-1">
-        <Text size={sizeToFit(`${figure}   `)} numberOfLines={1}>
-          {figure}
-        </Text>
-        <Text size="label" tone="muted" numberOfLines={1}>
+        <Text size={sizeToFit(`${figure}   `)}>{figure}</Text>
+        <Text size="label" tone="muted">
           {price && opening ? <Move from={opening} to={price} fiat={fiat} /> : ' '}
         </Text>
       </View>

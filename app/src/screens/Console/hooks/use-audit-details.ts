@@ -1,5 +1,7 @@
 import { incidentKindSchema } from '@sycee/domain/api/custody-console';
-import { formatFiat } from '@/core/format/numbers';
+import { groupPublicId } from '@sycee/domain/public-id';
+import { groupAddress } from '@/core/format/addresses';
+import { formatExact, formatFiat } from '@/core/format/numbers';
 import { useChainName } from '@/core/wallet/use-chains';
 import { auditFieldLabels, auditValueWords } from '@/locales/audit-actions';
 import { custodyWords } from '@/locales/custody-console';
@@ -8,6 +10,9 @@ import { useDates, useLanguage, useWords } from '@/locales/use-words';
 const BASIS_POINTS_FIELD = /(Bps|BasisPoints)$/;
 /** A number under one of these fields is in US cents. */
 const CENTS_FIELDS = ['minimum', 'dailyLimit', 'positionCap'];
+
+/** `1250.5`, alone or followed by a symbol. */
+const LEADING_AMOUNT = /^\d+(\.\d+)?(?= |$)/;
 
 interface Field {
   path: string[];
@@ -36,7 +41,11 @@ export function useAuditDetails(details: object): { label: string; value: string
     if (typeof value === 'string') {
       if (name === 'chain') return getChainName(value);
       if (name === 'expiresAt') return dates.dateTime(value);
-      if (name === 'kind') return translateCustody(incidentKindSchema.parse(value));
+      if (name === 'address') return groupAddress(value);
+      if (name === 'chargedTo') return groupPublicId(value);
+      const incidentKind = name === 'kind' && incidentKindSchema.safeParse(value).data;
+      if (incidentKind) return translateCustody(incidentKind);
+      return value.replace(LEADING_AMOUNT, (amount) => formatExact(amount));
     }
     return [value].flat().join(', ') || '—';
   }

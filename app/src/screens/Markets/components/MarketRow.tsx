@@ -12,16 +12,19 @@ import { useWords } from '@/locales/use-words';
 import { useNavigator } from '@/navigation/use-navigator';
 import type { Tone } from '@/theme/palette';
 import { useColors } from '@/theme/ThemeProvider';
+import { estimateTextWidth } from '@/theme/text-width';
+import { textSizes } from '@/theme/typography';
 
 const SPARK_HEIGHT = 26;
-const WIDTH_FOR_TEXT = 288;
+const MIN_SPARK_WIDTH = 24;
+const MAX_SPARK_WIDTH = 64;
+const MIN_PRICE_WIDTH = 96;
+/** The margins, the logo and the coin's name. */
+const ROW_START_WIDTH = 192;
 
-/** It takes what room the text leaves, which on a small phone with large text is none. */
-function Sparkline({ prices, tone }: { prices: number[]; tone: Tone }) {
+function Sparkline({ prices, tone, width }: { prices: number[]; tone: Tone; width: number }) {
   const stroke = useColors()[tone];
-  const window = useWindowDimensions();
-  const width = Math.min(64, window.width - WIDTH_FOR_TEXT * window.fontScale);
-  if (prices.length < 2 || width < 24) return null;
+  if (prices.length < 2) return null;
   const points = prices.map((price, time) => ({ price, time }));
   const { line } = plot(points, { width, height: SPARK_HEIGHT, margin: 2 });
   return (
@@ -35,33 +38,37 @@ export const MarketRow = memo(function MarketRow({ market }: { market: Market })
   const { tokenId, symbol, name, quote, sparkline } = market;
   const t = useWords(marketWords);
   const { go } = useNavigator();
-  const tone = toneOfChange(quote?.change24h ?? 0);
-  const figures = quote ? (
+  const { width, fontScale } = useWindowDimensions();
+  const row = {
+    card: true,
+    title: symbol,
+    subtitle: name,
+    leading: <CoinLogo asset={tokenId} symbol={symbol} />,
+    onPress: () => go('Coin', { id: tokenId }),
+  };
+  if (!quote) return <ListRow {...row} note={t('priceUnknown')} />;
+
+  const price = formatPrice(quote.price, quote.fiat);
+  const tone = toneOfChange(quote.change24h ?? 0);
+  const change = quote.change24h === null ? '–' : formatChange(quote.change24h);
+  const note = quote.stale ? t('stale') : change;
+  const noteTone = quote.stale ? 'warn' : tone;
+  const priceWidth = Math.max(MIN_PRICE_WIDTH, estimateTextWidth(price, textSizes.body.fontSize));
+  const freeWidth = width - (ROW_START_WIDTH + priceWidth) * fontScale;
+  if (freeWidth < MIN_SPARK_WIDTH) {
+    return <ListRow {...row} value={price} note={note} noteTone={noteTone} />;
+  }
+
+  const figures = (
     <View className="flex-row items-center gap-1">
-      <Sparkline prices={sparkline} tone={tone} />
-      <View className="min-w-[96px] items-end">
-        <Text weight="semibold">{formatPrice(quote.price, quote.fiat)}</Text>
-        {quote.stale ? (
-          <Text size="label" tone="warn">
-            {t('stale')}
-          </Text>
-        ) : (
-          <Text size="label" tone={tone}>
-            {quote.change24h === null ? '–' : formatChange(quote.change24h)}
-          </Text>
-        )}
+      <Sparkline prices={sparkline} tone={tone} width={Math.min(MAX_SPARK_WIDTH, freeWidth)} />
+      <View className="items-end" style={{ minWidth: MIN_PRICE_WIDTH }}>
+        <Text weight="semibold">{price}</Text>
+        <Text size="label" tone={noteTone}>
+          {note}
+        </Text>
       </View>
     </View>
-  ) : undefined;
-  return (
-    <ListRow
-      card
-      title={symbol}
-      subtitle={name}
-      leading={<CoinLogo asset={tokenId} symbol={symbol} />}
-      note={quote ? undefined : t('priceUnknown')}
-      trailing={figures}
-      onPress={() => go('Coin', { id: tokenId })}
-    />
   );
+  return <ListRow {...row} trailing={figures} />;
 });

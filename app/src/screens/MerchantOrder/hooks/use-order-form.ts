@@ -38,7 +38,8 @@ export function useOrderForm(assets: Asset[], defaultAssetId: string) {
   function formatEstimate(): string | undefined {
     if (!amount || !price) return undefined;
     if (!isFiatPriced) return formatFiat(Number(amount) * price, fiat);
-    return `${formatAmount((Number(amount) / price).toFixed(asset.precision))} ${asset.symbol}`;
+    const coinAmount = Math.max(Number(amount) / price, 10 ** -asset.precision);
+    return `${formatAmount(coinAmount.toFixed(asset.precision))} ${asset.symbol}`;
   }
 
   function submitOrder(): void {

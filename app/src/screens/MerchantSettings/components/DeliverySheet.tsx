@@ -6,7 +6,7 @@ import {
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Card, Detail, Section } from '@/components/Card';
+import { Detail, Section } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Badge, ErrorNotice, Notice } from '@/components/Notice';
 import { Sheet } from '@/components/sheet/Sheet';
@@ -68,15 +68,17 @@ export function DeliverySheet({ event, onClose }: { event: WebhookEvent; onClose
         />
       </Section>
       {attempts.length > 0 && (
-        <Card>
-          {attempts.map(({ attemptedAt, statusCode, failure }) => (
-            <Detail
-              key={attemptedAt}
-              label={dates.dateTime(attemptedAt)}
-              value={failure ? t(failure) : t('httpStatus', { statusCode: String(statusCode) })}
-            />
-          ))}
-        </Card>
+        <Section title={t('attempts')}>
+          <View className="gap-3 px-4 py-3">
+            {attempts.map(({ attemptedAt, statusCode, failure }) => (
+              <Detail
+                key={attemptedAt}
+                label={dates.dateTime(attemptedAt)}
+                value={failure ? t(failure) : t('httpStatus', { statusCode: String(statusCode) })}
+              />
+            ))}
+          </View>
+        </Section>
       )}
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { type Advert, MAX_PAYMENT_DETAILS_LENGTH, PAYMENT_TIMEOUT_MS } from '@sycee/domain/api/otc';
 import { MINUTE } from '@sycee/domain/time';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { AmountField } from '@/components/AmountField';
 import { Button } from '@/components/Button';
 import { Card, Detail } from '@/components/Card';
 import { Chips, Segmented } from '@/components/choices';
@@ -31,11 +32,8 @@ function AmountFields({ form }: { form: TakeAdvertForm }) {
   return (
     <>
       <Segmented options={unitOptions} value={form.input.unit} onChange={form.setUnit} />
-      <Field
+      <AmountField
         label={t('amount')}
-        size="heading"
-        inputMode="decimal"
-        placeholder="0"
         value={form.input.amount}
         onChangeText={form.setAmount}
         error={form.amountError}

@@ -31,7 +31,7 @@ function DisputeContent({ dispute, onLeave }: { dispute: Dispute; onLeave(): voi
       <Card>
         <Detail label={tOrder('buyerName')} value={dispute.buyer.legalName} />
         <Detail label={tOrder('sellerName')} value={dispute.seller.legalName} />
-        <Detail label={tOrder('payTo')} value={dispute.paymentDetails} />
+        <Detail label={tOrder('paymentDetails')} value={dispute.paymentDetails} />
       </Card>
       {dispute.appeals.map((appeal) => (
         <AppealEvidence key={appeal.id} orderId={dispute.id} appeal={appeal} />

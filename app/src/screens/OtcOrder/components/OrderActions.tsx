@@ -35,14 +35,14 @@ function UnpaidOrderActions({ order }: { order: Order }) {
   return (
     <View className="flex-row gap-3">
       <Button
-        className="flex-1"
+        className="shrink grow"
         kind="secondary"
         label={t('cancel')}
         needsConnection
         onPress={() => setOpenSheet('cancel')}
       />
       <Button
-        className="flex-1"
+        className="shrink grow"
         label={t('markPaid')}
         needsConnection
         onPress={() => setOpenSheet('markPaid')}
@@ -78,13 +78,13 @@ function TimedOutOrderActions({ order }: { order: Order }) {
   return (
     <View className="flex-row gap-3">
       <Button
-        className="flex-1"
+        className="shrink grow"
         kind="secondary"
         label={t('reportLatePayment')}
         needsConnection
         onPress={() => setConfirming(true)}
       />
-      <Button className="flex-1" label={t('done')} onPress={back} />
+      <Button className="shrink grow" label={t('done')} onPress={back} />
       {isConfirming && (
         <ConfirmSheet
           title={t('markPaidTitle')}
@@ -105,11 +105,11 @@ function EscalationButton({ order }: { order: Order }) {
   const { id, conversationId, status } = order;
   if (hasLatePayment(order)) {
     const openChat = () => go('Conversation', { id: conversationId });
-    return <Button className="flex-1" kind="secondary" label={t('chat')} onPress={openChat} />;
+    return <Button className="shrink grow" kind="secondary" label={t('chat')} onPress={openChat} />;
   }
   return (
     <Button
-      className="flex-1"
+      className="shrink grow"
       kind="secondary"
       label={t(status === 'disputed' ? 'addEvidence' : 'appeal')}
       needsConnection
@@ -138,7 +138,7 @@ function PaidOrderActions({ order }: { order: Order }) {
         <EscalationButton order={order} />
         {order.role === 'seller' && (
           <Button
-            className="flex-1"
+            className="shrink grow"
             label={t('release')}
             needsConnection
             busy={releaseTask.busy}

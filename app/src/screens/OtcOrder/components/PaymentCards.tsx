@@ -16,7 +16,7 @@ export function PaymentCards({ order }: { order: Order }) {
     return (
       <Card>
         <Detail label={nameLabel} value={counterpartyLegalName} />
-        <Detail label={t('payTo')} value={paymentDetails} />
+        <Detail label={t('paymentDetails')} value={paymentDetails} />
       </Card>
     );
   }

@@ -1,5 +1,5 @@
 import { HOUR, SECOND } from '@sycee/domain/time';
-import { Chips } from '@/components/choices';
+import { Segmented } from '@/components/choices';
 import { FieldFrame } from '@/components/fields';
 import { useDates } from '@/locales/use-words';
 
@@ -16,7 +16,7 @@ export function Validity({ label, hours, onChange }: ValidityProps) {
   const options = HOURS.map((value) => ({ value, label: duration((value * HOUR) / SECOND) }));
   return (
     <FieldFrame label={label}>
-      <Chips options={options} value={hours} onChange={onChange} />
+      <Segmented options={options} value={hours} onChange={onChange} />
     </FieldFrame>
   );
 }

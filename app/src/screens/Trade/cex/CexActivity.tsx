@@ -52,29 +52,29 @@ function RecentTrades({ trades, listing }: Pick<OrderBook, 'trades'> & { listing
   return (
     <View className="gap-1.5">
       <View className="flex-row">
-        <Text size="caption" tone="muted" className="flex-[3]">
+        <Text size="caption" tone="muted" className="grow">
           {t('priceIn', listing.quote)}
         </Text>
-        <Text size="caption" tone="muted" className="flex-[3] text-right">
+        <Text size="caption" tone="muted">
           {t('amountIn', listing.base)}
         </Text>
-        <Text size="caption" tone="muted" className="flex-[2] text-right">
+        <Text size="caption" tone="muted" className="w-1/4 text-right">
           {t('time')}
         </Text>
       </View>
       <View role="list" aria-label={t('recentTrades')} className="gap-1.5">
         {trades.map(({ id, takerSide, price, amount, createdAt }) => (
-          <View key={id} role="listitem" accessible className="flex-row">
-            <View className="flex-[3] flex-row items-center gap-1">
+          <View key={id} role="listitem" accessible className="flex-row flex-wrap justify-end">
+            <View className="grow flex-row items-center gap-1 pr-2">
               <Icon {...TRADE_DIRECTIONS[takerSide]} size={14} />
               <Text size="label" weight="medium" tabular tone={TRADE_DIRECTIONS[takerSide].tone}>
                 {formatToStep(price, listing.tickSize)}
               </Text>
             </View>
-            <Text size="label" tabular className="flex-[3] text-right">
+            <Text size="label" tabular>
               {formatToStep(amount, listing.lotSize)}
             </Text>
-            <Text size="label" tabular tone="muted" className="flex-[2] text-right">
+            <Text size="label" tabular tone="muted" className="min-w-[25%] text-right">
               {dates.brief(createdAt)}
             </Text>
           </View>

@@ -2,11 +2,12 @@ import type { ExchangeOrder } from '@sycee/domain/api/exchange';
 import type { OrderStatus } from '@sycee/domain/exchange/order';
 import type { ReactNode } from 'react';
 import { formatExact } from '@/core/format/numbers';
+import { formatUnitPrice } from '@/core/prices/format-unit-price';
 import { tradeWords } from '@/locales/trade';
 import { useDates, useWords } from '@/locales/use-words';
 import { useNavigator } from '@/navigation/use-navigator';
 import type { Tone } from '@/theme/palette';
-import { formatAssetAmount, formatExactAmount } from '../amounts';
+import { formatExactAmount } from '../amounts';
 import { OrderCard } from '../components/OrderCard';
 
 export const STATUS_TONES: Record<OrderStatus, Tone> = {
@@ -37,7 +38,7 @@ export function CexOrderCard({ order, children }: { order: ExchangeOrder; childr
       badge={{ label: t(status), tone: STATUS_TONES[status] }}
       terms={t('amountAtPrice', {
         amount: formatExactAmount(order.amount, base),
-        price: formatAssetAmount(price, quote),
+        price: `${formatUnitPrice(price)} ${quote.symbol}`,
       })}
       caption={captionParts.filter(Boolean).join(' · ')}
       onPress={() => go('ExchangeOrder', { id })}

@@ -4,12 +4,26 @@ import { Chips, Segmented } from '@/components/choices';
 import { Field } from '@/components/fields';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
-import { formatAmount } from '@/core/format/numbers';
+import { formatUnitPrice } from '@/core/prices/format-unit-price';
 import { tradeWords } from '@/locales/trade';
 import { useWords } from '@/locales/use-words';
+import { estimateTextWidth } from '@/theme/text-width';
+import { textSizes } from '@/theme/typography';
 import { formatAssetAmount } from '../amounts';
 import { calculateShortfall } from '../route/plan-route';
-import { getPaidAsset, type PanelProps, type Venue } from '../venue';
+import { getPaidAsset, type OrderDraft, type PanelProps, type Venue } from '../venue';
+
+const MIN_COLUMN_WIDTH = 140;
+/** A field's padding and its Max button. */
+const FIELD_INSET_WIDTH = 66;
+
+/** Grows with the typed figures, so that the order book wraps before one of them is clipped. */
+function getColumnWidth({ amount, price }: OrderDraft): number {
+  const textWidths = [amount, price].map((text) =>
+    estimateTextWidth(text, textSizes.body.fontSize),
+  );
+  return Math.max(MIN_COLUMN_WIDTH, FIELD_INSET_WIDTH + Math.max(...textWidths));
+}
 
 interface OrderFieldsProps extends PanelProps<Venue> {
   /** A shortfall that a transfer can cover is not an error. */
@@ -38,7 +52,7 @@ export function OrderFields({ pair, draft, venue, canRoute, onChange }: OrderFie
   );
 
   return (
-    <View className="min-w-0 grow-[100] basis-[140px] gap-2">
+    <View className="min-w-0 shrink grow-[100] gap-2" style={{ flexBasis: getColumnWidth(draft) }}>
       <Segmented
         options={orderSideSchema.options.map((value) => ({ value, label: t(value) }))}
         value={draft.side}
@@ -56,7 +70,7 @@ export function OrderFields({ pair, draft, venue, canRoute, onChange }: OrderFie
           inputMode="decimal"
           maxLength={30}
           readOnly={!isLimit}
-          placeholder={isLimit ? formatAmount(marketPrice ?? '0') : t('atMarketPrice')}
+          placeholder={isLimit ? formatUnitPrice(marketPrice ?? '0') : t('atMarketPrice')}
           value={isLimit ? draft.price : ''}
           onChangeText={(price) => onChange({ price })}
           error={isLimit ? venue.priceError : undefined}
@@ -72,9 +86,18 @@ export function OrderFields({ pair, draft, venue, canRoute, onChange }: OrderFie
         trailing={maxButton || undefined}
         error={venue.amountError ?? fundsError}
       />
-      <Text size="label" tone="muted" tabular>
-        {t('available', { amount: balance ? formatAssetAmount(balance, paidAsset) : '—' })}
-      </Text>
+      <View
+        role="group"
+        aria-label={t('available')}
+        className="flex-row flex-wrap justify-between gap-x-2"
+      >
+        <Text size="label" tone="muted">
+          {t('available')}
+        </Text>
+        <Text size="label" weight="medium" className="max-w-full">
+          {balance ? formatAssetAmount(balance, paidAsset) : '—'}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -136,6 +136,10 @@ strong {
   font-size: 1.5rem;
 }
 
+.long-amount {
+  font-size: 1.25rem;
+}
+
 .store,
 .muted,
 dt {
