@@ -33,7 +33,7 @@ test('a buy on the better venue deposits the funds, resumes after a restart and 
   await openTrade(page, 'ETH');
   await field(page, 'Amount (ETH)').fill('0.5');
   await expect(tab(page, /^CEX/)).toContainText(/Best.*1,553.10 USDT/);
-  await expect(text(page, /First 1,568.64 USDT moves from your self-custody wallet/)).toBeVisible();
+  await expect(text(page, /1,568.64 USDT first moves from your self-custody wallet/)).toBeVisible();
   await shoot(page, 'trade-route-offer');
   await tap(page, 'Move funds and buy');
   await confirmTransfer(page);

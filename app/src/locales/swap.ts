@@ -43,7 +43,7 @@ export const swapWords = defineWords('swap', {
     '本次闪兑由元宝的储备直接支付至你的托管账户，无需网络费。',
   ],
   reservesRoute: [
-    'You pay Sycee, and Sycee’s reserves pay you once that is final. Below the minimum, your payment comes back in full.',
+    'Sycee’s reserves pay you once your payment is final. If you would get less than the minimum, you are refunded in full.',
     '你先向元宝付款，最终确认后由元宝的储备向你支付。若低于最少获得数量，付款将全额退回。',
   ],
   dexRoute: [
@@ -84,7 +84,7 @@ export const swapWords = defineWords('swap', {
     '账户冻结期间，元宝不会转出资金。',
   ],
   paymentDue: [
-    'Your payment has not been sent. Unpaid, the swap ends at no cost. Time left: {{time}}',
+    'Your payment has not been sent. If you do not pay, the swap ends at no cost. Time left: {{time}}',
     '付款尚未发出。逾期未付，闪兑将自动结束，不产生费用。剩余时间：{{time}}',
   ],
   sendPayment: ['Send payment', '去付款'],

@@ -54,7 +54,7 @@ export const tradeWords = defineWords('trade', {
   ],
   guardNotice: [
     'The total can change with the market. Nothing fills beyond the worst price.',
-    '总额可能随行情变化，但不会以差于最差成交价的价格成交。',
+    '总额可能随行情变化，但成交价不会超出上述价格。',
   ],
   farPriceTitle: ['Check the price', '请核对价格'],
   farPriceText: [
@@ -119,11 +119,11 @@ export const tradeWords = defineWords('trade', {
   moveAndBuy: ['Move funds and buy', '划转并买入'],
   moveAndSell: ['Move funds and sell', '划转并卖出'],
   routeFromSelf: [
-    'First {{amount}} moves from your self-custody wallet, over {{chain}}. Its network fee is extra; you see it next.',
+    '{{amount}} first moves from your self-custody wallet over {{chain}}. The next step shows its network fee.',
     '将先通过 {{chain}} 从自托管钱包划转 {{amount}}。网络费另计，下一步可查看。',
   ],
   routeFromCustodial: [
-    'First {{amount}} moves from your custodial account, over {{chain}}. Its network fee is extra; you see it next.',
+    '{{amount}} first moves from your custodial account over {{chain}}. The next step shows its network fee.',
     '将先通过 {{chain}} 从托管账户划转 {{amount}}。网络费另计，下一步可查看。',
   ],
   routeTitle: ['Move and trade', '划转并交易'],
@@ -139,6 +139,6 @@ export const tradeWords = defineWords('trade', {
     '资金已转入你的另一个账户，请切换到该账户以完成委托。',
   ],
   switchAccount: ['Switch', '切换'],
-  dropOrder: ['Drop order', '放弃委托'],
+  dropOrder: ['Discard order', '放弃委托'],
   view: ['View', '查看'],
 });

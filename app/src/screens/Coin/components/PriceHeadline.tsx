@@ -2,7 +2,7 @@ import type { ChartPoint, ChartRange, Market } from '@sycee/domain/api/prices';
 import { View } from 'react-native';
 import { CoinLogo } from '@/components/CoinLogo';
 import { sizeToFit, Text } from '@/components/Text';
-import { formatPrice, toneOfChange } from '@/core/format/numbers';
+import { formatFiat, formatPrice, toneOfChange } from '@/core/format/numbers';
 import { useSettings } from '@/core/services-context';
 import { marketWords } from '@/locales/markets';
 import { useDates, useWords } from '@/locales/use-words';

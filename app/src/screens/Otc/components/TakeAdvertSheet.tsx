@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Card, Detail } from '@/components/Card';
 import { Chips, Segmented } from '@/components/choices';
 import { Field, FieldFrame } from '@/components/fields';
+import { Hero } from '@/components/Hero';
 import { Notice } from '@/components/Notice';
 import { NftIdentityCard } from '@/components/otc/NftIdentityCard';
 import { PriceWarning } from '@/components/otc/PriceWarning';
@@ -77,6 +78,7 @@ export function TakeAdvertSheet({ initialAdvert, onClose }: TakeAdvertSheetProps
   );
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
+      {item && <Hero figure={fiatText} />}
       {item ? <NftIdentityCard asset={advert.asset} /> : <AmountFields form={form} />}
       {item && <Notice tone="warn">{t('checkContract')}</Notice>}
       <PriceWarning

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { FormField } from '@/components/fields';
 import { PriceWarning } from '@/components/otc/PriceWarning';
 import { formatPrice } from '@/core/format/numbers';
@@ -32,21 +31,17 @@ export function PriceFields({ form }: { form: AdvertForm }) {
           userRole={getAdvertiserRole(side)}
         />
       ) : null}
-      {!isNft && (
-        <View className="flex-row gap-3">
-          {LIMIT_FIELDS.map((name) => (
-            <View key={name} className="min-w-0 flex-1">
-              <FormField
-                control={control}
-                name={name}
-                label={t(name)}
-                inputMode="decimal"
-                trailing={fiat}
-              />
-            </View>
-          ))}
-        </View>
-      )}
+      {!isNft &&
+        LIMIT_FIELDS.map((name) => (
+          <FormField
+            key={name}
+            control={control}
+            name={name}
+            label={t(name)}
+            inputMode="decimal"
+            trailing={fiat}
+          />
+        ))}
     </>
   );
 }

@@ -20,8 +20,8 @@ function AmountCaption({ position, amount }: { position: Position; amount: strin
   const t = useWords(swapWords);
   const getWorth = useWorth();
   return (
-    <View className="flex-row items-center gap-2">
-      <Text size="label" tone="muted" tabular className="min-w-0 flex-1">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+      <Text size="label" tone="muted" tabular className="max-w-full grow">
         {getWorth(position.asset, amount ?? '0')}
       </Text>
       <UnverifiedMark position={position} />
