@@ -45,7 +45,7 @@ export const cashOutConsoleWords = defineWords('cashout-console', {
     '修改仅对新的提现生效，手续费从提现金额中扣除。',
   ],
   termsEmpty: ['Turn a currency on to set its fee.', '启用币种后即可设置费用。'],
-  termsRow: ['From {{minimum}}', '{{minimum}} 起'],
+  termsRow: ['{{minimum}} minimum', '{{minimum}} 起'],
   days_one: ['{{count}} day', '{{count}} 天'],
   days_other: ['{{count}} days', '{{count}} 天'],
   minimum: ['Minimum', '最低金额'],

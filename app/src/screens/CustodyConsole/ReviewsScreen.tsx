@@ -59,8 +59,9 @@ export function ReviewsScreen() {
       footer={<LimitsButton />}
       row={({ asset, symbol, chain, amount, account, reason, createdAt }) => ({
         leading: <CoinLogo asset={asset} symbol={symbol} chain={chain} />,
-        title: `${formatAmount(amount)} ${symbol}`,
-        subtitle: `${dates.brief(createdAt)} · ${account.displayName}`,
+        title: account.displayName,
+        subtitle: dates.brief(createdAt),
+        value: `${formatAmount(amount)} ${symbol}`,
         note: t(reason),
         noteTone: reason === 'screening' ? 'down' : 'warn',
       })}

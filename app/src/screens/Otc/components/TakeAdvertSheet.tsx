@@ -61,8 +61,8 @@ export function TakeAdvertSheet({ initialAdvert, onClose }: TakeAdvertSheetProps
   const { item, name, formatQuantity } = useTradedAsset(advert.asset);
   const isBuyer = role === 'buyer';
   const title = t(`${role}Title`, { asset: name });
-  const cryptoText = formatQuantity(amounts?.asset ?? '0');
-  const fiatText = formatFiat(amounts?.fiat ?? '0', advert.fiat);
+  const cryptoText = amounts ? formatQuantity(amounts.asset) : '—';
+  const fiatText = amounts ? formatFiat(amounts.fiat, advert.fiat) : '—';
 
   const footer = (
     <>

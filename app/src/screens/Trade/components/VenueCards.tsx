@@ -9,6 +9,8 @@ import { findBetterVenue } from '../route/plan-route';
 import { type PanelProps, VENUE_NAMES, type Venue, type VenueName } from '../venue';
 
 const WALLET_SIDES = { cex: 'custodial', dex: 'selfCustody' } as const;
+/** A longer figure would break between digits in a half-width card. */
+const MAX_INLINE_FIGURE_LENGTH = 18;
 
 type VenueCardsProps = Omit<PanelProps<Venue>, 'venue'> & { venues: Record<VenueName, Venue> };
 
@@ -17,11 +19,17 @@ export function VenueCards({ pair, draft, venues, onChange }: VenueCardsProps) {
   const t = useWords(tradeWords);
   const betterVenue = findBetterVenue(draft.side, venues);
   const isComparing = VENUE_NAMES.some((name) => venues[name].netTotal !== undefined);
+  function formatFigure(name: VenueName): string {
+    const figure = isComparing ? venues[name].netTotal : venues[name].marketPrice;
+    return figure ? formatQuoteFigure(figure, pair.quote) : '—';
+  }
+  const isStacked = VENUE_NAMES.some(
+    (name) => formatFigure(name).length > MAX_INLINE_FIGURE_LENGTH,
+  );
   return (
-    <View role="tablist" className="flex-row gap-2">
+    <View role="tablist" className={`gap-2 ${isStacked ? 'flex-col' : 'flex-row'}`}>
       {VENUE_NAMES.map((name) => {
-        const { isOffered, netTotal, marketPrice } = venues[name];
-        const figure = isComparing ? netTotal : marketPrice;
+        const { isOffered, netTotal } = venues[name];
         const caption = netTotal ? t(`${draft.side}AfterFees`) : t(WALLET_SIDES[name]);
         const isSelected = name === draft.venue;
         return (
@@ -30,7 +38,7 @@ export function VenueCards({ pair, draft, venues, onChange }: VenueCardsProps) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange({ venue: name })}
-            className={`min-w-0 flex-1 rounded-2xl border-2 bg-card px-3 py-2 ${isSelected ? 'border-accent' : 'border-edge'}`}
+            className={`${isStacked ? 'w-full' : 'min-w-0 flex-1'} rounded-2xl border-2 bg-card px-3 py-2 ${isSelected ? 'border-accent' : 'border-edge'}`}
           >
             <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-1">
               <Text weight="semibold" tone={isSelected ? 'accent' : 'ink'}>
@@ -42,7 +50,7 @@ export function VenueCards({ pair, draft, venues, onChange }: VenueCardsProps) {
               {isOffered === false ? t('notOffered') : caption}
             </Text>
             <Text size="label" weight="semibold" tabular>
-              {figure ? formatQuoteFigure(figure, pair.quote) : '—'}
+              {formatFigure(name)}
             </Text>
           </Tap>
         );
