@@ -161,16 +161,6 @@ test('an advertiser edits, pauses and deletes an advert', async () => {
   await expect(text(page, 'You have no adverts.')).toBeVisible();
 });
 
-test('an operator sets the advertiser’s fee', async () => {
-  const page = await openConsole();
-  await tap(page, /OTC fee/);
-  await field(page, 'Advertiser’s fee').fill('0,25');
-  await shoot(page, 'otc-fee');
-  await tap(page, 'Save');
-  await expect(button(page, /OTC fee/)).toContainText('0.25%');
-  expect(await world.call(getOtcFee)).toEqual({ feePercent: '0.25' });
-});
-
 test('a buyer reports a payment after the timeout, and the seller releases it', async () => {
   const { seller, buyer } = await createTrade(world, 'escrowed');
   const [sellerPage, buyerPage] = await Promise.all(
@@ -195,4 +185,14 @@ test('a buyer reports a payment after the timeout, and the seller releases it', 
   await enterPin(sellerPage);
   await expect(text(buyerPage, 'It is now in your custodial account.')).toBeVisible();
   expect([await seller.balance('usdt'), await buyer.balance('usdt')]).toEqual(['899.9', '100']);
+});
+
+test('an operator sets the advertiser’s fee', async () => {
+  const page = await openConsole();
+  await tap(page, /OTC fee/);
+  await field(page, 'Advertiser’s fee').fill('0,25');
+  await shoot(page, 'otc-fee');
+  await tap(page, 'Save');
+  await expect(button(page, /OTC fee/)).toContainText('0.25%');
+  expect(await world.call(getOtcFee)).toEqual({ feePercent: '0.25' });
 });
