@@ -180,6 +180,7 @@ test('a buyer reports a payment after the timeout, and the seller releases it', 
   await shoot(buyerPage, 'otc-late-payment-buyer');
 
   await expect(text(sellerPage, 'the buyer says they paid')).toBeVisible();
+  await expect(detail(sellerPage, 'Your fee')).toContainText('0.1 USDT');
   await shoot(sellerPage, 'otc-late-payment-seller');
   await tap(sellerPage, 'Release');
   await enterPin(sellerPage);

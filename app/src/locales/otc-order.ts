@@ -72,7 +72,7 @@ export const otcOrderWords = defineWords('otc-order', {
   ],
 
   payTo: ['Pay to', '收款信息'],
-  paymentDetails: ['Payment details', '收款信息'],
+  paymentDetails: ['Account', '收款信息'],
   amountToPay: ['Amount to pay', '付款金额'],
   paymentReference: ['Payment reference', '付款附言'],
   sellerName: ['Seller’s verified name', '卖家认证姓名'],

@@ -1,6 +1,7 @@
 import type { Order } from '@sycee/domain/api/otc';
 import { parseAmount } from '@sycee/domain/money/parse-amount';
 import { toDecimal } from '@sycee/domain/money/units';
+import { hasLatePayment } from '@sycee/domain/otc/late-payment';
 import { Detail } from '@/components/Card';
 import { formatExact } from '@/core/format/numbers';
 import { otcWords } from '@/locales/otc';
@@ -17,7 +18,9 @@ export function FeeDetails({ order }: { order: Order }) {
   const tOtc = useWords(otcWords);
   const { fee, feeSymbol, feePercent } = order;
   if (fee === '0') return <Detail label={t('yourFee')} value={t('free')} tone="up" />;
-  if (order.status === 'cancelled' || order.ruling === 'refund') {
+  // Releasing a late payment charges the fee.
+  const isCancelled = order.status === 'cancelled' && !hasLatePayment(order);
+  if (isCancelled || order.ruling === 'refund') {
     return <Detail label={t('yourFee')} value={t('feeWaived')} />;
   }
   return (
