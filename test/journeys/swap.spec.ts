@@ -88,7 +88,7 @@ test('swaps between two EVM chains and shows each leg', async () => {
   await pickToken(page, 'USDC Base');
   await field(page, 'You pay').fill('400');
   await expect(detail(page, 'Fee (0.5%)')).toContainText('−2 USDC');
-  await expect(detail(page, 'Estimated time')).toContainText(/about \d+ minutes/);
+  await expect(detail(page, 'Estimated time')).toContainText(/About \d+ minutes/);
   await expect(text(page, /Sycee’s reserves pay you/)).toBeVisible();
   await expect(button(page, 'Review swap')).toBeEnabled();
   await shoot(page, 'swap-cross-chain');
