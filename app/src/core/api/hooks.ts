@@ -18,9 +18,21 @@ export const queryKeyOf = <E extends Endpoint>(endpoint: E, input?: InputOf<E>) 
   input ?? {},
 ];
 
+async function invalidatePath(queryClient: QueryClient, path: string): Promise<void> {
+  const queryKey = [path];
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries({ queryKey });
+  // React Query awaits a first request instead of restarting it, so its reply may predate the change.
+  if (firstLoads.length > 0)
+    await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
+}
+
 /** Marks every cached reply of these endpoints as old, and fetches those on screen. */
 export const refresh = (queryClient: QueryClient, endpoints: Endpoint[]) =>
-  Promise.all(endpoints.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
+  Promise.all(endpoints.map(({ path }) => invalidatePath(queryClient, path)));
 
 interface Keep {
   /** Stored unencrypted across restarts: for balances and prices, never for personal data. */
