@@ -70,6 +70,7 @@ test('a new user receives, sends, deposits and pays a friend, and no secret leav
   const page = await openRecorded(recorded);
   const phrase = await createWallet(page);
   await signIn(page, world, 'new@sycee.test');
+  await shoot(page, 'home-empty');
   const friend = await openRecorded(recorded);
   await importWallet(friend, phraseOf('friend'));
   await signIn(friend, world, 'friend@sycee.test');
@@ -84,6 +85,7 @@ test('a new user receives, sends, deposits and pays a friend, and no secret leav
     await expect(button(page, /^ETH 1.5 · Ethereum/)).toBeVisible();
     await expect(button(page, /^USDT 100 · Ethereum/)).toBeVisible();
     await expect(detail(page, 'Total balance')).toContainText('$4,780.75');
+    await shoot(page, 'home');
   });
 
   await test.step('send both on chain', async () => {
@@ -117,6 +119,7 @@ test('a new user receives, sends, deposits and pays a friend, and no secret leav
     await chain.finalize();
     await tab(page, 'Tokens').click();
     await expect(button(page, /^USDT 50 ·/)).toBeVisible();
+    await shoot(page, 'home-custodial');
   });
 
   await test.step('send 4 USDT free', async () => {

@@ -164,7 +164,7 @@ test('a lost reply pays once, and a send that never arrived can be sent or dropp
   await sendUnanswered('0.2');
   await page.reload();
   await enterPin(page);
-  await tap(page, 'Settle');
+  await tap(page, 'Resolve');
   await shoot(page, 'send-unanswered');
   await tap(page, 'Send it again');
   await expectConfirmedAndLeave(page);

@@ -28,9 +28,26 @@ async function expectAccessible(page: Page, name: string) {
   expect.soft(serious, `accessibility of ${name}`).toEqual([]);
 }
 
+/** Runs in the page. Returns each text in which an amount is only partly visible. */
+function listTruncatedAmounts(): string[] {
+  const truncatedTexts: string[] = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    const clipEdge = node.parentElement.getBoundingClientRect().right;
+    for (const match of node.textContent.matchAll(/\d+([.,]\d+)+/g)) {
+      const range = new Range();
+      range.setStart(node, match.index);
+      range.setEnd(node, match.index + match[0].length);
+      const { left, right } = range.getBoundingClientRect();
+      if (left < clipEdge && right > clipEdge + 1) truncatedTexts.push(node.textContent);
+    }
+  }
+  return truncatedTexts;
+}
+
 /**
  * Marks a screen of a journey. Under `npm run screens` it is saved in every look, or in those
- * that `LOOKS` lists, and scanned for accessibility in both themes.
+ * that `LOOKS` lists, checked for truncated amounts, and scanned for accessibility in both themes.
  */
 export async function shoot(page: Page, name: string) {
   if (!test.info().config.metadata.shoot) return;
@@ -39,6 +56,9 @@ export async function shoot(page: Page, name: string) {
   for (const look of process.env.LOOKS?.split(',') ?? EVERY_LOOK) {
     await wear(page, look);
     await page.screenshot({ path: join(repositoryRoot, '.screens', look, `${name}.png`) });
+    expect
+      .soft(await page.evaluate(listTruncatedAmounts), `truncated amounts in ${name} (${look})`)
+      .toEqual([]);
     if (/^390-.*-en$/.test(look)) await expectAccessible(page, `${name} (${look})`);
   }
   await page.setViewportSize(viewport);

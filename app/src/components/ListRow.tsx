@@ -72,7 +72,7 @@ export function ListRow(props: ListRowProps) {
         className={
           isStacked
             ? 'flex-row flex-wrap items-center justify-between gap-x-2 pt-0.5'
-            : 'max-w-[60%] items-end'
+            : 'max-w-[75%] items-end'
         }
       >
         {value ? (
@@ -101,7 +101,7 @@ export function ListRow(props: ListRowProps) {
             weight={card ? 'semibold' : 'medium'}
             tone={tone}
             numberOfLines={isSingleLine ? 1 : 2}
-            className="shrink"
+            className="min-w-0 shrink"
           >
             {title}
           </Text>

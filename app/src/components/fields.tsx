@@ -87,7 +87,7 @@ export function Field({ label, error, hint, trailing, ...input }: FieldProps) {
           className={`flex-1 py-3 ${input.className ?? ''}`}
         />
         {typeof trailing === 'string' ? (
-          <Text weight="medium" tone="muted" className="px-3">
+          <Text weight="medium" tone="muted" numberOfLines={1} className="max-w-[40%] px-3">
             {trailing}
           </Text>
         ) : (
@@ -97,6 +97,16 @@ export function Field({ label, error, hint, trailing, ...input }: FieldProps) {
     </FieldFrame>
   );
 }
+
+/** Props of a field that grows to show a whole address. */
+export const addressInputProps = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  spellCheck: false,
+  className: 'max-h-32 web:[field-sizing:content]',
+} satisfies InputProps;
 
 type FormFieldProps<Values extends FieldValues, Output> = FieldProps & {
   control: Control<Values, unknown, Output>;

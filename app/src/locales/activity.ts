@@ -54,7 +54,7 @@ export const activityWords = defineWords('activity', {
     'An earlier transaction of this account is missing, and this one waits behind it.',
     '该账户缺少一笔更早的交易，本交易因此无法确认。',
   ],
-  feeAtMost: ['Maximum fee', '网络费上限'],
+  feeAtMost: ['Max fee', '网络费上限'],
   newFee: ['New fee', '新的网络费'],
   recipientGets: ['Recipient gets', '对方收到'],
   reverted: ['The chain rejected it. Only the fee was spent.', '链上执行失败，仅扣除了网络费。'],

@@ -18,7 +18,7 @@ export const profileWords = defineWords('profile', {
   currentPinFirst: ['First, the PIN that you use now.', '请先输入当前的 PIN 码。'],
   pinChanged: ['PIN changed', 'PIN 码已修改'],
   biometrics: ['Biometrics', '生物识别'],
-  noBiometrics: ['Set up a face or fingerprint on this phone first.', '请先在本机录入面容或指纹。'],
+  noBiometrics: ['Add a face or fingerprint in Settings first.', '请先在本机录入面容或指纹。'],
   autoLock: ['Auto-lock', '自动锁定'],
   immediately: ['Immediately', '立即'],
   after: ['After {{time}}', '{{time}}后'],

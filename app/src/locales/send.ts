@@ -20,7 +20,7 @@ export const sendWords = defineWords('send', {
   available: ['Available {{amount}}', '可用 {{amount}}'],
   typeIn: ['Type in {{unit}}', '按 {{unit}} 输入'],
   networkFee: ['Network fee', '网络费'],
-  feeAtMost: ['Maximum fee', '网络费上限'],
+  feeAtMost: ['Max fee', '网络费上限'],
   bandwidth: ['Of which bandwidth', '其中带宽'],
   energy: ['Of which energy', '其中能量'],
   activation: ['Of which activation', '其中激活费'],

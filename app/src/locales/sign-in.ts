@@ -20,8 +20,8 @@ export const signInWords = defineWords('sign-in', {
   resent: ['A new code is on its way', '新的验证码已发送'],
   changeEmailTitle: ['Change email', '更改邮箱'],
   changeEmailLead: [
-    'You sign in as {{email}}. Enter the address to use instead.',
-    '当前登录邮箱为 {{email}}，请输入新的邮箱。',
+    'Enter the address to use instead of\n{{email}}',
+    '请输入新邮箱。当前邮箱为\n{{email}}',
   ],
   changeEmailSummary: ['Change your email to {{email}}', '将邮箱更改为 {{email}}'],
   emailChanged: ['Email changed', '邮箱已更改'],

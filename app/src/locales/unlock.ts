@@ -3,7 +3,7 @@ import { defineWords } from './words';
 export const unlockWords = defineWords('unlock', {
   unlock: ['Unlock Sycee', '解锁元宝'],
   reinstalled: [
-    'Your wallet from an earlier install is still on this phone.',
+    'Your wallet from an earlier install is still here.',
     '本机仍保存着上次安装时的钱包。',
   ],
   forgotPin: ['Forgot PIN?', '忘记 PIN 码？'],
@@ -20,7 +20,7 @@ export const unlockWords = defineWords('unlock', {
   eraseTitle: ['Erase Sycee?', '抹除元宝？'],
   eraseLead: [
     'This removes every recovery phrase and private key from this phone. It cannot be undone.',
-    '这会从本机删除所有助记词和私钥，且无法撤销。',
+    '将删除本机的所有助记词和私钥。\n此操作无法撤销。',
   ],
   eraseSelf: [
     'Self-custody funds come back only with your own backup. Sycee has no copy.',

@@ -59,7 +59,7 @@ export const walletWords = defineWords('wallet', {
     'You signed this send, and the connection failed before Sycee took it. Sending it again cannot pay twice.',
     '你已签名这笔转账，但连接在元宝收到之前中断。再次发送不会重复付款。',
   ],
-  settle: ['Settle', '处理'],
+  settle: ['Resolve', '处理'],
   sendAgain: ['Send it again', '再次发送'],
   discard: ['Discard', '放弃'],
 

@@ -35,13 +35,15 @@ export function useTransactionWords(transaction: AnyTransaction, format = format
   const t = useWords(activityWords);
   const { amount, direction, status, toRef, partyName, symbol } = transaction;
   const own = isOnChain(transaction) ? transaction : undefined;
-  const sign = amount === '0' ? '' : direction === 'in' ? '+' : '−';
+  const amountText = formatMoney(amount, transaction, format);
+  const hasSign = amount !== '0' && !amountText.startsWith('<');
+  const sign = direction === 'in' ? '+' : '−';
   const cancelled =
     own?.failure === 'cancelled' ? 'cancelled' : own?.pending?.cancelling && 'cancelling';
   const contactName = useContacts().find(({ recipient }) => recipient === toRef)?.name;
   return {
     title: t(titleKey(transaction)),
-    figure: getItemLabel(transaction) ?? sign + formatMoney(amount, transaction, format),
+    figure: getItemLabel(transaction) ?? (hasSign ? sign + amountText : amountText),
     status: t(cancelled || status),
     statusTone: STATUS_TONES[status],
     isContact: contactName !== undefined,

@@ -2,7 +2,7 @@ import { orRefusal } from '@sycee/domain/errors';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
-import { FormField } from '@/components/fields';
+import { addressInputProps, FormField } from '@/components/fields';
 import { ErrorNotice } from '@/components/Notice';
 import { ScanButton } from '@/components/sheet/ScanSheet';
 import { Sheet } from '@/components/sheet/Sheet';
@@ -48,8 +48,7 @@ export function EditContactSheet({ params, onClose }: SheetProps<'EditContact'>)
         control={form.control}
         name="recipient"
         label={t('addressOrId')}
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...addressInputProps}
         trailing={<ScanButton tone="accent" onCode={(text) => form.setValue('recipient', text)} />}
       />
       <ErrorNotice error={store.error} />

@@ -33,7 +33,7 @@ export function IdentityScreen() {
         footer={<Button label={t('done')} onPress={back} />}
       >
         {waitsUntil ? (
-          <Notice>{t('waitingNotice', { time: dates.dateTime(waitsUntil) })}</Notice>
+          <Notice>{t('waitingNotice', { time: dates.formatTimestamp(waitsUntil) })}</Notice>
         ) : (
           <Notice tone="up">{t('identityHeld')}</Notice>
         )}
@@ -68,7 +68,7 @@ export function IdentityScreen() {
     >
       <Notice>
         {waitsUntil
-          ? t('identityWaiting', { time: dates.dateTime(waitsUntil) })
+          ? t('identityWaiting', { time: dates.formatTimestamp(waitsUntil) })
           : t('identityMissing')}
       </Notice>
       {!waitsUntil && <Notice tone="warn">{t('replaceWarning')}</Notice>}

@@ -32,7 +32,7 @@ export function SessionsScreen() {
                 leading={<IconDisc of={Smartphone} tone={waitsUntil ? 'warn' : 'accent'} />}
                 title={device}
                 mark={current && <Badge label={t('thisPhone')} tone="accent" />}
-                subtitle={t('signedInAt', { time: dates.dateTime(createdAt) })}
+                subtitle={t('signedInAt', { time: dates.formatTimestamp(createdAt) })}
                 trailing={
                   !current && (
                     <IconButton
@@ -46,7 +46,9 @@ export function SessionsScreen() {
               />
               {waitsUntil ? (
                 <View className="px-3 pb-2">
-                  <Notice tone="warn">{t('unproved', { time: dates.dateTime(waitsUntil) })}</Notice>
+                  <Notice tone="warn">
+                    {t('unproved', { time: dates.formatTimestamp(waitsUntil) })}
+                  </Notice>
                 </View>
               ) : null}
             </Section>

@@ -39,9 +39,11 @@ function usePreview({ id, kind, last, blocking }: Chat) {
   if (!last) return { text: '' };
   const own = last.senderId === selfId;
   const named = last.type !== 'notice' && (own || kind === 'group');
+  // A preview is truncated, and a truncated amount would read as a smaller one.
+  const summary = last.type === 'transfer' ? t('transfer') : textOf(last);
   const text = named
-    ? t('said', { name: own ? t('you') : last.senderName, text: textOf(last) })
-    : textOf(last);
+    ? t('said', { name: own ? t('you') : last.senderName, text: summary })
+    : summary;
   // Real money has an icon and a colour, which a text that spells the same words does not.
   return { text, icon: MONEY_ICONS.get(last.type) };
 }

@@ -17,6 +17,9 @@ import { useNavigator } from '@/navigation/use-navigator';
 
 type MessageOf<Type> = Extract<OpenedMessage, { type: Type }>;
 
+/** A longer amount does not fit beside the logo on a narrow screen. */
+const MAX_INLINE_AMOUNT_LENGTH = 14;
+
 const noteOf = ({ content }: OpenedMessage) => (content && 'note' in content ? content.note : '');
 
 export function TransferCard({
@@ -32,6 +35,7 @@ export function TransferCard({
   const { asset, symbol, amount, recipientId, recipientName, transactionIds } = message.record;
   const id = transactionIds[selfId];
   const note = noteOf(message);
+  const isLongAmount = amount.length > MAX_INLINE_AMOUNT_LENGTH;
   const outgoing = inGroup
     ? t('transferTo', { name: recipientName })
     : `${t('transfer')} · ${t('free')}`;
@@ -41,7 +45,7 @@ export function TransferCard({
       onPress={() => id && go('Transaction', { id })}
       className="min-w-[190px] gap-1.5 pt-1"
     >
-      <View className="flex-row items-center gap-3">
+      <View className={isLongAmount ? 'gap-1.5' : 'flex-row items-center gap-3'}>
         <CoinLogo asset={asset} symbol={symbol} size={38} />
         <View className="min-w-0 shrink">
           <Text weight="semibold">{`${formatExact(amount)} ${symbol}`}</Text>

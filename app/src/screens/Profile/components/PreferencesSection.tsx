@@ -42,7 +42,9 @@ export function PreferencesSection() {
       <ChoiceRow
         icon={Banknote}
         title={t('currency')}
-        options={currencies}
+        options={currencies?.sort(
+          (a, b) => Number(b.id === chosen.fiat) - Number(a.id === chosen.fiat),
+        )}
         selected={chosen.fiat}
         onPick={(fiat) => change({ fiat })}
       />

@@ -32,7 +32,7 @@ export function ProfileHeader() {
           <Text size="button" numberOfLines={2}>
             {me.displayName}
           </Text>
-          <Text size="label" tone="muted" numberOfLines={1}>
+          <Text size="label" tone="muted" numberOfLines={1} ellipsizeMode="middle">
             {me.email}
           </Text>
         </View>

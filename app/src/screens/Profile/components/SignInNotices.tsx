@@ -26,7 +26,7 @@ export function SignInNotices() {
     </Notice>
   );
   if (waitsUntil)
-    return notice(t('waitingNotice', { time: dates.dateTime(waitsUntil) }), 'Identity');
+    return notice(t('waitingNotice', { time: dates.formatTimestamp(waitsUntil) }), 'Identity');
   if (stranger) return notice(t('otherWaitingNotice', { device: stranger.deviceName }), 'Sessions');
   return lacksIdentity ? notice(t('mismatchNotice'), 'Identity') : null;
 }

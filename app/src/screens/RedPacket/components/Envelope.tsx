@@ -90,7 +90,7 @@ export function Envelope({ from, greeting, opening, won, emblem, children }: Env
             vectorEffect="non-scaling-stroke"
           />
         </Svg>
-        <Text size="label" tone="on-packet" center>
+        <Text size="label" tone="on-packet" center numberOfLines={1}>
           {from}
         </Text>
         <Text size={isNarrow ? 'button' : 'heading'} tone="on-packet" center numberOfLines={4}>

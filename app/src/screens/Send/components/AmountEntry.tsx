@@ -62,7 +62,7 @@ export function AmountEntry({ send, position }: { send: Send; position: Position
             </Text>
           }
         />
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           {price ? (
             <Tap
               aria-label={`${t('typeIn', { unit: inFiat ? position.symbol : fiat })}: ${otherText}`}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/Button';
 import { Chip } from '@/components/choices';
-import { Field } from '@/components/fields';
+import { addressInputProps, Field } from '@/components/fields';
 import { PickerSheet } from '@/components/sheet/PickerSheet';
 import { ScanButton } from '@/components/sheet/ScanSheet';
 import { looksLikePublicId, shortRecipient } from '@/core/contacts/recipient';
@@ -64,8 +64,7 @@ export function RecipientField({ send }: { send: SendState }) {
         placeholder={
           draft.side === 'self' ? t('address', { chain: chain?.name ?? '' }) : t('addressOrId')
         }
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...addressInputProps}
         value={draft.recipient}
         onChangeText={type}
         error={recipientError}
