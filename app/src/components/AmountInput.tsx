@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { estimateTextWidth } from '@/theme/text-width';
 import { textSizes } from '@/theme/typography';
 import { Input, type InputProps } from './fields';
+import { Text } from './Text';
 
 const GAP = 8;
 
@@ -44,7 +45,13 @@ export function AmountInput({ unit, ...input }: AmountInputProps) {
         className="max-w-[55%]"
         onLayout={({ nativeEvent }) => setUnitWidth(nativeEvent.layout.width)}
       >
-        {unit}
+        {typeof unit === 'string' ? (
+          <Text size="button" tone="muted" numberOfLines={1}>
+            {unit}
+          </Text>
+        ) : (
+          unit
+        )}
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/locales/use-words';
 import { IconButton } from './Button';
@@ -11,10 +12,13 @@ export function CopyCard({
   label,
   value,
   shown = value,
+  action,
 }: {
   label: string;
   value: string;
   shown?: string;
+  /** An `IconButton` before the copy button. */
+  action?: ReactNode;
 }) {
   const t = useWords();
   const copy = useCopy();
@@ -30,6 +34,7 @@ export function CopyCard({
         </Text>
         <Text weight="semibold">{shown}</Text>
       </View>
+      {action}
       <IconButton
         icon={Copy}
         tone="accent"

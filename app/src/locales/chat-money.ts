@@ -6,6 +6,7 @@ export const chatMoneyWords = defineWords('chat-money', {
   chooseMember: ['Choose a member', '选择成员'],
   total: ['Total', '总金额'],
   shares: ['Shares', '红包个数'],
+  sharesRange: ['1 to {{max}}', '1 至 {{max}} 个'],
   groupSize: ['{{count}} in this group', '本群共 {{count}} 人'],
   random: ['Random', '拼手气'],
   equal: ['Equal', '平均分'],

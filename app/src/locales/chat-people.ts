@@ -5,8 +5,8 @@ export const peopleWords = defineWords('chat-people', {
   idOrName: ['Sycee ID or name', '元宝 ID 或名称'],
   notAUserCode: ['This QR code is not a Sycee ID.', '这不是元宝 ID 的二维码。'],
   noContacts: [
-    'Type a ten-digit Sycee ID or scan its QR code. Everyone finds theirs under Receive.',
-    '请输入十位元宝 ID 或扫描二维码，每个人都可在“收款”中找到自己的 ID。',
+    'Type a ten-digit Sycee ID or scan its QR code. Everyone finds theirs in Profile.',
+    '请输入十位元宝 ID 或扫描二维码，每个人都可在“我的”中找到自己的 ID。',
   ],
   alreadyMember: ['{{name}} is already in this group.', '{{name}} 已在群中。'],
   groupName: ['Group name', '群名称'],

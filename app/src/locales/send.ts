@@ -8,7 +8,7 @@ export const sendWords = defineWords('send', {
   from: ['From', '付款账户'],
   address: ['{{chain}} address', '{{chain}} 地址'],
   addressOrId: ['Sycee ID or address', '元宝 ID 或地址'],
-  contacts: ['Contacts and recent', '联系人和最近'],
+  contacts: ['Contacts and recent', '联系人和最近收款人'],
   recent: ['Recent', '最近'],
   noRecipients: [
     'People that you pay or save will be listed here.',

@@ -2,10 +2,10 @@ import { Interface } from 'ethers';
 import type { EvmChain } from '../chains/chain';
 import type { SyceeError } from '../errors';
 import { approveCall, type EvmCall } from '../evm/calls';
-import { evmError } from '../evm/errors';
+import { createFeeShortfallError, evmError } from '../evm/errors';
 import type { EvmFacts } from '../evm/facts';
 import { type EvmPlan, type EvmSender, evmFee, marketTerms, planEvmCall } from '../evm/plan';
-import { sum, toDecimal } from '../money/units';
+import { sum } from '../money/units';
 import { getDexContracts } from './contracts';
 import { dexError } from './errors';
 import { estimateRouteGas } from './route';
@@ -98,8 +98,7 @@ function findFundsError({ chain, facts }: EvmSender, steps: Step[], maxFee: bigi
   const remainingBalance = BigInt(facts.balance) - sum(steps.map(({ call }) => call.value));
   if (remainingBalance < 0n) return evmError('insufficient_funds');
   if (remainingBalance >= maxFee) return undefined;
-  const short = toDecimal(maxFee - remainingBalance, chain.coin.decimals);
-  return evmError('insufficient_for_fee', { short, symbol: chain.coin.symbol, chain: chain.name });
+  return createFeeShortfallError(chain, maxFee - remainingBalance);
 }
 
 /** Throws `fee_too_high` if any step's `maxFee` exceeds the chain's fee ceiling. */

@@ -1,4 +1,6 @@
+import type { EvmChain } from '../chains/chain';
 import { defineErrors } from '../errors';
+import { roundToPlaces, toDecimal } from '../money/units';
 
 export const evmError = defineErrors({
   wrong_chain: {
@@ -17,7 +19,7 @@ export const evmError = defineErrors({
   insufficient_funds: { status: 409, en: 'The balance is not enough.', zh: '余额不足。' },
   insufficient_for_fee: {
     status: 409,
-    en: 'The network fee needs {{short}} {{symbol}} more than would be left on {{chain}}.',
+    en: 'You need {{short}} more {{symbol}} on {{chain}} to pay the network fee.',
     zh: '{{chain}} 上还差 {{short}} {{symbol}} 才够支付网络费。',
   },
   would_revert: {
@@ -49,3 +51,12 @@ export const evmError = defineErrors({
     zh: '网络拒绝了该交易：{{reason}}',
   },
 });
+
+const SHORTFALL_PLACES = 8;
+
+/** Rounds `shortfall` up, so that receiving the stated amount is enough. */
+export function createFeeShortfallError({ name, coin }: EvmChain, shortfall: bigint) {
+  const { decimals, symbol } = coin;
+  const short = toDecimal(roundToPlaces(shortfall, decimals, SHORTFALL_PLACES, 'up'), decimals);
+  return evmError('insufficient_for_fee', { short, symbol, chain: name });
+}

@@ -68,6 +68,11 @@ describe('Max', () => {
   });
 });
 
+test('a fee shortfall of 1 wei is rounded up to eight places', () => {
+  const amount = plan({ amount: 'max' }).amount + 1n;
+  expect(() => plan({ amount })).toThrow('You need 0.00000001 more ETH');
+});
+
 describe('a lying server', () => {
   const falseUsdc = { decimals: 18, balance: '9000000000000000000' };
   const unprefixed = tokenOf('usdc').contract?.slice(2) ?? null;

@@ -5,7 +5,7 @@ import { divide, least, toDecimal } from '../money/units';
 import type { Token } from '../tokens/token';
 import { checkDecimals } from '../tokens/verified';
 import { type EvmCall, transferCall } from './calls';
-import { evmError } from './errors';
+import { createFeeShortfallError, evmError } from './errors';
 import type { EvmFacts, Speed } from './facts';
 
 export const PLAIN_TRANSFER_GAS = 21_000n;
@@ -86,10 +86,7 @@ export function planEvmCall(
   const cost = evmFee(request, terms);
   const left = BigInt(facts.balance) - call.value;
   if (left < 0n) throw evmError('insufficient_funds');
-  if (left < cost.maxFee) {
-    const short = toDecimal(cost.maxFee - left, chain.coin.decimals);
-    throw evmError('insufficient_for_fee', { short, symbol: chain.coin.symbol, chain: chain.name });
-  }
+  if (left < cost.maxFee) throw createFeeShortfallError(chain, cost.maxFee - left);
   return { family: 'evm', chain, from, call, ...terms, ...cost };
 }
 

@@ -1,19 +1,22 @@
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { AmountInput } from '@/components/AmountInput';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { SideToggle } from '@/components/choices';
-import { Field } from '@/components/fields';
+import { FieldFrame } from '@/components/fields';
 import { ErrorNotice } from '@/components/Notice';
 import { PickerList } from '@/components/sheet/PickerSheet';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useCopy } from '@/components/Toasts';
+import { OwnIdCard } from '@/components/wallet/OwnIdCard';
 import { PositionLogo, UnverifiedMark } from '@/components/wallet/PositionRow';
 import { railNames } from '@/core/wallet/positions';
 import { useWords } from '@/locales/use-words';
 import { walletWords } from '@/locales/wallet';
 import type { SheetProps } from '@/navigation/routes';
-import { AddressStep, OwnIdCard } from './components/AddressStep';
+import { AddressStep } from './components/AddressStep';
 import { useReceive } from './hooks/use-receive';
 
 export function ReceiveSheet({ params, onClose }: SheetProps<'Receive'>) {
@@ -36,7 +39,7 @@ export function ReceiveSheet({ params, onClose }: SheetProps<'Receive'>) {
       <Sheet title={t('receive')} onClose={onClose} scroll={false}>
         <View className="gap-3 px-5 pt-1 pb-3">
           <SideToggle value={receive.side} onChange={receive.setSide} />
-          {receive.side === 'custodial' && <OwnIdCard />}
+          {receive.side === 'custodial' && <OwnIdCard label={t('yourId')} />}
           {!options && <ErrorNotice error={receive.assets.error} />}
         </View>
         <PickerList
@@ -59,17 +62,17 @@ export function ReceiveSheet({ params, onClose }: SheetProps<'Receive'>) {
           <Button label={t('done')} disabled={Boolean(receive.amountError)} onPress={finish} />
         }
       >
-        <Field
-          autoFocus
-          label={t('amount')}
-          hint={t('amountOptional')}
-          inputMode="decimal"
-          placeholder="0"
-          trailing={position.symbol}
-          value={receive.amountText}
-          onChangeText={receive.setAmountText}
-          error={receive.amountError}
-        />
+        <FieldFrame label={t('amount')} hint={t('amountOptional')} error={receive.amountError}>
+          <Card>
+            <AmountInput
+              autoFocus
+              aria-label={t('amount')}
+              unit={position.symbol}
+              value={receive.amountText}
+              onChangeText={receive.setAmountText}
+            />
+          </Card>
+        </FieldFrame>
       </Sheet>
     );
   }

@@ -1,4 +1,4 @@
-import { MAX_NOTE_LENGTH } from '@sycee/domain/chat/limits';
+import { MAX_NOTE_LENGTH, MAX_PACKET_SHARES } from '@sycee/domain/chat/limits';
 import { groupPublicId } from '@sycee/domain/public-id';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
@@ -65,6 +65,7 @@ export function PaymentFields({ form }: { form: PaymentForm }) {
           name="count"
           label={t('shares')}
           inputMode="numeric"
+          placeholder={t('sharesRange', { max: MAX_PACKET_SHARES })}
           hint={t('groupSize', { count: form.memberCount })}
           error={form.countError}
         />

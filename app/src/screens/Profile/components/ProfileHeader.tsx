@@ -1,15 +1,14 @@
 import { getMe, updateMe } from '@sycee/domain/api/auth';
-import { groupPublicId } from '@sycee/domain/public-id';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/Button';
-import { CopyCard } from '@/components/CopyCard';
 import { NameForm } from '@/components/NameForm';
 import { Sheet } from '@/components/sheet/Sheet';
 import { Skeleton } from '@/components/states';
 import { Text } from '@/components/Text';
+import { OwnIdCard } from '@/components/wallet/OwnIdCard';
 import { useAction, useMe } from '@/core/api/hooks';
 import { profileWords } from '@/locales/profile';
 import { useWords } from '@/locales/use-words';
@@ -43,7 +42,7 @@ export function ProfileHeader() {
           onPress={() => setRenaming(true)}
         />
       </View>
-      <CopyCard label={t('syceeId')} value={me.publicId} shown={groupPublicId(me.publicId)} />
+      <OwnIdCard label={t('syceeId')} />
       {renaming && (
         <Sheet title={t('editName')} onClose={close}>
           <NameForm

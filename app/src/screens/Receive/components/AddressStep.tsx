@@ -1,15 +1,14 @@
 import { listPendingDeposits } from '@sycee/domain/api/custody';
-import { groupPublicId } from '@sycee/domain/public-id';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
-import { CopyCard } from '@/components/CopyCard';
 import { SideToggle } from '@/components/choices';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { QrCode } from '@/components/QrCode';
 import { Loaded } from '@/components/states';
 import { Text } from '@/components/Text';
 import { ChainPicker } from '@/components/wallet/ChainPicker';
-import { useApi, useMe } from '@/core/api/hooks';
+import { OwnIdCard } from '@/components/wallet/OwnIdCard';
+import { useApi } from '@/core/api/hooks';
 import { groupAddress } from '@/core/format/addresses';
 import { formatExact, formatMoney } from '@/core/format/numbers';
 import type { Position, Rail } from '@/core/wallet/positions';
@@ -17,14 +16,6 @@ import { useWords } from '@/locales/use-words';
 import { walletWords } from '@/locales/wallet';
 import { useScreenSize } from '@/theme/use-screen-size';
 import type { Receive } from '../hooks/use-receive';
-
-export function OwnIdCard() {
-  const t = useWords(walletWords);
-  const me = useMe();
-  return (
-    me && <CopyCard label={t('yourId')} value={me.publicId} shown={groupPublicId(me.publicId)} />
-  );
-}
 
 export function AddressStep({
   receive,
@@ -97,7 +88,7 @@ export function AddressStep({
           {t('belowMinimum', { amount: formatMoney(amount, position) })}
         </Notice>
       ))}
-      {deposit && <OwnIdCard />}
+      {deposit && <OwnIdCard label={t('yourId')} />}
     </>
   );
 }

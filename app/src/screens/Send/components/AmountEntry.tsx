@@ -56,11 +56,7 @@ export function AmountEntry({ send, position }: { send: Send; position: Position
           aria-label={t('amount')}
           value={text}
           onChangeText={type}
-          unit={
-            <Text size="button" tone="muted" numberOfLines={1}>
-              {inFiat ? fiat : position.symbol}
-            </Text>
-          }
+          unit={inFiat ? fiat : position.symbol}
         />
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           {price ? (
