@@ -36,7 +36,7 @@ export function Detail({ label, value, tone }: { label: string; value: ReactNode
     <View
       role="group"
       aria-label={label}
-      className="flex-row flex-wrap items-start justify-between gap-x-4"
+      className="flex-row flex-wrap items-start justify-between gap-x-2.5"
     >
       <Text size="label" tone="muted" className="max-w-full">
         {label}

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useErrorText, useWords } from '@/locales/use-words';
 import type { Tone } from '@/theme/palette';
+import { useScreenSize } from '@/theme/use-screen-size';
 import { Button } from './Button';
 import { CARD } from './Card';
 import { IconDisc } from './Icon';
@@ -19,9 +20,10 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, text, tone, action }: EmptyStateProps) {
+  const { isShort } = useScreenSize();
   return (
-    <View className="items-center gap-4 px-4 py-6">
-      <IconDisc of={icon} tone={tone} size={72} />
+    <View className={`items-center px-4 ${isShort ? 'gap-3 py-3' : 'gap-4 py-6'}`}>
+      <IconDisc of={icon} tone={tone} size={isShort ? 56 : 72} />
       <Text tone="muted" center>
         {text}
       </Text>

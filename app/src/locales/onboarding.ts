@@ -43,11 +43,11 @@ export const onboardingWords = defineWords('onboarding', {
 
   biometricsTitle: ['Unlock faster', '更快解锁'],
   faceLead: [
-    'Use your face to unlock Sycee and confirm payments. Your PIN still works.',
+    'Unlock and confirm payments with your face. Your PIN still works.',
     '用面容解锁元宝并确认付款。\nPIN 码仍可使用。',
   ],
   fingerprintLead: [
-    'Use your fingerprint to unlock Sycee and confirm payments. Your PIN still works.',
+    'Unlock and confirm payments with your fingerprint. Your PIN still works.',
     '用指纹解锁元宝并确认付款。\nPIN 码仍可使用。',
   ],
   notNow: ['Not now', '暂不开启'],
