@@ -1,11 +1,12 @@
 import { type ExchangePair, getExchangeTerms } from '@sycee/domain/api/exchange';
-import type { Market } from '@sycee/domain/api/prices';
+import { getMarkets, type Market } from '@sycee/domain/api/prices';
 import type { Chain } from '@sycee/domain/chains/chain';
 import { listDexPairs } from '@sycee/domain/dex/pairs';
 import { QUOTE_ASSET } from '@sycee/domain/exchange/pair';
+import { HOUR } from '@sycee/domain/time';
 import { useMemo } from 'react';
 import { useApi } from '@/core/api/hooks';
-import { useMarkets } from '@/core/prices/use-markets';
+import { useSettings } from '@/core/services-context';
 import { useChains } from '@/core/wallet/use-chains';
 import type { TradePair, VenueName } from '../venue';
 
@@ -32,7 +33,9 @@ function listPairs(cexPairs: ExchangePair[], markets: Market[], chains: Chain[])
 /** Every coin of Markets and of the exchange against the quote asset, in the order of Markets. */
 export function useTradePairs() {
   const terms = useExchangeTerms();
-  const markets = useMarkets();
+  const fiat = useSettings((settings) => settings.fiat);
+  // Only the coins are read, not their prices, so the list that Markets cached is current enough.
+  const markets = useApi(getMarkets, { query: { fiat } }, { keep: true, staleTime: HOUR });
   const chains = useChains();
   const data = useMemo(
     () => terms.data && markets.data && chains && listPairs(terms.data.pairs, markets.data, chains),
