@@ -15,7 +15,7 @@ import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/Notice';
 import { usePinPrompt } from '@/components/pin/PinPrompt';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
-import { useAction } from '@/core/api/hooks';
+import { useAction, useOnline } from '@/core/api/hooks';
 import { formatFiat } from '@/core/format/numbers';
 import { useTradedAsset } from '@/core/otc/use-traded-asset';
 import { useTask } from '@/core/use-task';
@@ -27,6 +27,7 @@ const AFFECTED_ENDPOINTS = [getOrder, listOrders, getBalances];
 
 function UnpaidOrderActions({ order }: { order: Order }) {
   const t = useWords(otcOrderWords);
+  const isOnline = useOnline();
   const [openSheet, setOpenSheet] = useState<'cancel' | 'markPaid'>();
   const closeSheet = () => setOpenSheet(undefined);
   const cancelAction = useAction(cancelOrder, AFFECTED_ENDPOINTS);
@@ -34,13 +35,15 @@ function UnpaidOrderActions({ order }: { order: Order }) {
   const params = { id: order.id };
   return (
     <View className="flex-row gap-3">
-      <Button
-        className="shrink grow"
-        kind="secondary"
-        label={t('cancel')}
-        needsConnection
-        onPress={() => setOpenSheet('cancel')}
-      />
+      {/* Offline, one button that reads "No connection" is enough. */}
+      {isOnline && (
+        <Button
+          className="shrink grow"
+          kind="secondary"
+          label={t('cancel')}
+          onPress={() => setOpenSheet('cancel')}
+        />
+      )}
       <Button
         className="shrink grow"
         label={t('markPaid')}
@@ -123,6 +126,7 @@ function PaidOrderActions({ order }: { order: Order }) {
   const { confirm } = usePinPrompt();
   const { formatQuantity } = useTradedAsset(order.asset);
   const releaseAction = useAction(releaseOrder, AFFECTED_ENDPOINTS);
+  const isOnline = useOnline();
   const releaseTask = useTask();
   const params = { id: order.id };
   const pinSummary = t('releasePin', {
@@ -135,7 +139,7 @@ function PaidOrderActions({ order }: { order: Order }) {
     <>
       <ErrorNotice error={releaseTask.error} />
       <View className="flex-row gap-3">
-        <EscalationButton order={order} />
+        {(isOnline || order.role === 'buyer') && <EscalationButton order={order} />}
         {order.role === 'seller' && (
           <Button
             className="shrink grow"
