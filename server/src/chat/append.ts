@@ -21,40 +21,61 @@ export interface Placement {
   isNew: boolean;
 }
 
-async function appendAll(ctx: Context, drafts: Draft[]): Promise<(Placement | SyceeError)[]> {
+interface StoredDraft extends Placement {
+  draftJson: string;
+  memberIds: string[];
+}
+
+async function storeDrafts(ctx: Context, drafts: Draft[]): Promise<(StoredDraft | SyceeError)[]> {
   const ids = new Set<string>();
   const repeatAt = drafts.findIndex(({ id }) => ids.size === ids.add(id).size);
   if (repeatAt >= 0) {
-    const earlier = await appendAll(ctx, drafts.slice(0, repeatAt));
-    return [...earlier, ...(await appendAll(ctx, drafts.slice(repeatAt)))];
+    const earlier = await storeDrafts(ctx, drafts.slice(0, repeatAt));
+    return [...earlier, ...(await storeDrafts(ctx, drafts.slice(repeatAt)))];
   }
 
-  const createdAt = ctx.clock.now().toISOString();
+  const now = ctx.clock.now().toISOString();
   const conversationIds = [...new Set(drafts.map(({ conversationId }) => conversationId))];
   const draftJsons = drafts.map((draft) => JSON.stringify(draft));
   const { rows } = await sql<{ answer: AppendAnswer }>`
-    select append_messages(${conversationIds}, ${`[${draftJsons.join()}]`}, ${createdAt}) as answer
+    select append_messages(${conversationIds}, ${`[${draftJsons.join()}]`}, ${now}) as answer
   `.execute(ctx.db);
   const { outcomes = [], audiences = {} } = rows[0]?.answer ?? {};
 
   return outcomes.map(([refusal, seq, storedAt], index) => {
-    const draft = drafts[index];
-    if (refusal || !draft) return chatError(refusal ?? 'conversation_unknown');
-    if (storedAt) return { seq, createdAt: new Date(storedAt).toISOString(), isNew: false };
-    // Extends the draft's JSON object, so that the ciphertext is serialized once.
-    const messageJson = `{"seq":${seq},"createdAt":"${createdAt}",${draftJsons[index]?.slice(1)}`;
-    pushSerialized(ctx, audiences[draft.conversationId] ?? [], messageArrived, messageJson);
-    return { seq, createdAt, isNew: true };
+    const [draft, draftJson] = [drafts[index], draftJsons[index]];
+    if (refusal || !draft || !draftJson) return chatError(refusal ?? 'conversation_unknown');
+    const createdAt = storedAt ? new Date(storedAt).toISOString() : now;
+    const memberIds = audiences[draft.conversationId] ?? [];
+    return { seq, createdAt, isNew: !storedAt, draftJson, memberIds };
   });
 }
 
+function pushMessage(
+  ctx: Context,
+  { seq, createdAt, isNew, draftJson, memberIds }: StoredDraft,
+): void {
+  if (!isNew) return;
+  // Extends the draft's JSON object, so that the ciphertext is serialized once.
+  const messageJson = `{"seq":${seq},"createdAt":"${createdAt}",${draftJson.slice(1)}`;
+  pushSerialized(ctx, memberIds, messageArrived, messageJson);
+}
+
+const storeBatched = batched<Draft, StoredDraft>(storeDrafts);
+
 /** Stores a message with group commit, then pushes it to the members. */
-export const appendBatched = batched<Draft, Placement>(appendAll);
+export async function appendBatched(ctx: Context, draft: Draft): Promise<Placement> {
+  const stored = await storeBatched(ctx, draft);
+  // Pushed in the same tick as the sender's reply, so that both share one write.
+  pushMessage(ctx, stored);
+  return stored;
+}
 
 /** The same for a message that must commit with something else. */
 export async function append(tx: Tx, draft: Draft): Promise<Placement> {
-  const [outcome] = await appendAll(tx, [draft]);
+  const [outcome] = await storeDrafts(tx, [draft]);
   if (!outcome || outcome instanceof SyceeError) throw outcome;
+  pushMessage(tx, outcome);
   return outcome;
 }
 
@@ -77,5 +98,7 @@ export async function appendNotice(
       record: { event, names: shown, others: names.length - shown.length },
     }),
   );
-  await appendAll(tx, drafts);
+  for (const outcome of await storeDrafts(tx, drafts)) {
+    if (!(outcome instanceof SyceeError)) pushMessage(tx, outcome);
+  }
 }
