@@ -6,6 +6,9 @@ import { bundleEntry } from './bundle-entry';
 /** Node options under which a child process records its hosts for the test run's check. */
 export const RECORD_HOSTS_ARGS = ['--import', new URL('record-hosts.js', import.meta.url).href];
 
+// As in `npm start`: a batch in flight dies in the young generation without being promoted.
+const HEAP_OPTION = '--max-semi-space-size=64';
+
 export interface ServerProcess {
   url: string;
   /** SIGKILL, as in a crash. */
@@ -19,7 +22,7 @@ export async function spawnServer(
 ): Promise<ServerProcess> {
   const child = fork(await bundleEntry(module), {
     env: { ...process.env, ...env },
-    execArgv: process.env.CONTACTED_HOSTS_PATH ? RECORD_HOSTS_ARGS : [],
+    execArgv: [HEAP_OPTION, ...(process.env.CONTACTED_HOSTS_PATH ? RECORD_HOSTS_ARGS : [])],
   });
   const exited = once(child, 'exit');
   const [url] = await Promise.race([once(child, 'message'), exited]);

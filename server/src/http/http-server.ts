@@ -1,15 +1,13 @@
 import swagger from '@fastify/swagger';
 import { requestError } from '@sycee/domain/api/request-errors';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
+import type { ZodType } from 'zod';
 import { mountSocket } from '../realtime/mount-socket';
 import type { Context } from '../runtime/context';
 import { serverSettings } from '../runtime/server-settings';
+import { getCompiledSchema } from './compiled-schema';
 import { metricsOf } from './metrics';
 import { mountRoute } from './mount-route';
 import { toRefusal } from './to-refusal';
@@ -38,8 +36,19 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
     frameworkErrors: (error, _request, reply) => refuse(error, reply),
   });
   http.decorateRequest('caller', null);
-  http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler(serializerCompiler);
+  http.setValidatorCompiler<ZodType>((route) => {
+    let validate: ReturnType<typeof validatorCompiler> | undefined;
+    return (data) => {
+      validate ??= validatorCompiler({ ...route, schema: getCompiledSchema(route.schema) });
+      return validate(data);
+    };
+  });
+  // Parsing a reply drops every field that its schema does not name.
+  http.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(getCompiledSchema(schema).parse(data)),
+  );
   http.setErrorHandler((error, _request, reply) => refuse(error, reply));
   http.setNotFoundHandler((_request, reply) => refuse(requestError('not_found'), reply));
   http.addContentTypeParser(

@@ -33,19 +33,19 @@ const formatMoney = ({ asset, amount }: Money) => ({
 
 // The fields are listed because an object spread with overrides was a tenth of a transfer's CPU.
 function toRow(activity: Activity) {
-  const { asset, amount, fee = { asset, amount: 0n } } = activity;
+  const { asset, amount, fee } = activity;
   return {
     id: activity.id,
     userId: activity.userId,
     type: activity.type,
     direction: activity.direction,
-    status: activity.status ?? 'confirmed',
+    status: activity.status,
     tokenId: asset.id,
     symbol: asset.symbol,
     amount: toDecimal(amount, asset.decimals),
-    fee: toDecimal(fee.amount, fee.asset.decimals),
-    feeTokenId: fee.asset.id,
-    feeSymbol: fee.asset.symbol,
+    fee: fee && toDecimal(fee.amount, fee.asset.decimals),
+    feeTokenId: fee?.asset.id,
+    feeSymbol: fee?.asset.symbol,
     counter: activity.counter && formatMoney(activity.counter),
     toRef: activity.toRef,
     partyName: activity.partyName,
@@ -62,7 +62,10 @@ export function insertActivity(activities: Activity[], now: Date): Write {
     insert into transactions (
       id, user_id, type, direction, status, token_id, symbol, amount, fee, fee_token_id, fee_symbol,
       counter, to_ref, party_name, chain, tx_hash, confirmations, reference, created_at)
-    select *, ${now}::timestamptz from json_to_recordset(${JSON.stringify(rows)}) as activity (
+    select id, "userId", type, direction, coalesce(status, 'confirmed'), "tokenId", symbol, amount,
+      coalesce(fee, '0'), coalesce("feeTokenId", "tokenId"), coalesce("feeSymbol", symbol),
+      counter, "toRef", "partyName", chain, "txHash", confirmations, reference, ${now}::timestamptz
+    from json_to_recordset(${JSON.stringify(rows)}) as activity (
       id uuid, "userId" uuid, type text, direction text, status text, "tokenId" text, symbol text,
       amount text, fee text, "feeTokenId" text, "feeSymbol" text, counter jsonb, "toRef" text,
       "partyName" text, chain text, "txHash" text, confirmations jsonb, reference text)`;

@@ -14,8 +14,8 @@ export const changeBalancesFunction = `
   begin
     for missing in
       with line as materialized (
-        select * from json_to_recordset(lines) as (
-          id text, kind text, owner text, asset text, change numeric, "requiredBalance" numeric)
+        select * from json_to_recordset(lines)
+          as (id text, change numeric, "requiredBalance" numeric)
       ), updated as (
         update ledger_accounts as account set balance = balance + line.change
         from line
@@ -28,8 +28,9 @@ export const changeBalancesFunction = `
         raise check_violation using message = 'balance is below requiredBalance';
       end if;
       -- Another transaction may create the same account meanwhile, so this adds and never overwrites.
-      insert into ledger_accounts
-      values (missing.id, missing.kind, missing.owner, missing.asset, missing.change)
+      insert into ledger_accounts (id, kind, owner, asset, balance)
+      select missing.id, parts[1], parts[2], parts[3], missing.change
+      from regexp_match(missing.id, '^([^/]+)/(.+)/([^/]+)$') as parts
       on conflict (id) do update set balance = ledger_accounts.balance + excluded.balance;
     end loop;
   end $$`;

@@ -31,11 +31,8 @@ export interface Line {
 }
 
 function buildBalanceCall(lines: Line[]): FunctionCall {
-  const rows = lines.map(({ account: { id, kind, owner, asset }, change, requiredBalance }) => ({
-    id,
-    kind,
-    owner,
-    asset,
+  const rows = lines.map(({ account, change, requiredBalance }) => ({
+    id: account.id,
     change: String(change),
     requiredBalance: String(requiredBalance),
   }));

@@ -3,6 +3,7 @@ import { type Frame, frameSchema } from '@sycee/domain/api/socket';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
 import type { Authorizer } from '../auth/caller';
+import { getCompiledSchema } from '../http/compiled-schema';
 import { toRefusal } from '../http/to-refusal';
 import { type Context, perServer } from '../runtime/context';
 import type { SendFrame } from './frame-sender';
@@ -44,7 +45,7 @@ export function answerFrames(
     const handler = handlersOf(ctx).get(frame.type);
     if (!handler) throw requestError('not_found');
     const { user, session } = await authorize(handler.command.access);
-    const data = readValid(() => handler.command.data.parse(frame.data));
+    const data = readValid(() => getCompiledSchema(handler.command.data).parse(frame.data));
     return handler.handle(ctx, { user, session, data, follow });
   }
 
@@ -52,7 +53,9 @@ export function answerFrames(
     let id: number | undefined;
     unanswered += 1;
     try {
-      const frame = readValid(() => frameSchema.parse(JSON.parse(raw.toString())));
+      const frame = readValid(() =>
+        getCompiledSchema(frameSchema).parse(JSON.parse(raw.toString())),
+      );
       id = frame.id;
       send({ type: 'reply', id, data: await run(frame) });
     } catch (error) {
