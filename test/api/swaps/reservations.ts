@@ -1,9 +1,9 @@
 import { cancelSwap } from '@sycee/domain/api/swaps';
 import { toDecimal } from '@sycee/domain/money/units';
 import { describe, expect, test } from 'vitest';
-import { outcomeOf } from '../../../../dev/world/outcome';
-import { reserveAccount } from '../../ledger/accounts';
-import { readBalance } from '../../ledger/balances';
+import { outcomeOf } from '../../../dev/world/outcome';
+import { reserveAccount } from '../../../server/src/ledger/accounts';
+import { readBalance } from '../../../server/src/ledger/balances';
 import { type SwapFixture, USDC, USDT } from './fixture';
 
 export function describeReservations(fixture: SwapFixture): void {

@@ -1,7 +1,7 @@
 import { uploadScreeningList } from '@sycee/domain/api/aml';
 import { decideReview, listReviews } from '@sycee/domain/api/custody-console';
 import { describe, expect, test } from 'vitest';
-import type { SwapClient } from '../../../../dev/swaps/swap-client';
+import type { SwapClient } from '../../../dev/swaps/swap-client';
 import type { SwapFixture } from './fixture';
 
 export function describeScreening(fixture: SwapFixture): void {

@@ -1,9 +1,9 @@
 import * as api from '@sycee/domain/api/dex';
 import { MINUTE } from '@sycee/domain/time';
 import { describe, expect, test, vi } from 'vitest';
-import { blockBroadcasts, killAt } from '../../../../dev/world/breakpoints';
-import { MAX_DAILY_FAILED_FILLS } from '../fill-transactions';
-import { runKeeper } from '../keeper';
+import { blockBroadcasts, killAt } from '../../../dev/world/breakpoints';
+import { MAX_DAILY_FAILED_FILLS } from '../../../server/src/dex/fill-transactions';
+import { runKeeper } from '../../../server/src/dex/keeper';
 import type { DexFixture } from './fixture';
 
 const REVERT_BYTECODE = '0x60006000fd';

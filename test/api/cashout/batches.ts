@@ -5,10 +5,10 @@ import { currencyOf } from '@sycee/domain/money/currency';
 import { pow10, toDecimal } from '@sycee/domain/money/units';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { outcomeOf } from '../../../../dev/world/outcome';
-import { bankAccount } from '../../convert/cash-accounts';
-import { feeAccount, userAccount } from '../../ledger/accounts';
-import { readBalances } from '../../ledger/balances';
+import { outcomeOf } from '../../../dev/world/outcome';
+import { bankAccount } from '../../../server/src/convert/cash-accounts';
+import { feeAccount, userAccount } from '../../../server/src/ledger/accounts';
+import { readBalances } from '../../../server/src/ledger/balances';
 import type { CashOutFixture } from './fixture';
 
 export function describeBatches(fixture: CashOutFixture): void {
@@ -27,11 +27,11 @@ export function describeBatches(fixture: CashOutFixture): void {
   describe('batches', () => {
     test('exports at once put each cash-out in one batch, and skip a frozen account', async () => {
       const [user, suspect] = [await createCustomer('DKK'), await createCustomer('DKK')];
-      const wanted = await Promise.all(
+      const approvedCashOuts = await Promise.all(
         ['10', '20', '30', '40'].map((amount) => user.request(amount)),
       );
       const [held, undecided] = [await suspect.request('99'), await suspect.request('98')];
-      for (const cashOut of [...wanted, held]) await decideCashOut(cashOut, 'approve');
+      for (const cashOut of [...approvedCashOuts, held]) await decideCashOut(cashOut, 'approve');
       await getOperator().call(setAccountFrozen, {
         params: suspect,
         body: { frozen: true, note: 'Fraud report' },
@@ -54,7 +54,7 @@ export function describeBatches(fixture: CashOutFixture): void {
           .flat()
           .map((row) => row.Reference)
           .sort(),
-      ).toEqual(wanted.map((row) => row.reference).sort());
+      ).toEqual(approvedCashOuts.map((row) => row.reference).sort());
     });
 
     test.each(['JPY', 'CAD', 'KWD'])(

@@ -1,17 +1,13 @@
 import { toDecimal } from '@sycee/domain/money/units';
 import { afterEach, beforeAll, beforeEach, expect } from 'vitest';
-import { depositAll, gasPayments, runCustody } from '../../../../dev/custody/faucet';
-import { conversionDesk } from '../../../../dev/prices/conversion-desk';
-import {
-  createSwapClient,
-  type SwapClient,
-  type TokenName,
-} from '../../../../dev/swaps/swap-client';
-import type { TestUser } from '../../../../dev/world/test-user';
-import { testWorld } from '../../../../dev/world/test-world';
-import { requireNetwork } from '../../assets/networks';
-import { nodeOf } from '../../chains/chain-nodes';
-import { SETTLE_LOOP } from '../records';
+import { depositAll, gasPayments, runCustody } from '../../../dev/custody/faucet';
+import { conversionDesk } from '../../../dev/prices/conversion-desk';
+import { createSwapClient, type SwapClient, type TokenName } from '../../../dev/swaps/swap-client';
+import type { TestUser } from '../../../dev/world/test-user';
+import { testWorld } from '../../../dev/world/test-world';
+import { requireNetwork } from '../../../server/src/assets/networks';
+import { nodeOf } from '../../../server/src/chains/chain-nodes';
+import { SETTLE_LOOP } from '../../../server/src/swaps/records';
 
 export const USDT: TokenName = ['usdt', 'ethereum'];
 export const USDC: TokenName = ['usdc', 'base'];

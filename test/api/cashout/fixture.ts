@@ -2,10 +2,10 @@ import * as api from '@sycee/domain/api/cashout';
 import * as consoleApi from '@sycee/domain/api/cashout-console';
 import Papa from 'papaparse';
 import { afterEach, beforeAll, expect } from 'vitest';
-import { addSampleBankAccount } from '../../../../dev/kyc/sample-bank-account';
-import { approveKyc } from '../../../../dev/kyc/sample-identity';
-import type { TestUser } from '../../../../dev/world/test-user';
-import { testWorld } from '../../../../dev/world/test-world';
+import { addSampleBankAccount } from '../../../dev/kyc/sample-bank-account';
+import { approveKyc } from '../../../dev/kyc/sample-identity';
+import type { TestUser } from '../../../dev/world/test-user';
+import { testWorld } from '../../../dev/world/test-world';
 
 export type CashOutFixture = ReturnType<typeof createCashOutFixture>;
 

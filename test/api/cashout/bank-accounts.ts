@@ -1,8 +1,8 @@
 import * as api from '@sycee/domain/api/cashout';
 import { describe, expect, test } from 'vitest';
-import { SAMPLE_IBAN } from '../../../../dev/kyc/sample-bank-account';
-import { approveKyc } from '../../../../dev/kyc/sample-identity';
-import { outcomeOf } from '../../../../dev/world/outcome';
+import { SAMPLE_IBAN } from '../../../dev/kyc/sample-bank-account';
+import { approveKyc } from '../../../dev/kyc/sample-identity';
+import { outcomeOf } from '../../../dev/world/outcome';
 import type { CashOutFixture } from './fixture';
 
 export function describeBankAccounts(fixture: CashOutFixture): void {

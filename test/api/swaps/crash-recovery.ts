@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@sycee/domain/time';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { transact } from '../../db/transact';
+import { transact } from '../../../server/src/db/transact';
 import { type SwapFixture, USDC } from './fixture';
 
 export function describeCrashRecovery(fixture: SwapFixture): void {

@@ -1,15 +1,15 @@
 import type * as api from '@sycee/domain/api/dex';
 import { getDexContracts } from '@sycee/domain/dex/contracts';
 import { beforeAll, expect } from 'vitest';
-import { localEvm } from '../../../../dev/chains/evm/local-evm-chain';
-import { deployDex, type LocalDex } from '../../../../dev/dex/local-dex';
-import { createTrader, type TestTrader } from '../../../../dev/dex/test-trader';
-import { testWorld } from '../../../../dev/world/test-world';
-import { nodeOf } from '../../chains/chain-nodes';
-import { buildAllowanceRead } from '../chain-reads';
-import { buildFillCall, type LimitOrderRow } from '../filler';
-import { requireOrder } from '../orders';
-import { getKeeper } from '../settings';
+import { localEvm } from '../../../dev/chains/evm/local-evm-chain';
+import { deployDex, type LocalDex } from '../../../dev/dex/local-dex';
+import { createTrader, type TestTrader } from '../../../dev/dex/test-trader';
+import { testWorld } from '../../../dev/world/test-world';
+import { nodeOf } from '../../../server/src/chains/chain-nodes';
+import { buildAllowanceRead } from '../../../server/src/dex/chain-reads';
+import { buildFillCall, type LimitOrderRow } from '../../../server/src/dex/filler';
+import { requireOrder } from '../../../server/src/dex/orders';
+import { getKeeper } from '../../../server/src/dex/settings';
 
 export type DexFixture = ReturnType<typeof createDexFixture>;
 

@@ -3,7 +3,7 @@ import { convert, quoteConversion } from '@sycee/domain/api/convert';
 import { sendTransfer } from '@sycee/domain/api/ledger';
 import { DAY, HOUR } from '@sycee/domain/time';
 import { expect, test } from 'vitest';
-import { outcomeOf } from '../../../../dev/world/outcome';
+import { outcomeOf } from '../../../dev/world/outcome';
 import type { CashOutFixture } from './fixture';
 
 export function describeStatement(fixture: CashOutFixture): void {

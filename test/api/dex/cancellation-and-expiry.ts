@@ -2,7 +2,7 @@ import * as api from '@sycee/domain/api/dex';
 import { HOUR, MINUTE, SECOND } from '@sycee/domain/time';
 import { id as hashSignature } from 'ethers';
 import { beforeAll, describe, expect, test } from 'vitest';
-import type { TestTrader } from '../../../../dev/dex/test-trader';
+import type { TestTrader } from '../../../dev/dex/test-trader';
 import type { DexFixture } from './fixture';
 
 const getErrorSelector = (signature: string) => hashSignature(signature).slice(2, 10);

@@ -1,8 +1,8 @@
 import { approveCall } from '@sycee/domain/evm/calls';
 import { pow10, toDecimal } from '@sycee/domain/money/units';
 import { describe, expect, test } from 'vitest';
-import { createTrader } from '../../../../dev/dex/test-trader';
-import { scanLoopName } from '../../chains/watcher';
+import { createTrader } from '../../../dev/dex/test-trader';
+import { scanLoopName } from '../../../server/src/chains/watcher';
 import type { DexFixture } from './fixture';
 
 export function describeMarketTrades(fixture: DexFixture): void {

@@ -3,7 +3,7 @@ import { ORDER_PROTOCOL } from '@sycee/domain/dex/contracts';
 import { pow10 } from '@sycee/domain/money/units';
 import { DAY } from '@sycee/domain/time';
 import { beforeAll, describe, expect, test } from 'vitest';
-import type { TestTrader } from '../../../../dev/dex/test-trader';
+import type { TestTrader } from '../../../dev/dex/test-trader';
 import type { DexFixture } from './fixture';
 
 export function describeLimitOrders(fixture: DexFixture): void {

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '@sycee/domain/time';
 import { describe, expect, test } from 'vitest';
-import { nodeOf } from '../../chains/chain-nodes';
-import { scanLoopName } from '../../chains/watcher';
+import { nodeOf } from '../../../server/src/chains/chain-nodes';
+import { scanLoopName } from '../../../server/src/chains/watcher';
 import type { SwapFixture } from './fixture';
 
 const PAYMENT_WINDOW_MS = 15 * MINUTE;

@@ -1,8 +1,8 @@
 import { setAssetPaused } from '@sycee/domain/api/custody-console';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { outcomeOf } from '../../../../dev/world/outcome';
-import { updateUser } from '../../auth/users';
-import { MARKET_TIMEOUT_MS } from '../settle';
+import { outcomeOf } from '../../../dev/world/outcome';
+import { updateUser } from '../../../server/src/auth/users';
+import { MARKET_TIMEOUT_MS } from '../../../server/src/swaps/settle';
 import { type SwapFixture, USDC, USDT } from './fixture';
 
 export function describeExecution(fixture: SwapFixture): void {

@@ -3,15 +3,15 @@ import { closeIncident, listIncidents } from '@sycee/domain/api/custody-console'
 import { getTransaction } from '@sycee/domain/api/ledger';
 import { getWaitingCounts, listAuditLog } from '@sycee/domain/api/operator';
 import { describe, expect, test } from 'vitest';
-import { SAMPLE_IBAN } from '../../../../dev/kyc/sample-bank-account';
-import { outcomeOf } from '../../../../dev/world/outcome';
-import { updateUser } from '../../auth/users';
-import { bankAccount } from '../../convert/cash-accounts';
-import { raiseIncident } from '../../custody/incidents';
-import { transact } from '../../db/transact';
-import { feeAccount } from '../../ledger/accounts';
-import { readBalances } from '../../ledger/balances';
-import { cashOutMigrations } from '../tables';
+import { SAMPLE_IBAN } from '../../../dev/kyc/sample-bank-account';
+import { outcomeOf } from '../../../dev/world/outcome';
+import { updateUser } from '../../../server/src/auth/users';
+import { cashOutMigrations } from '../../../server/src/cashout/tables';
+import { bankAccount } from '../../../server/src/convert/cash-accounts';
+import { raiseIncident } from '../../../server/src/custody/incidents';
+import { transact } from '../../../server/src/db/transact';
+import { feeAccount } from '../../../server/src/ledger/accounts';
+import { readBalances } from '../../../server/src/ledger/balances';
 import type { CashOutFixture } from './fixture';
 
 export function describeRequests(fixture: CashOutFixture): void {
