@@ -14,12 +14,18 @@ const CACHE_TTL_MS = MINUTE;
 export type Party = Pick<User, 'id' | 'publicId' | 'displayName'>;
 
 const getPartyCache = perServer(({ bus }) => {
-  const cache = new LRUCache<string, Party>({ max: MAX_CACHED_PARTIES, ttl: CACHE_TTL_MS });
-  bus.subscribe<string>(RENAMED_TOPIC, (publicId) => cache.delete(publicId));
+  const parties = new LRUCache<string, Party>({ max: MAX_CACHED_PARTIES, ttl: CACHE_TTL_MS });
+  const cache = { parties, generation: 0 };
+  bus.subscribe<string>(RENAMED_TOPIC, (publicId) => {
+    cache.generation += 1;
+    parties.delete(publicId);
+  });
   return cache;
 });
 
 const loadParty = batched<string, Party>(async (ctx, publicIds) => {
+  const cache = getPartyCache(ctx);
+  const { generation } = cache;
   const { rows } = await ctx.pool.query<Party>({
     name: 'find-parties',
     text: `
@@ -28,14 +34,17 @@ const loadParty = batched<string, Party>(async (ctx, publicIds) => {
         lateral (select * from users where public_id = key limit 1) as users`,
     values: [publicIds],
   });
-  const cache = getPartyCache(ctx);
-  for (const party of rows) cache.set(party.publicId, party);
-  return publicIds.map((publicId) => cache.get(publicId) ?? publicIdError('user_unknown'));
+  // An invalidation during the query means that `rows` may hold an old `displayName`.
+  if (generation === cache.generation) {
+    for (const party of rows) cache.parties.set(party.publicId, party);
+  }
+  const parties = new Map(rows.map((party) => [party.publicId, party]));
+  return publicIds.map((publicId) => parties.get(publicId) ?? publicIdError('user_unknown'));
 });
 
 /** By a parsed Sycee ID. Batched, so not for use inside a transaction. */
 export const findParty = async (ctx: Context, publicId: string): Promise<Party> =>
-  getPartyCache(ctx).get(publicId) ?? loadParty(ctx, publicId);
+  getPartyCache(ctx).parties.get(publicId) ?? loadParty(ctx, publicId);
 
 export const invalidateParty = (ctx: Context, publicId: string) =>
   ctx.afterCommit(() => ctx.bus.publish(RENAMED_TOPIC, publicId));

@@ -6,7 +6,7 @@ import {
 } from '@sycee/domain/api/ledger';
 import { groupPublicId, withCheckDigit } from '@sycee/domain/public-id';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { testWorld } from '../../../dev/world/test-world';
 import { updateUser } from '../auth/users';
 
@@ -133,6 +133,25 @@ test('a receipt names the recipient as renamed on another server', async () => {
   };
   await expect.poll(sendAndReadName).toBe('Tea House');
   await otherServer.stop();
+});
+
+test('a rename that commits during the recipient lookup shows on the next receipt', async () => {
+  const { sender, recipient, send } = await pair();
+  const { pool } = world.ctx;
+  const runQuery = pool.query.bind(pool);
+  const querySpy = vi.spyOn(pool, 'query').mockImplementation(async (query, values) => {
+    const result = await runQuery(query, values);
+    if (query.name === 'find-parties') {
+      await updateUser(world.ctx, recipient.id, { displayName: 'Tea House' });
+    }
+    return result;
+  });
+  onTestFinished(() => querySpy.mockRestore());
+  await send();
+
+  const { transactionId } = await send();
+  const receipt = await sender.call(getTransaction, { params: { id: transactionId } });
+  expect(receipt.partyName).toBe('Tea House');
 });
 
 test('history comes in pages, newest first', async () => {
