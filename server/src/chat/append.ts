@@ -31,7 +31,15 @@ async function storeDrafts(ctx: Context, drafts: Draft[]): Promise<(StoredDraft 
   const repeatAt = drafts.findIndex(({ id }) => ids.size === ids.add(id).size);
   if (repeatAt >= 0) {
     const earlier = await storeDrafts(ctx, drafts.slice(0, repeatAt));
-    return [...earlier, ...(await storeDrafts(ctx, drafts.slice(repeatAt)))];
+    try {
+      return [...earlier, ...(await storeDrafts(ctx, drafts.slice(repeatAt)))];
+    } catch (error) {
+      // `earlier` has committed, and a retry would not push it because `isNew` is then false.
+      for (const outcome of earlier) {
+        if (!(outcome instanceof SyceeError)) pushMessage(ctx, outcome);
+      }
+      throw error;
+    }
   }
 
   const now = ctx.clock.now().toISOString();

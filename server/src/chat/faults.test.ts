@@ -8,6 +8,8 @@ import { hasOlder } from '../../../app/src/core/chat/timelines';
 import { startSwitchboard } from '../../../dev/chat/switchboard';
 import { chatOn, messagesOn, testPhones, textsOn } from '../../../dev/chat/test-phones';
 import { testWorld } from '../../../dev/world/test-world';
+import { newId } from '../db/ids';
+import { appendBatched } from './append';
 
 const world = testWorld({ env: { ROLE: 'api' } });
 const phone = testPhones(world);
@@ -113,4 +115,22 @@ test('a message that was stored but never announced is found', async () => {
   await expect
     .poll(() => [textsOn(shop, id), textsOn(desk, id)])
     .toEqual([['unannounced'], ['unannounced']]);
+});
+
+test('a stored message is pushed even if the rest of its batch fails', async () => {
+  const [sender, recipient] = [await phone(), await phone()];
+  const conversationId = await sender.openDirect(recipient.user.publicId);
+  const socket = await recipient.user.openSocket();
+  const draft = {
+    id: newId(),
+    conversationId,
+    senderId: sender.user.id,
+    senderName: 'Tea House',
+    type: 'notice',
+    record: { event: 'keyChanged', names: [], others: 0 },
+  };
+  // The repeated id splits the batch into two statements, and the malformed id fails the second.
+  const batch = [draft, draft, { ...draft, id: 'malformed' }];
+  await Promise.allSettled(batch.map((item) => appendBatched(world.ctx, item)));
+  await expect.poll(() => socket.received(messageArrived)).toHaveLength(1);
 });
