@@ -14,7 +14,8 @@ export function createConnection(device: Device, serverUrl: string) {
 
   function report(online: boolean): void {
     clearTimeout(nextProbe);
-    if (!online && hasNetwork) nextProbe = setTimeout(probe, PROBE_EVERY_MS);
+    // Either view can be out of date: a reply may arrive just after the network is lost.
+    if (online !== hasNetwork) nextProbe = setTimeout(probe, PROBE_EVERY_MS);
     if (online !== store.getState().online) store.setState({ online });
   }
 
