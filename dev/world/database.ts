@@ -1,9 +1,12 @@
 import { randomBytes } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { sqlStateOf } from '../../server/src/db/pool';
 import { SetUpError } from '../run/set-up-error';
 import { devSettings } from '../settings';
 
+const MAX_DROP_ATTEMPTS = 300;
+const DROP_RETRY_MS = 200;
 const NO_PRIVILEGE = '42501';
 
 function databaseUrl(name: string): string {
@@ -53,14 +56,24 @@ export const createDatabase = (name: string) =>
       }),
   );
 
+const dropDatabase = (name: string) =>
+  withDatabase(databaseUrl('postgres'), async (admin) => {
+    for (let attempt = 1; ; attempt += 1) {
+      try {
+        return await admin.query(`drop database if exists ${name} with (force)`);
+      } catch (error) {
+        // An ordinary role may not terminate an autovacuum worker, so it waits for the worker.
+        if (sqlStateOf(error) !== NO_PRIVILEGE || attempt === MAX_DROP_ATTEMPTS) throw error;
+        await sleep(DROP_RETRY_MS);
+      }
+    }
+  });
+
 export async function createThrowawayDatabase() {
   const name = `sycee_test_${randomBytes(6).toString('hex')}`;
   await createDatabase(name);
   return {
     url: databaseUrl(name),
-    drop: () =>
-      withDatabase(databaseUrl('postgres'), (admin) =>
-        admin.query(`drop database if exists ${name} with (force)`),
-      ),
+    drop: () => dropDatabase(name),
   };
 }
