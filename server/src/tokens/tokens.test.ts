@@ -44,6 +44,7 @@ test('an import reports each skipped row, and can be run again', async () => {
     { ...entry(2, 'JADE\u0000ITE'), chainId: '1', decimals: '6' },
   ];
   const first = await importFile(`\ufeff${JSON.stringify({ tokens })}`);
+  expect(first.report).toContain('Read 8 of 8 rows');
   expect(first.report).toContain('Imported 2, skipped 6');
   for (const row of [2, 3, 4, 5, 6, 7]) expect(first.report).toContain(`(row ${row})`);
   expect(await importFile(gzipSync(JSON.stringify(tokens)), 'list.json.gz')).toEqual(first);
