@@ -1,5 +1,5 @@
 import { Button } from '@/components/Button';
-import { FormField } from '@/components/fields';
+import { addressInputProps, FormField } from '@/components/fields';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { Sheet } from '@/components/sheet/Sheet';
 import { nftWords } from '@/locales/nfts';
@@ -29,8 +29,7 @@ export function AddNftSheet({ onClose }: SheetProps<'NftAdd'>) {
               name="contract"
               label={t('contract')}
               placeholder="0x…"
-              autoCapitalize="none"
-              autoCorrect={false}
+              {...addressInputProps}
               maxLength={200}
             />
             <FormField
