@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { isSingleKey, SCANNED_INDEXES } from '@sycee/domain/addresses/coin-key';
 import type { ReplyOf } from '@sycee/domain/api/endpoint';
@@ -16,6 +15,7 @@ import { limitRate } from '../http/rate-limit';
 import { wakeLoop } from '../jobs/loops';
 import { push } from '../realtime/push';
 import { type Context, fromNow } from '../runtime/context';
+import { sha256 } from '../runtime/secrets';
 import { defineSettings } from '../runtime/settings';
 import { checkKey, GAP_LIMIT, openingLoopName } from './watching';
 
@@ -73,7 +73,7 @@ export async function searchAccounts(
   userId: string,
   accounts: Account[],
 ): Promise<ReplyOf<typeof searchCoinAccounts>> {
-  const requestHash = createHash('sha256').update(JSON.stringify(accounts)).digest('hex');
+  const requestHash = sha256(JSON.stringify(accounts));
   const rows = await ctx.db
     .selectFrom('coinSearches')
     .select(['chain', 'balances'])
