@@ -7,6 +7,7 @@ import {
 import { groupPublicId, withCheckDigit } from '@sycee/domain/public-id';
 import fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { blockWrites, killAt } from '../../../dev/world/breakpoints';
 import { testWorld } from '../../../dev/world/test-world';
 import { updateUser } from '../auth/users';
 
@@ -80,6 +81,19 @@ test('one key sent 40 times at once to two servers pays once', async () => {
     code: 'idempotency_key_reused',
   });
   await other.stop();
+});
+
+// A transfer is one statement, which PostgreSQL may still commit after its client has died.
+test('a transfer whose process is killed mid-statement pays once on retry', async () => {
+  const { sender, recipient, send } = await pair();
+  const server = await world.spawnServer({ ROLE: 'api' });
+  const breakpoint = await blockWrites(world, 'ledger_accounts');
+  const attempt = send({}, { idempotencyKey: 'killed', via: server });
+  await Promise.all([expect(attempt).rejects.toThrow(), killAt(server, breakpoint)]);
+
+  await send({}, { idempotencyKey: 'killed' });
+
+  expect([await sender.balance('usdt'), await recipient.balance('usdt')]).toEqual(['6', '4']);
 });
 
 test('a repeat of a refusal is refused again, and keys are per user', async () => {
