@@ -14,7 +14,7 @@ import { createMemoryDevice } from '../device/memory-device';
 import { registerIdentity } from '../world/test-keys';
 import type { TestUser } from '../world/test-user';
 
-const openSocket: OpenSocket = (url, token, { onMessage, onClose }) => {
+export const openSocket: OpenSocket = (url, token, { onMessage, onClose }) => {
   const ws = new WebSocket(url, { headers: { authorization: `Bearer ${token}` } });
   ws.on('message', (raw) => onMessage(raw.toString()));
   ws.on('close', onClose).on('error', () => ws.terminate());

@@ -16,7 +16,12 @@ export function echoSocket({ faults = 0 } = {}) {
           const { status, refusal } = requestError('server_error');
           return emit({ type: 'refusal', id, status, data: refusal });
         }
-        emit({ type: 'reply', id, data: { state: 'sent', seq: heard.length } });
+        const placement = { seq: heard.length, createdAt: new Date().toISOString() };
+        emit({
+          type: 'reply',
+          id,
+          data: { ...placement, state: 'sent', senderName: '', epoch: data.epoch },
+        });
       },
       close() {},
     };

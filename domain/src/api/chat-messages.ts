@@ -96,8 +96,16 @@ export type Receipt = z.infer<typeof receiptSchema>;
 export const sendMessage = socketCommand({
   type: 'message.send',
   access: 'user',
-  data: envelopeSchema.extend({ type: plainTypeSchema }),
-  reply: z.object({ state: z.literal('sent'), seq: counter, createdAt: instant }),
+  data: envelopeSchema.extend({
+    type: plainTypeSchema,
+    /** If false, the sending session gets only the reply, and not the message as an event. */
+    echo: z.boolean().default(true),
+  }),
+  reply: placed.pick({ seq: true, createdAt: true, senderName: true }).extend({
+    state: z.literal('sent'),
+    /** Of the stored message. It differs from the request's if a resend was sealed again. */
+    epoch: counter,
+  }),
 });
 export const messageArrived = socketEvent('message.send', messageSchema);
 

@@ -166,9 +166,8 @@ test('a repeat is stored once, on any server, and nobody else can use its id', a
   const answers = await Promise.all(
     [...sockets, ...sockets].map((socket) => socket.send(sendMessage, copy)),
   );
-  expect(answers).toEqual(
-    Array(4).fill({ state: 'sent', seq: 2, createdAt: answers[0].createdAt }),
-  );
+  expect(answers[0]).toMatchObject({ state: 'sent', seq: 2 });
+  expect(answers).toEqual(Array(4).fill(answers[0]));
   await expect(desk.socket.send(sendMessage, copy)).rejects.toMatchObject({
     code: 'message_id_taken',
   });

@@ -1,12 +1,12 @@
 import { rekey } from '@sycee/domain/api/chat';
 import { acknowledge, sendMessage } from '@sycee/domain/api/chat-messages';
 import { HOUR, SECOND } from '@sycee/domain/time';
-import { onCommand } from '../realtime/socket-handler';
+import { onCommand, onSelfAuthorizingCommand } from '../realtime/socket-handler';
 import type { Feature } from '../runtime/feature';
-import { appendBatched } from './append';
+import { acceptMessage } from './accept-message';
 import { sweepAttachments } from './attachments';
 import { countWaitingRequests } from './certification';
-import { admitChange, admitMessage, requireProven } from './guards';
+import { admitChange, requireProven } from './guards';
 import { retireKeysOf } from './key-change';
 import { acceptRekey } from './keys';
 import { checkPackets, returnExpiredPackets } from './packets';
@@ -16,14 +16,7 @@ import { chatSettings } from './settings';
 import { chatMigrations } from './tables';
 
 const socketHandlers = [
-  onCommand(sendMessage, async (ctx, request) => {
-    admitMessage(ctx, request);
-    const { user, data } = request;
-    // `data` is this request's own parsed copy. Extending it avoids a copy per message.
-    const draft = Object.assign(data, { senderId: user.id, senderName: user.displayName });
-    const { seq, createdAt } = await appendBatched(ctx, draft);
-    return { state: 'sent' as const, seq, createdAt };
-  }),
+  onSelfAuthorizingCommand(sendMessage, acceptMessage),
   onCommand(acknowledge, async (ctx, request) => {
     requireProven(request);
     await recordReceipt(ctx, request.user.id, request.data);

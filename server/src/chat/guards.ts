@@ -13,19 +13,23 @@ export function requireProven({ session }: Caller): void {
 const windowOf = perServer(() => ({ endsAt: 0, sent: new Map<string, number>() }));
 
 /** Counted in each process, since a shared count would double the writes of every message. */
-export function admitMessage(ctx: Context, caller: Caller): void {
-  requireProven(caller);
+export function limitMessageRate(ctx: Context, userId: string): void {
   const window = windowOf(ctx);
   const now = ctx.clock.now().getTime();
   if (now >= window.endsAt) {
     window.endsAt = now + MINUTE;
     window.sent.clear();
   }
-  const sent = window.sent.get(caller.user.id) ?? 0;
+  const sent = window.sent.get(userId) ?? 0;
   if (sent >= chatSettings(ctx.env).CHAT_MESSAGES_PER_MINUTE) {
     throw requestError('rate_limited', { seconds: Math.ceil((window.endsAt - now) / SECOND) });
   }
-  window.sent.set(caller.user.id, sent + 1);
+  window.sent.set(userId, sent + 1);
+}
+
+export function admitMessage(ctx: Context, caller: Caller): void {
+  requireProven(caller);
+  limitMessageRate(ctx, caller.user.id);
 }
 
 /** For opening conversations, changing groups and making keys. */

@@ -49,11 +49,11 @@ export const sendMoney = (
     const { draft, pay } = plan({
       ...locked,
       money: { asset, amount },
-      sealed: { ...request.message, senderId: sender.id, senderName: sender.displayName },
+      sealed: { ...request.message, senderId: sender.id },
       shown: { asset: asset.id, symbol: asset.symbol, amount: toDecimal(amount, asset.decimals) },
     });
 
-    const { seq, createdAt, isNew } = await append(tx, draft);
+    const { seq, createdAt, senderName, isNew } = await append(tx, draft);
     if (!isNew) {
       const [first] = await readByIds(tx, conversationId, sender.id, [id]);
       if (!first || termsOf(first) !== termsOf(draft)) throw chatError('chat_payment_sent');
@@ -61,5 +61,5 @@ export const sendMoney = (
     }
     await requireActiveAsset(tx, asset.id);
     await pay(tx, seq);
-    return { ...draft, seq, createdAt };
+    return { ...draft, seq, createdAt, senderName };
   });

@@ -3,6 +3,7 @@ import type { Certification } from '@sycee/domain/api/chat-certification';
 import type { Message, Split } from '@sycee/domain/api/chat-messages';
 import type { Generated, Selectable } from 'kysely';
 import { appendFunction } from './append-function';
+import { appendFunction0610 } from './append-function-0610';
 
 interface ConversationsTable {
   id: string;
@@ -157,6 +158,10 @@ export const chatMigrations = {
     -- Ciphertext does not compress.
     alter table attachments alter sealed set storage external;
     create index on attachments (sender_id, created_at) where not kept;
+    ${appendFunction0610}`,
+
+  '0611_append_messages': `
+    drop function append_messages(uuid[], json, timestamptz);
     ${appendFunction}`,
 
   '0620_red_packets': `

@@ -2,12 +2,11 @@ import { requestError } from '@sycee/domain/api/request-errors';
 import { type Frame, frameSchema } from '@sycee/domain/api/socket';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
-import type { Authorizer } from '../auth/caller';
 import { getCompiledSchema } from '../http/compiled-schema';
 import { toRefusal } from '../http/to-refusal';
 import { type Context, perServer } from '../runtime/context';
 import type { SendFrame } from './frame-sender';
-import type { SocketRequest } from './socket-handler';
+import type { Connection } from './socket-handler';
 
 const MAX_UNANSWERED = 256;
 
@@ -29,24 +28,21 @@ function readValid<Value>(read: () => Value): Value {
   }
 }
 
-/** Answers a socket's commands. Each is authorised afresh, as an HTTP request would be. */
 export function answerFrames(
   ctx: Context,
   socket: WebSocket,
   sendFrame: SendFrame,
-  authorize: Authorizer,
-  follow: SocketRequest<unknown>['follow'],
+  connection: Connection,
 ): void {
   let unanswered = 0;
   const send = (frame: Frame) => sendFrame(Buffer.from(JSON.stringify(frame)));
 
-  async function run(frame: Frame): Promise<unknown> {
+  function runCommand(frame: Frame): Promise<unknown> {
     if (unanswered > MAX_UNANSWERED) throw requestError('rate_limited', { seconds: 1 });
     const handler = handlersOf(ctx).get(frame.type);
     if (!handler) throw requestError('not_found');
-    const { user, session } = await authorize(handler.command.access);
     const data = readValid(() => getCompiledSchema(handler.command.data).parse(frame.data));
-    return handler.handle(ctx, { user, session, data, follow });
+    return handler.handle(ctx, connection, data);
   }
 
   socket.on('message', async (raw) => {
@@ -57,7 +53,7 @@ export function answerFrames(
         getCompiledSchema(frameSchema).parse(JSON.parse(raw.toString())),
       );
       id = frame.id;
-      send({ type: 'reply', id, data: await run(frame) });
+      send({ type: 'reply', id, data: await runCommand(frame) });
     } catch (error) {
       const { status, refusal } = toRefusal(ctx, error);
       send({ type: 'refusal', id, status, data: refusal });

@@ -47,15 +47,17 @@ function keepAlive(socket: WebSocket, authorizeSocket: Authorizer): void {
 export async function mountSocket(http: FastifyInstance, ctx: Context): Promise<void> {
   await http.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
   const rooms = createRooms();
-  const frameSenders = new WeakMap<WebSocket, SendFrame>();
+  const recipients = new WeakMap<WebSocket, { sessionId: string; sendFrame: SendFrame }>();
   const gauge = metricsOf(ctx).sockets;
 
   ctx.bus.subscribe<Push>(PUSH_TOPIC, (message) => {
     let frame: Buffer | undefined;
     for (const room of message.rooms) {
       for (const socket of rooms.socketsIn(room)) {
+        const recipient = recipients.get(socket);
+        if (!recipient || recipient.sessionId === message.excludedSessionId) continue;
         frame ??= Buffer.from(message.frame);
-        frameSenders.get(socket)?.(frame);
+        recipient.sendFrame(frame);
       }
     }
   });
@@ -77,7 +79,7 @@ export async function mountSocket(http: FastifyInstance, ctx: Context): Promise<
       if (!request.caller) return socket.terminate();
       const { user, session } = request.caller;
       const sendFrame = createFrameSender(socket, request.socket);
-      frameSenders.set(socket, sendFrame);
+      recipients.set(socket, { sessionId: session.id, sendFrame });
       const follow = rooms.admit(socket);
       follow('user', user.id);
       follow('session', session.id);
@@ -88,7 +90,11 @@ export async function mountSocket(http: FastifyInstance, ctx: Context): Promise<
       socket.on('close', () => gauge.dec());
       const authorizeSocket = createAuthorizer(ctx, tokenOf(request));
       keepAlive(socket, authorizeSocket);
-      answerFrames(ctx, socket, sendFrame, authorizeSocket, follow);
+      answerFrames(ctx, socket, sendFrame, {
+        initialCaller: request.caller,
+        authorize: authorizeSocket,
+        follow,
+      });
       socket.send(JSON.stringify({ type: socketReady.type, data: {} }));
     },
   );

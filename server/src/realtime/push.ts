@@ -9,6 +9,7 @@ export const CLOSE_TOPIC = 'socket.close';
 export interface Push {
   rooms: string[];
   frame: string;
+  excludedSessionId?: string;
 }
 
 /** Sends an event to users' sockets, or a joined room's, in every process, after the commit. */
@@ -27,9 +28,14 @@ export function pushSerialized(
   rooms: string[],
   { type }: SocketEvent,
   dataJson: string,
+  excludedSessionId?: string,
 ): void {
   if (rooms.length === 0) return;
-  const message: Push = { rooms, frame: `{"type":"${type}","data":${dataJson}}` };
+  const message: Push = {
+    rooms,
+    frame: `{"type":"${type}","data":${dataJson}}`,
+    excludedSessionId,
+  };
   ctx.afterCommit(() => ctx.bus.publish(PUSH_TOPIC, message));
 }
 

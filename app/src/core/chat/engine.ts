@@ -36,8 +36,12 @@ export async function startChat(given: Omit<ChatParts, 'store'>, recheckMs = REC
   const inbox = createInbox(parts, { keyring, timelines, receipts, cache });
   const sealer = createSealer(parts, keyring, inbox, inTurn);
   const attachments = createAttachments(parts, keyring, files);
-  const showStored = (id: string, seq: number) => inTurn(() => inbox.reach(id, seq));
-  const outbox = createOutbox(parts, { files, attachments, sealer, showStored });
+  const outbox = createOutbox(parts, {
+    files,
+    attachments,
+    sealer,
+    showStored: (message, storedEpoch) => inTurn(() => inbox.receiveOwn(message, storedEpoch)),
+  });
 
   await cache.restore();
   trustKeys(store, self, true);

@@ -6,7 +6,7 @@ import {
   listRecentHeads,
   type Member,
 } from '@sycee/domain/api/chat';
-import type { Message, Receipt } from '@sycee/domain/api/chat-messages';
+import type { Envelope, Message, Receipt } from '@sycee/domain/api/chat-messages';
 import { hasCode } from '@sycee/domain/errors';
 import type { Cache } from './cache';
 import type { Keyring } from './keyring';
@@ -88,6 +88,17 @@ export function createInbox({ self, api, store }: ChatParts, helpers: Helpers) {
     if (seq > (chatIn(store, id)?.lastSeq ?? 0)) await reload(id);
   }
 
+  async function receive(message: Message): Promise<void> {
+    const { conversationId: id, seq, createdAt: updatedAt } = message;
+    const known = chatIn(store, id);
+    if (!known || seq > known.lastSeq + 1) return reload(id);
+    if (seq <= known.lastSeq) return;
+    const [last = null] = await keyring.open(id, [message]);
+    const chat = chatIn(store, id) ?? known;
+    const counts = message.senderId !== self.id && message.type !== 'notice' && seq > chat.readSeq;
+    await adopt([{ ...chat, last, lastSeq: seq, updatedAt, unread: chat.unread + Number(counts) }]);
+  }
+
   async function fetchList(): Promise<Chat[]> {
     const listed: Chat[] = [];
     let cursor: string | undefined;
@@ -102,7 +113,7 @@ export function createInbox({ self, api, store }: ChatParts, helpers: Helpers) {
   return {
     watched,
     members,
-    reach,
+    receive,
 
     /** After a change that may have touched the members. */
     refresh(id: string): Promise<void> {
@@ -132,19 +143,9 @@ export function createInbox({ self, api, store }: ChatParts, helpers: Helpers) {
       for (const { id, lastSeq } of await api.call(listRecentHeads)) await reach(id, lastSeq);
     },
 
-    async receive(message: Message): Promise<void> {
-      const { conversationId: id, seq, createdAt: updatedAt } = message;
-      const known = chatIn(store, id);
-      if (!known || seq > known.lastSeq + 1) return reload(id);
-      if (seq <= known.lastSeq) return;
-      const [last = null] = await keyring.open(id, [message]);
-      const chat = chatIn(store, id) ?? known;
-      const counts =
-        message.senderId !== self.id && message.type !== 'notice' && seq > chat.readSeq;
-      await adopt([
-        { ...chat, last, lastSeq: seq, updatedAt, unread: chat.unread + Number(counts) },
-      ]);
-    },
+    /** A resend can be sealed under a later epoch than the stored copy, which is then fetched. */
+    receiveOwn: (message: Message & Envelope, storedEpoch: number): Promise<void> =>
+      storedEpoch === message.epoch ? receive(message) : reach(message.conversationId, message.seq),
 
     async acknowledged({ conversationId: id, seq, state, own }: Receipt & { own: boolean }) {
       if (own) return seq > (chatIn(store, id)?.readSeq ?? seq) ? reload(id) : undefined;

@@ -1,4 +1,9 @@
-import { sendMessage, uploadAttachment } from '@sycee/domain/api/chat-messages';
+import {
+  type Envelope,
+  type Message,
+  sendMessage,
+  uploadAttachment,
+} from '@sycee/domain/api/chat-messages';
 import { requestError } from '@sycee/domain/api/request-errors';
 import { contentSchema, hasFile, type PlainContent } from '@sycee/domain/chat/content';
 import { MAX_ATTACHMENT_BYTES } from '@sycee/domain/chat/limits';
@@ -24,12 +29,12 @@ interface Helpers {
   files: SealedFiles;
   attachments: Attachments;
   sealer: Sealer;
-  /** Resolves once the conversation shows the message at this place. */
-  showStored(conversationId: string, seq: number): Promise<void>;
+  /** Resolves once the conversation shows the message that the server stored under `storedEpoch`. */
+  showStored(message: Message & Envelope, storedEpoch: number): Promise<void>;
 }
 
 /** Sends each conversation's messages in the order written, until the server has each of them. */
-export function createOutbox({ api, device, socket, store }: ChatParts, helpers: Helpers) {
+export function createOutbox({ self, api, device, socket, store }: ChatParts, helpers: Helpers) {
   const { files, attachments, sealer, showStored } = helpers;
   const inTurn = createTurns();
   const draining = new Set<string>();
@@ -66,12 +71,14 @@ export function createOutbox({ api, device, socket, store }: ChatParts, helpers:
   async function deliver(queued: QueuedMessage): Promise<void> {
     try {
       await sealer.sealAndSend(queued, async (sealed) => {
-        const { id, conversationId, content } = queued;
+        const { id, content } = queued;
         if (hasFile(content)) await upload(queued, sealed);
         const cancelled = !waiting().some((one) => one.id === id);
         if (cancelled) return;
-        const { seq } = await socket.send(sendMessage, { ...sealed.envelope, type: content.type });
-        await showStored(conversationId, seq);
+        const draft = { ...sealed.envelope, type: content.type };
+        const reply = await socket.send(sendMessage, { ...draft, echo: false });
+        const { seq, createdAt, senderName, epoch } = reply;
+        await showStored({ ...draft, senderId: self.id, senderName, seq, createdAt }, epoch);
       });
     } catch (error) {
       if (hasCode(error, ...PASSING)) throw error;
