@@ -1,4 +1,7 @@
-/** Part of the released migration `0610_messages`. `0611_append_messages` replaces it. */
+/**
+ * Part of the released migration `0610_messages`. It stays in the database because processes that
+ * predate `0611_append_messages` call it during a rolling upgrade.
+ */
 export const appendFunction0610 = `
   create function append_messages(conversation_ids uuid[], batch json, at timestamptz) returns json
   language plpgsql

@@ -96,7 +96,7 @@ async function storeDrafts(
   const conversationIds = requests.map(({ draft }) => draft.conversationId).join();
   const batch = requests.map(formatLine).join('\n');
   const { rows } = await sql<{ outcomes: AppendOutcome[] }>`
-    select append_messages(string_to_array(${conversationIds}, ',')::uuid[], ${batch}, ${now})
+    select append_message_batch(string_to_array(${conversationIds}, ',')::uuid[], ${batch}, ${now})
       as outcomes`.execute(ctx.db);
   return rows[0]?.outcomes.map((outcome) => parseOutcome(outcome, now)) ?? [];
 }

@@ -160,9 +160,7 @@ export const chatMigrations = {
     create index on attachments (sender_id, created_at) where not kept;
     ${appendFunction0610}`,
 
-  '0611_append_messages': `
-    drop function append_messages(uuid[], json, timestamptz);
-    ${appendFunction}`,
+  '0611_append_messages': appendFunction,
 
   '0620_red_packets': `
     create table red_packets (
