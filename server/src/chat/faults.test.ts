@@ -3,6 +3,7 @@ import { messageArrived } from '@sycee/domain/api/chat-messages';
 import { claimPacket, getPacket } from '@sycee/domain/api/chat-money';
 import { hasCode } from '@sycee/domain/errors';
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { hasOlder } from '../../../app/src/core/chat/timelines';
 import { startSwitchboard } from '../../../dev/chat/switchboard';
@@ -132,4 +133,20 @@ test('a stored message is pushed even if the rest of its batch fails', async () 
   const batch = [draft, draft, { ...draft, id: 'malformed' }];
   await Promise.allSettled(batch.map((item) => appendBatched(world.ctx, { draft: item })));
   await expect.poll(() => socket.received(messageArrived)).toHaveLength(1);
+});
+
+test('a cancelled upload that has stalled does not delay the next message', async () => {
+  const [sender, recipient] = [await phone(), await phone()];
+  const id = await sender.openDirect(recipient.user.publicId);
+  const lockHolder = await world.ctx.db.startTransaction().execute();
+  onTestFinished(() => lockHolder.rollback().execute());
+  await sql`lock table attachments in exclusive mode`.execute(lockHolder);
+  const content = { type: 'image', mediaType: 'image/jpeg', size: 8, width: 1, height: 1 };
+  const photoId = await sender.send(id, content, new Uint8Array(8));
+  await sender.say(id, 'After the photo');
+  await expect.poll(() => sender.store.getState().uploadShares).toHaveProperty(photoId);
+
+  await sender.discard(photoId);
+
+  await expect.poll(() => textsOn(recipient, id)).toEqual(['After the photo']);
 });

@@ -14,6 +14,7 @@ import { newUuid } from './ids';
 import type { SealedFiles } from './sealed-files';
 import type { Sealed, Sealer } from './sealer';
 import { type ChatParts, type QueuedMessage, without } from './state';
+import { when } from './when';
 
 const FIRST_BACKOFF_MS = 500;
 const MAX_BACKOFF_MS = 30_000;
@@ -72,9 +73,10 @@ export function createOutbox({ self, api, device, socket, store }: ChatParts, he
     try {
       await sealer.sealAndSend(queued, async (sealed) => {
         const { id, content } = queued;
-        if (hasFile(content)) await upload(queued, sealed);
-        const cancelled = !waiting().some((one) => one.id === id);
-        if (cancelled) return;
+        const isCancelled = () => !waiting().some((one) => one.id === id);
+        if (hasFile(content))
+          await Promise.race([upload(queued, sealed), when(store, isCancelled)]);
+        if (isCancelled()) return;
         const draft = { ...sealed.envelope, type: content.type };
         const reply = await socket.send(sendMessage, { ...draft, echo: false });
         const { seq, createdAt, senderName, epoch } = reply;
