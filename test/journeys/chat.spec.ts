@@ -1,8 +1,10 @@
+import { randomBytes } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 import { proveIdentity } from '@sycee/domain/api/auth';
 import { safetyNumber } from '@sycee/domain/chat/safety-number';
 import { identityProof } from '@sycee/domain/keys/identity';
 import { HOUR } from '@sycee/domain/time';
+import sharp from 'sharp';
 import { openChatPhone } from '../../dev/chat/chat-phone';
 import { seedChats } from '../../dev/chat/seed-chats';
 import { scriptCrypto } from '../../dev/device/script-crypto';
@@ -101,6 +103,36 @@ test('offline messages survive a restart and keep the server’s order on a slow
   await expect.poll(() => textsOn(desk, id)).toEqual(order);
   // The list is drawn from the bottom up.
   await expect(messages(page).getByText(/^Order/)).toHaveText(order.toReversed());
+});
+
+test('a photo shows its upload progress on a slow network', async () => {
+  const { shop, desk, id } = await deskAndShop('Send a photo');
+  const page = await openChats(world, shop);
+  await chatRow(page, 'Jade Desk').click();
+  const devTools = await page.context().newCDPSession(page);
+  const setUploadThroughput = (bytesPerSecond) =>
+    devTools.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput: bytesPerSecond,
+    });
+  await devTools.send('Network.enable');
+  await setUploadThroughput(20_000);
+  // Noise does not compress, so the upload lasts until the limit is lifted.
+  const raw = { width: 1600, height: 1200, channels: 3 };
+  const photo = await sharp(randomBytes(raw.width * raw.height * raw.channels), { raw })
+    .jpeg()
+    .toBuffer();
+
+  await tap(page, 'Attach');
+  await pickFile(page, 'Photo', 'noise.jpg', photo);
+
+  await expect(messages(page)).toContainText(/Uploading [1-9]\d?%/);
+  await shoot(page, 'chat-uploading');
+  await setUploadThroughput(-1);
+  await expect.poll(() => desk.store.getState().chats[id].last.type).toBe('image');
+  await expect(messages(page)).not.toContainText('Uploading');
 });
 
 async function captureOwnQrCode(user: TestUser): Promise<Buffer> {
