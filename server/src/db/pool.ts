@@ -23,6 +23,8 @@ export function createPool(settings: ReturnType<typeof databaseSettings>): pg.Po
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: 20_000,
     keepAlive: true,
+    // With the system's two hours, an idle LISTEN connection that died would miss events as long.
+    keepAliveInitialDelayMillis: 20_000,
     onConnect: enableServerKeepalive,
     types,
   });
