@@ -105,7 +105,7 @@ test('offline messages survive a restart and keep the server’s order on a slow
   await expect(messages(page).getByText(/^Order/)).toHaveText(order.toReversed());
 });
 
-test('a photo shows its upload progress on a slow network', async () => {
+async function startSlowUpload() {
   const { shop, desk, id } = await deskAndShop('Send a photo');
   const page = await openChats(world, shop);
   await chatRow(page, 'Jade Desk').click();
@@ -129,9 +129,24 @@ test('a photo shows its upload progress on a slow network', async () => {
   await pickFile(page, 'Photo', 'noise.jpg', photo);
 
   await expect(messages(page)).toContainText(/Uploading [1-9]\d?%/);
+  return { page, setUploadThroughput, getLastMessage: () => desk.store.getState().chats[id].last };
+}
+
+test('a photo shows its upload progress on a slow network', async () => {
+  const { page, setUploadThroughput, getLastMessage } = await startSlowUpload();
   await shoot(page, 'chat-uploading');
   await setUploadThroughput(-1);
-  await expect.poll(() => desk.store.getState().chats[id].last.type).toBe('image');
+  await expect.poll(() => getLastMessage().type).toBe('image');
+  await expect(messages(page)).not.toContainText('Uploading');
+});
+
+test('cancelling a photo aborts its upload', async () => {
+  const { page } = await startSlowUpload();
+  const failedUpload = page.waitForEvent('requestfailed', (request) => request.method() === 'PUT');
+
+  await tap(page, 'Cancel');
+
+  expect((await failedUpload).failure().errorText).toBe('net::ERR_ABORTED');
   await expect(messages(page)).not.toContainText('Uploading');
 });
 

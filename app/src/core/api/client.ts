@@ -22,6 +22,8 @@ const TRANSFER_TIMEOUT_MS = 600_000;
 export interface CallOptions {
   /** The share of an upload that has been sent, from 0 to 1. */
   onProgress?(share: number): void;
+  /** Aborts the request. The call then rejects, and the app is not marked offline. */
+  signal?: AbortSignal;
 }
 
 export type Api = ReturnType<typeof createApi>;
@@ -37,7 +39,8 @@ export function createApi(
   const alreadyDone = new Subject<void>();
   let serverAheadMs: number | undefined;
 
-  function send(endpoint: Endpoint, input: RawInput, headers: object, { onProgress }: CallOptions) {
+  function send(endpoint: Endpoint, input: RawInput, headers: object, options: CallOptions) {
+    const { onProgress, signal } = options;
     const upload = input.body instanceof Uint8Array && new Uint8Array(input.body).buffer;
     const download = endpoint.reply === bytes;
     return http.request({
@@ -47,6 +50,7 @@ export function createApi(
       responseType: download ? 'arraybuffer' : 'json',
       timeout: upload || download ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS,
       headers: { ...headers, ...(upload && { 'content-type': 'application/octet-stream' }) },
+      signal,
       onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
     });
   }
@@ -87,7 +91,10 @@ export function createApi(
         ...(requestKey && { 'idempotency-key': requestKey.key }),
       };
       const response = requireOurs(
-        await send(endpoint, (input ?? {}) as RawInput, headers, options).catch(() => undefined),
+        await send(endpoint, (input ?? {}) as RawInput, headers, options).catch((error) => {
+          if (axios.isCancel(error)) throw error;
+          return undefined;
+        }),
       );
       if (requestKey && settlesKey(response.status)) await requestKey.forget();
       if (response.status === 401 && session.getState().token === token)

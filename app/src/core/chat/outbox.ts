@@ -14,7 +14,6 @@ import { newUuid } from './ids';
 import type { SealedFiles } from './sealed-files';
 import type { Sealed, Sealer } from './sealer';
 import { type ChatParts, type QueuedMessage, without } from './state';
-import { when } from './when';
 
 const FIRST_BACKOFF_MS = 500;
 const MAX_BACKOFF_MS = 30_000;
@@ -54,17 +53,25 @@ export function createOutbox({ self, api, device, socket, store }: ChatParts, he
   const setRefusal = (id: string, refusal: QueuedMessage['refusal']) =>
     change((outbox) => outbox.map((one) => (one.id === id ? { ...one, refusal } : one)));
   const waiting = () => store.getState().outbox.filter(({ refusal }) => !refusal);
+  const isCancelled = (id: string) => !waiting().some((one) => one.id === id);
 
   async function upload(queued: QueuedMessage, { envelope, sealFile }: Sealed): Promise<void> {
     const { id, conversationId, epoch } = envelope;
     const body = sealFile(await attachments.read(queued));
     const onProgress = (share: number) =>
       store.setState(({ uploadShares }) => ({ uploadShares: { ...uploadShares, [id]: share } }));
+    const controller = new AbortController();
+    const unsubscribe = store.subscribe(() => {
+      if (isCancelled(id)) controller.abort();
+    });
     try {
       onProgress(0);
       const input = { params: { id: conversationId, messageId: id }, query: { epoch }, body };
-      await api.call(uploadAttachment, input, { onProgress });
+      await api.call(uploadAttachment, input, { onProgress, signal: controller.signal });
+    } catch (error) {
+      if (!controller.signal.aborted) throw error;
     } finally {
+      unsubscribe();
       store.setState(({ uploadShares }) => ({ uploadShares: without(uploadShares, id) }));
     }
   }
@@ -73,10 +80,8 @@ export function createOutbox({ self, api, device, socket, store }: ChatParts, he
     try {
       await sealer.sealAndSend(queued, async (sealed) => {
         const { id, content } = queued;
-        const isCancelled = () => !waiting().some((one) => one.id === id);
-        if (hasFile(content))
-          await Promise.race([upload(queued, sealed), when(store, isCancelled)]);
-        if (isCancelled()) return;
+        if (hasFile(content)) await upload(queued, sealed);
+        if (isCancelled(id)) return;
         const draft = { ...sealed.envelope, type: content.type };
         const reply = await socket.send(sendMessage, { ...draft, echo: false });
         const { seq, createdAt, senderName, epoch } = reply;
