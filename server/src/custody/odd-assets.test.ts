@@ -21,7 +21,8 @@ import type { TestUser } from '../../../dev/world/test-user';
 import { testWorld } from '../../../dev/world/test-world';
 import { listToken } from '../assets/listing';
 import { nodeOf } from '../chains/chain-nodes';
-import { hotAddressOf } from './addresses';
+import { scanLoopName } from '../chains/watcher';
+import { deriveAddress, hotAddressOf, USER } from './addresses';
 import { custodyXpub } from './keys';
 
 const chain = 'ethereum';
@@ -85,6 +86,39 @@ test('a token that takes a fee credits what arrived, and the reserve bears the f
   await settle();
   expect([await payments('toll'), (await state()).status]).toEqual([['49.5'], 'paid']);
   expect(await holdingsOf(world, 'toll', chain)).toMatchObject({ surplus: '0' });
+});
+
+test('a token that takes a fee is refunded and swept back from a new deposit address', async () => {
+  const contract = await odd.deployToken(local(), { symbol: 'LEVY', decimals: 6, quirk: 'fee' });
+  await listToken(world.ctx, { asset: 'levy', chain, contract });
+  await local().payToken(contract, hotAddressOf(world.ctx, local().chain), 100_000_000n);
+  await settle();
+  const [user, recipient] = [await world.signUp(), await world.signUp()];
+  await world.credit(user, 'levy', '50');
+  const to = deriveAddress(world.ctx, local().chain, { purpose: USER, ownerId: recipient.id });
+  const { id, state } = await withdrawTo(user, { asset: 'levy', chain, to, amount: '50' });
+  await depositAddressOf(recipient, chain);
+
+  await decide(id);
+  await settle();
+
+  expect([(await state()).status, await user.balance('levy')]).toEqual(['refunded', '50']);
+  expect(await holdingsOf(world, 'levy', chain)).toMatchObject({ unswept: '0', surplus: '0' });
+});
+
+test('a withdrawal whose address becomes a deposit address after its block is scanned is paid', async () => {
+  const [user, recipient] = [await world.signUp(), await world.signUp()];
+  await world.credit(user, 'eth', '1');
+  const to = deriveAddress(world.ctx, local().chain, { purpose: USER, ownerId: recipient.id });
+  const { state } = await withdrawTo(user, { asset: 'eth', chain, to, amount: '0.1' });
+  await runCustody(world, chain);
+  await local().finalize();
+  await world.runLoop(scanLoopName(chain));
+
+  await depositAddressOf(recipient, chain);
+  await settle();
+
+  expect((await state()).status).toBe('paid');
 });
 
 test('a token that logs more than it delivers credits what arrived', async () => {

@@ -4,6 +4,7 @@ import { createSwapFixture } from './fixture';
 import { describeIrregularPayments } from './irregular-payments';
 import { describeReservations } from './reservations';
 import { describeScreening } from './screening';
+import { describeSweepBack } from './sweep-back';
 
 // The suites share one fixture, because starting two chains and funding reserves takes seconds.
 const fixture = createSwapFixture();
@@ -13,3 +14,4 @@ describeReservations(fixture);
 describeIrregularPayments(fixture);
 describeScreening(fixture);
 describeCrashRecovery(fixture);
+describeSweepBack(fixture);

@@ -68,9 +68,11 @@ async function lockAccounts(tx: Tx, { chain, payoutId }: Send, assets: string[])
 async function findInternalRecipient(
   tx: Tx,
   { chain }: ChainNetworks,
-  { payoutId, recipient }: Send,
+  { payoutId, recipient, effect }: Send,
 ) {
-  if (!payoutId || !recipient) return undefined;
+  // `effect` names only the addresses that were registered when its block was scanned.
+  const isInEffect = effect?.changes.some(({ address }) => address === recipient);
+  if (!payoutId || !recipient || !isInEffect) return undefined;
   const owner = (await ownersOf(tx, chain, [recipient])).get(recipient);
   return owner && !isHouse(owner) ? recipient : undefined;
 }
@@ -95,8 +97,9 @@ async function settle(tx: Tx, networks: ChainNetworks, send: Send): Promise<void
   const costs = isOurs ? outflowsOf(networks, effect) : new Map<string, bigint>();
   await lockAccounts(tx, send, [coin, ...costs.keys()]);
   // A token can answer false without reverting, so success is that the asset moved.
+  // With a `sweepAddress`, all that left custody is a token's own fee.
   const left = costs.get(asset) ?? 0n;
-  if (payoutId && effect && left > 0n) {
+  if (payoutId && effect && left > 0n && !sweepAddress) {
     costs.set(asset, left - least(left, send.amount));
     await markPaid(tx, payoutId, effect.hash);
   } else if (payoutId) {
