@@ -134,8 +134,13 @@ contract Collection {
     }
 
     function safeTransferFrom(address from, address to, uint256 id) external {
-        require(to.code.length == 0, "the recipient cannot hold items");
         transferFrom(from, to, id);
+        if (to.code.length == 0) return;
+        bytes memory data = abi.encodeWithSignature(
+            "onERC721Received(address,address,uint256,bytes)", msg.sender, from, id, ""
+        );
+        (bool success, bytes memory result) = to.call(data);
+        require(success && bytes4(result) == bytes4(data), "the recipient cannot hold items");
     }
 
     function give(address from, address to, uint256 id) private {

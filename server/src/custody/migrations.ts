@@ -154,4 +154,7 @@ export const custodyMigrations = {
     alter table users add frozen_by_incident boolean not null default false;
     alter table assets add paused_by_incident boolean not null default false;
     create index on custody_incidents (created_at) where kind = 'unknown_spend'`,
+
+  '0304_custody_quoted_gas': `
+    alter table custody_payouts add quoted_gas bigint`,
 };

@@ -2,10 +2,11 @@ import { uploadScreeningList } from '@sycee/domain/api/aml';
 import { listHeldItems, listNetworks, listPendingDeposits } from '@sycee/domain/api/custody';
 import { decideReview, listReviews, listVerifiedAsset } from '@sycee/domain/api/custody-console';
 import { getBalances, listTransactions } from '@sycee/domain/api/ledger';
+import type { EvmFacts } from '@sycee/domain/evm/facts';
 import { itemAsset } from '@sycee/domain/money/item-asset';
 import { MINUTE } from '@sycee/domain/time';
 import { parseEther } from 'ethers';
-import { afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { localEvm } from '../../../dev/chains/evm/local-evm-chain';
 import * as odd from '../../../dev/chains/evm/odd-contracts';
 import { deployAwkwardToken } from '../../../dev/custody/awkward-token';
@@ -17,6 +18,7 @@ import {
   withdrawTo,
 } from '../../../dev/custody/checks';
 import { deposit, fundGas, runCustody } from '../../../dev/custody/faucet';
+import { createGasBurner } from '../../../dev/custody/gas-burner';
 import type { TestUser } from '../../../dev/world/test-user';
 import { testWorld } from '../../../dev/world/test-world';
 import { listToken } from '../assets/listing';
@@ -180,6 +182,66 @@ test('after a mined revert, the next withdrawal of that account goes to review',
     { id, reason: 'failing' },
   ]);
   await decide(id, 'reject');
+});
+
+describe('the gas bound of a quote', () => {
+  async function requestWithdrawal(recipientCode = '0x') {
+    const user = await world.signUp();
+    await world.credit(user, 'eth', '1');
+    const { address: to } = await newRecipient(world, chain);
+    await local().place(to, recipientCode);
+    const { state } = await withdrawTo(user, { asset: 'eth', chain, to, amount: '0.1' });
+    return { user, to, state };
+  }
+
+  test('refunds a withdrawal unsigned when its recipient deploys costly code', async () => {
+    const { user, to, state } = await requestWithdrawal();
+    await local().place(to, createGasBurner(10));
+    await settle();
+    expect(await state()).toMatchObject({ status: 'refunded', refundReason: 'reverted' });
+    expect(await activityOf(user)).toMatchObject([{ status: 'failed', txHash: null }]);
+    expect(await user.balance('eth')).toBe('1');
+  });
+
+  test('pays a recipient that deploys code within the allowance', async () => {
+    const { to, state } = await requestWithdrawal();
+    await local().place(to, createGasBurner(2));
+    await settle();
+    expect((await state()).status).toBe('paid');
+  });
+
+  test('pays a costly contract that the quote priced', async () => {
+    const { state } = await requestWithdrawal(createGasBurner(10));
+    await settle();
+    expect((await state()).status).toBe('paid');
+  });
+
+  test('pays when an L1 fee that is counted as gas raises every estimate', async () => {
+    const { state } = await requestWithdrawal();
+    const node = nodeOf(world.ctx, chain, 'evm');
+    const { callFacts, sendFacts } = node;
+    const addL1Gas = (facts: EvmFacts) => ({ ...facts, gas: String(Number(facts.gas) + 300_000) });
+    vi.spyOn(node, 'callFacts').mockImplementation((...args) => callFacts(...args).then(addL1Gas));
+    vi.spyOn(node, 'sendFacts').mockImplementation((...args) => sendFacts(...args).then(addL1Gas));
+    onTestFinished(() => void vi.restoreAllMocks());
+    await settle();
+    expect((await state()).status).toBe('paid');
+  });
+
+  test('refunds an item before its gas top-up when its recipient deploys costly code', async () => {
+    const { user, address } = await depositor();
+    const contract = await odd.deployCollection(local(), { name: 'Kites', symbol: 'KIT' });
+    await odd.mintItem(local(), contract, address, 1n);
+    await settle();
+    await world.credit(user, 'eth', '0.01');
+    const { id: asset } = itemAsset({ chain, contract, itemId: 1n });
+    const { address: to } = await newRecipient(world, chain);
+    const { state } = await withdrawTo(user, { asset, chain, to, amount: '1' });
+    await local().place(to, createGasBurner(10));
+    await settle();
+    expect((await state()).status).toBe('refunded');
+    expect(await local().provider.getBalance(address)).toBe(0n);
+  });
 });
 
 test('an ERC-721 item is deposited, and withdrawn for a fee in the coin', async () => {

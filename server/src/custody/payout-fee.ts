@@ -16,6 +16,8 @@ export interface PayoutFee extends Money, Destination {
   floor: bigint;
   /** The least that can be sent, in the asset that is paid out. */
   minimum: bigint;
+  /** The EVM gas units that `amount` was priced for. */
+  quotedGas?: number;
 }
 
 /** What gas is worth in the network's asset. Undefined if either has no sound price. */
@@ -53,7 +55,7 @@ export async function quotePayoutFee(
   const treasury = await openTreasury(ctx, network.chain);
   const { rail, networks } = treasury;
   const from = await payerOf(treasury, network);
-  const { fee: gas } = await rail.estimate({ network, from, to: destination.address });
+  const { fee: gas, gasUnits } = await rail.estimate({ network, from, to: destination.address });
   const paidIn = network.itemId === undefined ? network : networks.coin;
   const { asset, flatFee } = paidIn;
   const cost = await gasInAsset(treasury, paidIn, gas);
@@ -64,5 +66,6 @@ export async function quotePayoutFee(
     amount: roundToPlaces(quoted, asset.decimals, Math.min(asset.precision, paidIn.decimals), 'up'),
     floor: cost ?? flatFee,
     minimum: rail.minimum(network, destination.address),
+    quotedGas: gasUnits,
   };
 }

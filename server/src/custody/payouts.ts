@@ -30,6 +30,8 @@ export interface PayoutOrder {
   amount: bigint;
   /** Taken on top of the amount. It stays in `from` when the payout settles inside. */
   fee?: Money;
+  /** The EVM gas units that `fee` was priced for, which bound the gas at signing. */
+  quotedGas?: number;
 }
 
 function activityOf(id: string, order: PayoutOrder, details: Partial<Activity>): Activity[] {
@@ -105,6 +107,7 @@ export async function startPayout(tx: Tx, order: PayoutOrder): Promise<{ id: str
       amount,
       feeAsset: fee.asset.id,
       fee: fee.amount,
+      quotedGas: order.quotedGas,
       status: assessment.reviewReason ? 'review' : 'queued',
       createdAt: tx.clock.now(),
     })

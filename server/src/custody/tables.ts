@@ -52,6 +52,8 @@ interface PayoutsTable {
   amount: bigint;
   feeAsset: string;
   fee: bigint;
+  /** The EVM gas units that `fee` was priced for. */
+  quotedGas: number | null;
   usdValue: bigint | null;
   status: PayoutStatus;
   reviewReason: ReviewReason | null;

@@ -92,6 +92,7 @@ export async function startWithdrawal(
     to: fee.address,
     amount,
     fee: charged,
+    quotedGas: fee.quotedGas,
   });
 }
 

@@ -28,6 +28,7 @@ export function describePayout(swap: OnChainSwap) {
         to: route.recipient,
         amount: swap.amountOut,
         fee: swap.networkFee,
+        quotedGas: route.quotedGas,
       };
 }
 
@@ -42,7 +43,7 @@ async function creditUndelivered(tx: Tx, swap: OnChainSwap): Promise<void> {
 /** Hands the swap's hold to custody. Returns the payout's id, or undefined if it is undeliverable. */
 async function queuePayout(tx: Tx, swapId: string): Promise<string | undefined> {
   const swap = await lockSwap(tx, swapId);
-  const { asset, chain, to, amount, fee } = describePayout(swap);
+  const { asset, chain, to, amount, fee, quotedGas } = describePayout(swap);
   const network = await requireNetwork(tx, asset, chain);
   try {
     const payout = await startPayout(tx, {
@@ -54,6 +55,7 @@ async function queuePayout(tx: Tx, swapId: string): Promise<string | undefined> 
       to,
       amount,
       fee: { asset: network.asset, amount: fee },
+      quotedGas,
     });
     await updateSwap(tx, swap, { payoutId: payout.id });
     return payout.id;

@@ -75,6 +75,7 @@ async function planDelivery(
       depositAddress: deriveAddress(ctx, source.chain, toAddressOwner(swapId)),
       recipient: payout.address,
       refundAddress: refund.address,
+      quotedGas: payout.quotedGas,
     },
     networkFee: payout.amount,
     dustLimit: payout.minimum,

@@ -10,6 +10,8 @@ const routeSchema = z.object({
   depositAddress: z.string(),
   recipient: z.string(),
   refundAddress: z.string(),
+  /** The EVM gas units that `networkFee` was priced for. */
+  quotedGas: z.number().optional(),
 });
 export type ChainRoute = z.infer<typeof routeSchema>;
 

@@ -1,5 +1,7 @@
 import { setAssetPaused } from '@sycee/domain/api/custody-console';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { localEvm } from '../../../dev/chains/evm/local-evm-chain';
+import { createGasBurner } from '../../../dev/custody/gas-burner';
 import { outcomeOf } from '../../../dev/world/outcome';
 import { updateUser } from '../../../server/src/auth/users';
 import { MARKET_TIMEOUT_MS } from '../../../server/src/swaps/settle';
@@ -13,6 +15,7 @@ export function describeExecution(fixture: SwapFixture): void {
     runLoops,
     finalizePayments,
     advanceClock,
+    createClient,
     setUpSwap,
     readChainBalance,
   } = fixture;
@@ -41,6 +44,15 @@ export function describeExecution(fixture: SwapFixture): void {
         payment: { status: 'confirmed' },
         payout: { status: 'confirming' },
       });
+    });
+
+    test('credits the account when the recipient needs far more gas than quoted', async () => {
+      const client = await createClient();
+      const { id, depositAddress } = await client.openSwap(USDT, ['eth', 'base'], '100');
+      await localEvm(world.chain('base')).place(client.wallet.keys.evm, createGasBurner(10));
+      await world.chain('ethereum').pay(depositAddress, 'usdt', '100');
+      const swap = await client.mineUntilClosed(id);
+      expect(swap).toMatchObject({ status: 'failed', failure: 'undeliverable' });
     });
 
     test('reprices within the slippage tolerance', async () => {

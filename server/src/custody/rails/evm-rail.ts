@@ -1,7 +1,13 @@
 import { emptyCall, itemTransferCall } from '@sycee/domain/evm/calls';
 import { evmError } from '@sycee/domain/evm/errors';
 import type { EvmFacts } from '@sycee/domain/evm/facts';
-import { type EvmPlan, evmFee, planEvmCall, planEvmSend } from '@sycee/domain/evm/plan';
+import {
+  type EvmPlan,
+  evmFee,
+  PLAIN_TRANSFER_GAS,
+  planEvmCall,
+  planEvmSend,
+} from '@sycee/domain/evm/plan';
 import { planEvmReplacement } from '@sycee/domain/evm/plan-replacement';
 import { readSigned, signEvm } from '@sycee/domain/evm/sign';
 import { type ChainNetworks, toChainUnits, toLedgerUnits } from '../../assets/networks';
@@ -13,6 +19,11 @@ import { inLedgerUnits, type Rail, type Route, type Signed } from './rail';
 
 /** A recipient or collection that wants more is spending the operator's gas on its own work. */
 const MAX_GAS = 500_000n;
+/**
+ * Allowed above `quotedGas`. It covers two first writes to storage, or a smart wallet that was
+ * deployed since the quote.
+ */
+const GAS_ALLOWANCE = 50_000;
 
 export function evmRail(ctx: Context, networks: ChainNetworks, node: EvmNode): Rail {
   const { chain } = node;
@@ -24,6 +35,15 @@ export function evmRail(ctx: Context, networks: ChainNetworks, node: EvmNode): R
   const itemCallOf = ({ network: { contract, itemId }, from, to }: Route) =>
     contract && itemId !== undefined ? itemTransferCall(contract, from, to, itemId) : null;
 
+  async function exceedsQuote({ network, from, quotedGas }: Route, { gas }: EvmFacts) {
+    // A fungible token calls no recipient, and its quote is a constant if the sender holds none.
+    const callsRecipient = !network.contract || network.itemId !== undefined;
+    if (!callsRecipient || !quotedGas || Number(gas) <= quotedGas + GAS_ALLOWANCE) return false;
+    // Where the L1 fee is counted as gas, as on Arbitrum, every estimate moves with the L1 price.
+    const plainTransfer = await node.callFacts(from, emptyCall(from));
+    return BigInt(plainTransfer.gas) === PLAIN_TRANSFER_GAS;
+  }
+
   async function dryRun(route: Route, amount?: bigint): Promise<EvmFacts> {
     const { network, from, to } = route;
     const itemCall = itemCallOf(route);
@@ -32,6 +52,9 @@ export function evmRail(ctx: Context, networks: ChainNetworks, node: EvmNode): R
       : node.sendFacts({ from, to, contract: network.contract, amount }));
     if (BigInt(facts.gas) > MAX_GAS && chain.rollup !== 'arbitrum') {
       throw evmError('would_revert', { reason: `gas > ${MAX_GAS}` });
+    }
+    if (await exceedsQuote(route, facts)) {
+      throw evmError('would_revert', { reason: `gas > ${route.quotedGas} + ${GAS_ALLOWANCE}` });
     }
     return facts;
   }
@@ -59,7 +82,9 @@ export function evmRail(ctx: Context, networks: ChainNetworks, node: EvmNode): R
     async estimate(route) {
       // A dry run of the hot wallet's whole balance reverts if a payout is mined at that moment.
       const amount = route.from === hotAddressOf(ctx, chain) ? 1n : undefined;
-      return inLedgerUnits(coin, evmFee(senderOf(route.from, await dryRun(route, amount))));
+      const facts = await dryRun(route, amount);
+      const cost = inLedgerUnits(coin, evmFee(senderOf(route.from, facts)));
+      return { ...cost, gasUnits: Number(facts.gas) };
     },
 
     async sign(order) {

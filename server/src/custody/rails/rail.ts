@@ -7,6 +7,8 @@ export interface Route {
   network: Network;
   from: string;
   to: string;
+  /** The `gasUnits` of a payout's fee quote. A route that needs far more is refused. */
+  quotedGas?: number | null;
 }
 
 export interface Order extends Route {
@@ -19,6 +21,11 @@ export interface Order extends Route {
 export interface Cost {
   fee: bigint;
   maxFee: bigint;
+}
+
+export interface Estimate extends Cost {
+  /** On EVM chains only. */
+  gasUnits?: number;
 }
 
 export interface Signed extends Cost {
@@ -36,7 +43,7 @@ export interface Rail {
   /** The least that can be sent to an address. */
   minimum(network: Network, to: string): bigint;
   /** Whether or not the sender can pay it. */
-  estimate(route: Route): Promise<Cost>;
+  estimate(route: Route): Promise<Estimate>;
   /** What the node says now. Null where it cannot be read. */
   balances(network: Network, addresses: string[]): Promise<(bigint | null)[]>;
   /** The same, less what unmined sends have claimed. */

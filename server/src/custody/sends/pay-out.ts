@@ -38,8 +38,8 @@ async function stall({ ctx }: Outbox, payout: Payout, cause: Stall): Promise<voi
 
 async function pay(outbox: Outbox, network: Network, from: string, payout: Payout) {
   const { ctx, rail, hot } = outbox;
-  const { id, asset, amount, recipient: to } = payout;
-  const order = { network, from, to, amount };
+  const { id, asset, amount, recipient: to, quotedGas } = payout;
+  const order = { network, from, to, amount, quotedGas };
   try {
     if (from !== hot && !(await ensureGas(outbox, from, await rail.estimate(order)))) return;
     const attempt = await rail.sign(order);
