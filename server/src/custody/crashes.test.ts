@@ -1,6 +1,6 @@
 import { itemAsset } from '@sycee/domain/money/item-asset';
 import { MINUTE } from '@sycee/domain/time';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { localEvm } from '../../../dev/chains/evm/local-evm-chain';
 import { deployCollection, mintItem } from '../../../dev/chains/evm/odd-contracts';
 import {
@@ -11,6 +11,7 @@ import {
   withdrawTo,
 } from '../../../dev/custody/checks';
 import { depositAll, gasPayments } from '../../../dev/custody/faucet';
+import { createGasBurner } from '../../../dev/custody/gas-burner';
 import {
   type Breakpoint,
   blockBroadcasts,
@@ -114,4 +115,51 @@ test('an NFT is withdrawn once when workers are killed at its gas top-up and at 
   expect([(await state()).status, await payments(asset)]).toEqual(['paid', ['1']]);
   expect(await user.balance('eth')).toBe(expectedBalance);
   expect(await world.mismatches()).toEqual([]);
+});
+
+describe('a withdrawal above its gas bound', () => {
+  const chain = 'ethereum';
+  const sendLoopName = `custody.send.${chain}`;
+
+  async function requestCostlyWithdrawal() {
+    const user = await world.signUp();
+    await world.credit(user, 'eth', '1');
+    const { address: to, payments } = await newRecipient(world, chain);
+    const { state } = await withdrawTo(user, { asset: 'eth', chain, to, amount: '0.01' });
+    await localEvm(world.chain(chain)).place(to, createGasBurner(10));
+    async function expectRefundedOnce(): Promise<void> {
+      expect([(await state()).status, await user.balance('eth')]).toEqual(['refunded', '1']);
+      expect(await payments('eth')).toEqual([]);
+      expect(await world.mismatches()).toEqual([]);
+    }
+    return { state, expectRefundedOnce };
+  }
+
+  test('is refunded once when its worker is killed before the refund commits', async () => {
+    const { state, expectRefundedOnce } = await requestCostlyWithdrawal();
+    await killWorkerAt(await blockWrites(world, 'ledger_entries'));
+    expect((await state()).status).toBe('queued');
+
+    await mineUntilIdle(world, chain);
+
+    await expectRefundedOnce();
+  });
+
+  test('is refunded once when two servers refund it at once', async () => {
+    const { expectRefundedOnce } = await requestCostlyWithdrawal();
+    const { ctx, stop } = await world.addServer();
+    onTestFinished(stop);
+    const loops = ctx.features.flatMap((feature) => feature.loops?.(ctx) ?? []);
+    const breakpoint = await blockWrites(world, 'custody_payouts', 2);
+
+    const runs = [
+      loops.find(({ name }) => name === sendLoopName)?.run(ctx),
+      world.runLoop(sendLoopName),
+    ];
+    await expect.poll(breakpoint.isHit).toBe(true);
+    await breakpoint.release?.();
+    await Promise.all(runs);
+
+    await expectRefundedOnce();
+  });
 });
