@@ -117,7 +117,7 @@ test('batch delimiters and escapes in a record are stored unchanged', async () =
   const { id, sender, listStored } = await createConversation();
   const names = ['a\tb\nc', '\\t\\', '",{}'];
 
-  await transact(world.ctx, (tx) => appendNotice(tx, [id], sender, 'renamed', names));
+  await transact(world.ctx, (tx) => appendNotice(tx, [id], sender.id, 'renamed', names));
 
   expect(await listStored()).toMatchObject([{ record: { names } }]);
 });

@@ -122,7 +122,7 @@ export async function append(tx: Tx, draft: Draft): Promise<AppendResult> {
 export async function appendNotice(
   tx: Tx,
   conversationIds: string[],
-  actor: { id: string },
+  actorId: string,
   event: Notice['event'],
   names: string[] = [],
 ): Promise<void> {
@@ -131,7 +131,7 @@ export async function appendNotice(
   const record = { event, names: shown, others: names.length - shown.length };
   const requests = conversationIds.map(
     (conversationId): AppendRequest => ({
-      draft: { id: newId(), conversationId, senderId: actor.id, type: 'notice', record },
+      draft: { id: newId(), conversationId, senderId: actorId, type: 'notice', record },
     }),
   );
   pushMessages(tx, requests, await storeDrafts(tx, requests));

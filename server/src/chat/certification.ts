@@ -7,7 +7,6 @@ import type { ParsedInputOf } from '@sycee/domain/api/endpoint';
 import { operatorError } from '@sycee/domain/api/operator';
 import { requestError } from '@sycee/domain/api/request-errors';
 import { sql } from 'kysely';
-import { getUser } from '../auth/users';
 import { newId } from '../db/ids';
 import { toPage } from '../db/paging';
 import { transact } from '../db/transact';
@@ -129,8 +128,7 @@ export const decide = (
     const certified = decision === 'approve';
     await changeConversation(tx, conversationId, { certified });
     if (decision !== 'reject') {
-      const owner = await getUser(tx, ownerId);
-      await appendNotice(tx, [conversationId], owner, certified ? 'certified' : 'decertified');
+      await appendNotice(tx, [conversationId], ownerId, certified ? 'certified' : 'decertified');
     }
     await audit(tx, { operatorId, action: `certification.${decision}`, subject: name, note });
   });

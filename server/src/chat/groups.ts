@@ -76,7 +76,7 @@ export const startGroup = (
     const newcomers = await findNewcomers(tx, owner, publicIds, [owner.id]);
     if (newcomers.length === 0) throw chatError('chat_with_self');
     await insertMembers(tx, created, idsOf([owner, ...newcomers]));
-    await appendNotice(tx, [id], owner, 'created', [name]);
+    await appendNotice(tx, [id], owner.id, 'created', [name]);
   });
 
 export const addToGroup = (ctx: Context, groupId: string, actor: Party, publicIds: string[]) =>
@@ -87,7 +87,7 @@ export const addToGroup = (ctx: Context, groupId: string, actor: Party, publicId
     await insertMembers(tx, conversation, idsOf(newcomers));
     await changeConversation(tx, conversation.id, { needsKey: true });
     const names = newcomers.map(({ displayName }) => displayName);
-    await appendNotice(tx, [conversation.id], actor, 'added', names);
+    await appendNotice(tx, [conversation.id], actor.id, 'added', names);
   });
 
 export const removeFromGroup = (ctx: Context, id: string, actor: Party, userId: string) =>
@@ -108,7 +108,7 @@ export const removeFromGroup = (ctx: Context, id: string, actor: Party, userId: 
     if (!ownerId) await withdrawCertification(tx, id);
     await changeConversation(tx, id, { needsKey: true, ownerId });
     push(tx, [userId], conversationUpdated, { id });
-    await appendNotice(tx, [id], actor, leaving ? 'left' : 'removed', [removed.displayName]);
+    await appendNotice(tx, [id], actor.id, leaving ? 'left' : 'removed', [removed.displayName]);
   });
 
 export const rename = (ctx: Context, groupId: string, owner: Party, name: string) =>
@@ -117,6 +117,6 @@ export const rename = (ctx: Context, groupId: string, owner: Party, name: string
     if (name === before) return;
     await withdrawCertification(tx, id);
     await changeConversation(tx, id, { name, certified: false });
-    await appendNotice(tx, [id], owner, 'renamed', [name]);
-    if (certified) await appendNotice(tx, [id], owner, 'decertified');
+    await appendNotice(tx, [id], owner.id, 'renamed', [name]);
+    if (certified) await appendNotice(tx, [id], owner.id, 'decertified');
   });

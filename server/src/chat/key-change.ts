@@ -19,5 +19,5 @@ export async function retireKeysOf(tx: Tx, user: Party): Promise<void> {
     .execute();
   for (const { id } of conversations) await changeConversation(tx, id, { needsKey: true });
   const begun = conversations.filter(({ lastSeq }) => lastSeq > 0).map(({ id }) => id);
-  await appendNotice(tx, begun, user, 'keyChanged');
+  await appendNotice(tx, begun, user.id, 'keyChanged');
 }
